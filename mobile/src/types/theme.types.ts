@@ -1,0 +1,31 @@
+import type Feather from '@expo/vector-icons/Feather';
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+export type ThemeName = 'daylight' | 'night';
+
+/** The meaning of a state's colour. */
+export type Tone = 'neutral' | 'action' | 'good' | 'caution' | 'fault';
+
+export type ColorRole =
+  | Tone
+  | `${Tone}Tint`
+  | 'page'
+  | 'card'
+  | 'inset'
+  | 'text'
+  | 'textSecondary'
+  | 'onAction'
+  | 'outline'
+  | 'divider'
+  | 'sky'
+  | 'scrim';
+
+export type Palette = Record<ColorRole, string>;
+
+/** How a state is shown: by word and icon as well as by colour. */
+export interface StateAppearance {
+  label: string;
+  tone: Tone;
+  icon: IconName;
+}
