@@ -1,0 +1,13 @@
+import { isNotNil } from 'es-toolkit';
+import { normalizeDegrees } from '../../domain/angles';
+
+type ReportedNumber = number | null | undefined;
+
+export function normalizeReportedAngle(angleDeg: ReportedNumber): number | null {
+  return isNotNil(angleDeg) ? normalizeDegrees(angleDeg) : null;
+}
+
+export function getReportedMaximum(values: ReportedNumber[]): number | null {
+  const reportedValues = values.filter(isNotNil);
+  return reportedValues.length > 0 ? Math.max(...reportedValues) : null;
+}
