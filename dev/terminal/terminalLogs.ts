@@ -1,0 +1,9 @@
+interface TerminalLog {
+  name: string;
+  modifiedAt: number;
+  bytes: Buffer;
+}
+
+export function getTerminalLogs(): TerminalLog[] {
+  return [];
+}

@@ -1,0 +1,92 @@
+import { dropRightWhile, dropWhile } from 'es-toolkit';
+import Papa from 'papaparse';
+import { UserFacingError } from '../errors';
+import { LTEF_COLUMN_COUNT } from './ltefFormat';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const DETECTION_LINE_COUNT = 50;
+const MAX_QUOTED_LENGTH = 24;
+
+const NUMERIC_PATTERN = /^[-−+(]?\d/;
+/** Plain or grouped digits, and an optional fraction of one or two zeros. */
+const INTEGER_PATTERN = /^(?:([-−])|\+)?(\d+|\d{1,3}(?:[,.'’\s]\d{3})+)(?:[.,]00?)?$/;
+
+interface Line {
+  lineNumber: number;
+  cells: string[];
+}
+
+function isEmptyCell(cell: string): boolean {
+  return cell === '';
+}
+
+function splitCells(line: string, delimiter: string): string[] {
+  const [cells = []] = Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data;
+  const trimmedCells = cells.map((cell) => cell.trim());
+  return dropRightWhile(dropWhile(trimmedCells, isEmptyCell), isEmptyCell);
+}
+
+function countNumericCells(cells: string[]): number {
+  return cells.filter((cell) => NUMERIC_PATTERN.test(cell)).length;
+}
+
+/** Ten digits, or what a spreadsheet makes of them: `1,467,979,199` or `1.47E+09`. */
+function hasGpsTime(cells: string[]): boolean {
+  return /^(\D?\d){10}([.,]0+)?$|E\+0?9$/i.test(cells[2] ?? '');
+}
+
+function findDelimiter(lines: readonly string[]): string | undefined {
+  const firstLines = lines.slice(0, DETECTION_LINE_COUNT);
+  return DELIMITERS.find((delimiter) =>
+    firstLines
+      .map((line) => splitCells(line, delimiter))
+      .some((cells) => countNumericCells(cells) === LTEF_COLUMN_COUNT && hasGpsTime(cells)),
+  );
+}
+
+/** A title, a header or a footer, as opposed to a damaged row. */
+function isLabelLine({ cells }: Line): boolean {
+  return countNumericCells(cells) <= cells.length / 2;
+}
+
+function normalizeInteger(cell: string, lineNumber: number): string {
+  const [, minusSign, digits] = INTEGER_PATTERN.exec(cell) ?? [];
+  if (digits === undefined) {
+    throw new UserFacingError(
+      `Line ${lineNumber} has “${cell.slice(0, MAX_QUOTED_LENGTH)}” where a whole number belongs. A spreadsheet may have changed it. Use the original file.`,
+    );
+  }
+  return (minusSign ? '-' : '') + digits.replace(/\D/g, '');
+}
+
+export function createCutOffError(lineNumber: number): UserFacingError {
+  return new UserFacingError(
+    `This file is cut off: line ${lineNumber} is incomplete. Get the file again.`,
+  );
+}
+
+function normalizeRow({ lineNumber, cells }: Line): string {
+  if (cells.length < LTEF_COLUMN_COUNT) {
+    throw createCutOffError(lineNumber);
+  }
+  const row = cells.map((cell) => normalizeInteger(cell, lineNumber)).join(',');
+  if (cells.length > LTEF_COLUMN_COUNT || !hasGpsTime(cells)) {
+    throw new UserFacingError(`Line ${lineNumber} of this file is damaged. Get the file again.`);
+  }
+  return row;
+}
+
+/**
+ * Restores the rows of an ltef.csv that a spreadsheet or an editor has saved.
+ * Returns no rows for any other format, and throws for a damaged ltef.csv.
+ */
+export function normalizeLtefLines(lines: readonly string[]): string[] {
+  const delimiter = findDelimiter(lines);
+  if (!delimiter) {
+    return [];
+  }
+  const nonEmptyLines = lines
+    .map((line, index) => ({ lineNumber: index + 1, cells: splitCells(line, delimiter) }))
+    .filter(({ cells }) => cells.length > 0);
+  return dropRightWhile(dropWhile(nonEmptyLines, isLabelLine), isLabelLine).map(normalizeRow);
+}
