@@ -1,0 +1,25 @@
+import type { AppPorts } from '@boresight/mobile/src/types/ports.types';
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+/** What the app's page exposes to the panel and to tests. */
+export interface AppBridge {
+  ports: AppPorts;
+  signIn(credentials: Credentials): Promise<void>;
+}
+
+/** A request that a phone would answer with a system screen. */
+export type SystemRequest = { kind: 'shareText'; text: string } | { kind: 'openAppSettings' };
+
+declare global {
+  interface Window {
+    appBridge?: AppBridge;
+  }
+
+  interface WindowEventMap {
+    systemrequest: CustomEvent<SystemRequest>;
+  }
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { DEV_API_PATHS } from '../devApi';
+
+export const DEVICE_SETTINGS_KEY = 'simulated-device';
+
+/** `prompt` is a permission that has not been requested yet, and is granted on request. */
+const permissionSchema = z.enum(['granted', 'prompt', 'denied']).catch('granted');
+
+export const deviceSettingsSchema = z.object({
+  /** `offline` fails requests at once. `swallowed` reports a connection and never responds. */
+  internet: z.enum(['online', 'offline', 'swallowed']).catch('online'),
+  /** The terminal is reachable only on its own Wi-Fi. */
+  wifi: z.enum(['terminal', 'other', 'off']).catch('terminal'),
+  cameraPermission: permissionSchema,
+  locationPermission: permissionSchema,
+  /** The picture in front of the simulated camera. */
+  cameraImageUrl: z.string().nullable().catch(DEV_API_PATHS.label),
+  isWebcamUsed: z.boolean().catch(false),
+  /** Null when the phone has no position fix. */
+  position: z
+    .object({ latitude: z.number(), longitude: z.number() })
+    .nullable()
+    .catch({ latitude: 42.36, longitude: -71.06 }),
+  isDiskFull: z.boolean().catch(false),
+  /** Read once at start-up, like the build's configuration. */
+  hasMigrationNotice: z.boolean().catch(false),
+});
+
+export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
