@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { verifierSchema } from './commissioning.types';
 
 const ephemerisSummarySchema = z.discriminatedUnion('format', [
   z.object({ format: z.literal('ltef'), satelliteCount: z.number().int(), issuedAt: z.number() }),
@@ -17,3 +18,20 @@ export const ephemerisFileSchema = z.object({
   savedAt: z.number(),
 });
 export type EphemerisFile = z.infer<typeof ephemerisFileSchema>;
+
+/** A job's latest attempt to give its terminal an ephemeris. */
+export const ephemerisUploadSchema = z.object({
+  id: z.string(),
+  installationId: z.string(),
+  /** The upload is void once the job has another serial. */
+  terminalSerial: z.string().nullable(),
+  /** The file fields are null when the installer loaded it on the terminal's own page. */
+  fileName: z.string().nullable(),
+  sizeBytes: z.number().int().nullable(),
+  summary: ephemerisSummarySchema.nullable(),
+  status: z.enum(['pending', 'uploading', 'done', 'failed']),
+  error: z.string().nullable(),
+  verifiedBy: verifierSchema,
+  updatedAt: z.number(),
+});
+export type EphemerisUpload = z.infer<typeof ephemerisUploadSchema>;
