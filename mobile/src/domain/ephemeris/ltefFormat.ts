@@ -5,7 +5,9 @@ import type { EphemerisSummary } from '../../types/ephemeris.types';
 
 export const LTEF_COLUMN_COUNT = 17;
 
-const ROW_PATTERN = new RegExp(`^(\\d+),-?\\d+,(\\d{10})(?:,-?\\d+){${LTEF_COLUMN_COUNT - 3}}$`);
+export const LTEF_ROW_PATTERN = new RegExp(
+  `^(\\d+),-?\\d+,(\\d{10})(?:,-?\\d+){${LTEF_COLUMN_COUNT - 3}}$`,
+);
 
 const GPS_EPOCH_MS = Date.UTC(1980, 0, 6);
 const GPS_LEAP_SECONDS = 18;
@@ -23,7 +25,7 @@ export function summarizeLtefRows(rows: readonly string[]): EphemerisSummary | n
   const satelliteIds = new Set<number>();
   let oldestGpsSeconds = Infinity;
   for (const row of rows) {
-    const match = ROW_PATTERN.exec(row);
+    const match = LTEF_ROW_PATTERN.exec(row);
     if (!match) {
       return null;
     }

@@ -1,7 +1,7 @@
 import { dropRightWhile, dropWhile } from 'es-toolkit';
 import Papa from 'papaparse';
 import { UserFacingError } from '../errors';
-import { LTEF_COLUMN_COUNT } from './ltefFormat';
+import { LTEF_COLUMN_COUNT, LTEF_ROW_PATTERN } from './ltefFormat';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DETECTION_LINE_COUNT = 50;
@@ -46,7 +46,8 @@ function findDelimiter(lines: readonly string[]): string | undefined {
 
 /** A title, a header or a footer, as opposed to a damaged row. */
 function isLabelLine({ cells }: Line): boolean {
-  return countNumericCells(cells) <= cells.length / 2;
+  const startsWithInteger = INTEGER_PATTERN.test(cells[0] ?? '');
+  return !startsWithInteger && countNumericCells(cells) < LTEF_COLUMN_COUNT / 2;
 }
 
 function normalizeInteger(cell: string, lineNumber: number): string {
@@ -70,7 +71,7 @@ function normalizeRow({ lineNumber, cells }: Line): string {
     throw createCutOffError(lineNumber);
   }
   const row = cells.map((cell) => normalizeInteger(cell, lineNumber)).join(',');
-  if (cells.length > LTEF_COLUMN_COUNT || !hasGpsTime(cells)) {
+  if (!LTEF_ROW_PATTERN.test(row)) {
     throw new UserFacingError(`Line ${lineNumber} of this file is damaged. Get the file again.`);
   }
   return row;

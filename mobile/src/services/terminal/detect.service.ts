@@ -1,7 +1,7 @@
 import { ONEWEB_API_PATHS } from '@boresight/shared/oneWebApi';
 import type { Role } from '@boresight/shared/role';
 import { identityResponseSchema, TERMINAL_API_PATHS } from '@boresight/shared/terminalApi';
-import { flattenObject, isNotNil } from 'es-toolkit';
+import { flattenObject, isNotNil, omit } from 'es-toolkit';
 import type { z } from 'zod';
 import type { TerminalDriver, TerminalIdentity } from '../../types/terminal.types';
 import { createBoresightDriver, toTerminalIdentity } from './boresightDriver.service';
@@ -41,9 +41,10 @@ async function probePath<Output>(
   }
 }
 
-/** Any device can answer a path with JSON, so at least one known field must be present. */
+/** Any device can answer with JSON that has a `status`, so another known field must be present. */
 async function hasOneWebFields(http: TerminalHttpClient): Promise<boolean> {
-  return Object.values(flattenObject(await fetchOneWebResponses(http))).some(isNotNil);
+  const fields = flattenObject(await fetchOneWebResponses(http));
+  return Object.values(omit(fields, ['antennaInfo.status'])).some(isNotNil);
 }
 
 /** Finds out what answers at `options.address`, and returns the driver for it. */
