@@ -1,0 +1,54 @@
+import { chunk, range } from 'es-toolkit';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SPACE } from '../../theme';
+
+interface LayoutProps extends ViewProps {
+  gap?: keyof typeof SPACE;
+  /** Takes the parent's remaining space. */
+  isFlexible?: boolean;
+}
+
+export function Column({ gap = 'x3', isFlexible, style, ...viewProps }: LayoutProps): ReactElement {
+  return (
+    <View {...viewProps} style={[{ gap: SPACE[gap] }, isFlexible && styles.flexible, style]} />
+  );
+}
+
+interface RowProps extends LayoutProps {
+  /** Pushes the children apart, and wraps them when they do not fit. */
+  isSpread?: boolean;
+}
+
+export function Row({ isSpread, style, ...layoutProps }: RowProps): ReactElement {
+  return <Column {...layoutProps} style={[styles.row, isSpread && styles.spread, style]} />;
+}
+
+interface GridProps {
+  columnCount: number;
+  children: ReactNode;
+}
+
+/** Cells of equal width. A child with `flexGrow: 1` fills the height of its row. */
+export function Grid({ columnCount, children }: GridProps): ReactElement {
+  return (
+    <Column>
+      {chunk(Children.toArray(children), columnCount).map((cells, rowIndex) => (
+        <Row key={rowIndex} style={styles.gridRow}>
+          {range(columnCount).map((columnIndex) => (
+            <View key={columnIndex} style={styles.flexible}>
+              {cells[columnIndex]}
+            </View>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: SPACE.x1 },
+  gridRow: { alignItems: 'stretch' },
+});

@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { getSettings, settingsStore, type Settings } from '../store/settingsStore';
+
+export function useSettings(): Settings {
+  return useStore(settingsStore, getSettings);
+}

@@ -1,0 +1,6 @@
+import type { RouteGroup } from '../../types/navigation.types';
+import type { MonitorParams } from '../../types/routes/monitor.types';
+
+export const monitorRoutes: RouteGroup<MonitorParams> = {
+  screens: {},
+};

@@ -1,0 +1,6 @@
+import type { RouteGroup } from '../../types/navigation.types';
+import type { ReportParams } from '../../types/routes/report.types';
+
+export const reportRoutes: RouteGroup<ReportParams> = {
+  screens: {},
+};

@@ -1,0 +1,6 @@
+import type { RouteGroup } from '../../types/navigation.types';
+import type { SupportParams } from '../../types/routes/support.types';
+
+export const supportRoutes: RouteGroup<SupportParams> = {
+  screens: {},
+};

@@ -1,0 +1,89 @@
+import { WIZARD_PAGES } from '../constants/wizard';
+import { createDraftJob } from '../domain/jobs/draftJob';
+import { applyJobEvent, isJobCommissioned, type JobEvent } from '../domain/jobs/jobStateMachine';
+import { createId } from '../services/crypto.service';
+import { installationSchema, type Installation, type WizardPage } from '../types/job.types';
+import { requestConfirmation } from './dialogStore';
+import { getRecordSession, loadRecords } from './records/recordSession';
+import { createRecordStore, listRecordStores } from './records/recordStore';
+import { runTransaction, saveRecord, type Transaction } from './records/transaction';
+
+/** `state` and `setupRevision` change only through events. */
+export type JobChanges = Partial<Omit<Installation, 'id' | 'userId' | 'state' | 'setupRevision'>>;
+
+export const jobStore = createRecordStore({
+  name: 'installation',
+  version: 1,
+  schema: installationSchema,
+  scope: 'account',
+});
+
+export async function createJob(): Promise<Installation> {
+  const job = createDraftJob({
+    id: createId(),
+    userId: getRecordSession().userId,
+    nowMs: Date.now(),
+  });
+  await saveRecord(jobStore, job.id, job);
+  return job;
+}
+
+/** Loads the job's record from every `job` store. The navigator calls it for each job screen. */
+export async function loadJobRecords(installationId: string): Promise<void> {
+  const { loadedJobIds } = getRecordSession();
+  await Promise.all(listRecordStores('job').map((store) => loadRecords(store, [installationId])));
+  loadedJobIds.add(installationId);
+}
+
+export function isJobLoaded(installationId: string): boolean {
+  return getRecordSession().loadedJobIds.has(installationId);
+}
+
+/** Applies `changes`, then `events`, in the same transaction as the caller's own records. */
+export function stageJobUpdate(
+  transaction: Transaction,
+  installationId: string,
+  changes: JobChanges,
+  events: readonly JobEvent[] = [],
+): Installation {
+  const job = transaction.getRecord(jobStore, installationId);
+  if (!job) {
+    throw new Error(`No job has installationId ${installationId}`);
+  }
+  const updatedJob = events.reduce(applyJobEvent, { ...job, ...changes, updatedAt: Date.now() });
+  transaction.putRecord(jobStore, installationId, updatedJob);
+  return updatedJob;
+}
+
+export function updateJob(
+  installationId: string,
+  changes: JobChanges,
+  events: readonly JobEvent[] = [],
+): Promise<Installation> {
+  return runTransaction((transaction) =>
+    stageJobUpdate(transaction, installationId, changes, events),
+  );
+}
+
+/** Viewing a page is not an edit, so `updatedAt` is kept. */
+export function saveCurrentPage(installationId: string, currentPage: WizardPage): Promise<void> {
+  return runTransaction((transaction) => {
+    const job = transaction.getRecord(jobStore, installationId);
+    if (job && job.currentPage !== currentPage) {
+      const currentStep = WIZARD_PAGES[currentPage].step;
+      transaction.putRecord(jobStore, installationId, { ...job, currentPage, currentStep });
+    }
+  });
+}
+
+/** Call before an edit that dispatches `setupChanged`. `subject` is, for example, "the zones". */
+export async function confirmSetupChange(job: Installation, subject: string): Promise<boolean> {
+  return (
+    !isJobCommissioned(job) ||
+    requestConfirmation({
+      title: 'Commission again?',
+      message: `Changing ${subject} returns this job to commissioning. Reports that you already generated are kept.`,
+      confirmLabel: 'Change and commission again',
+    })
+  );
+}

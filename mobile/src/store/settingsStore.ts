@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { createRecordStore, getRecord } from './records/recordStore';
+import { updateRecord } from './records/transaction';
+
+const SETTINGS_ID = 'current';
+
+const settingsSchema = z.object({
+  statsIntervalSec: z.literal([10, 30, 60, 300]),
+  theme: z.enum(['system', 'daylight', 'night']),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+const DEFAULT_SETTINGS: Settings = { statsIntervalSec: 10, theme: 'system' };
+
+export const settingsStore = createRecordStore({
+  name: 'settings',
+  version: 1,
+  schema: settingsSchema,
+  scope: 'account',
+});
+
+export function getSettings(): Settings {
+  return getRecord(settingsStore, SETTINGS_ID) ?? DEFAULT_SETTINGS;
+}
+
+export async function updateSettings(changes: Partial<Settings>): Promise<void> {
+  await updateRecord(settingsStore, SETTINGS_ID, (settings = DEFAULT_SETTINGS) => ({
+    ...settings,
+    ...changes,
+  }));
+}

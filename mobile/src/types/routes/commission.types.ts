@@ -1,0 +1,6 @@
+import type { JobParam } from './jobs.types';
+
+export type CommissionParams = {
+  Ephemeris: JobParam;
+  Commissioning: JobParam;
+};

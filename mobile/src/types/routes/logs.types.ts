@@ -1,0 +1,3 @@
+export type LogsParams = {
+  Logs: undefined;
+};

@@ -1,0 +1,6 @@
+import type { JobParam } from './jobs.types';
+
+export type ReportParams = {
+  Report: JobParam;
+  PdfViewer: { title: string; uri: string; fileName: string };
+};

@@ -1,0 +1,5 @@
+import type { SkyTarget } from './sky.types';
+
+export type SweepParams = {
+  Sweep: SkyTarget;
+};
