@@ -13,7 +13,6 @@ export interface BackgroundProcess {
 
 interface BackgroundProcessOptions extends Pick<SpawnOptions, 'cwd' | 'env'> {
   readyPattern: RegExp;
-  onOutput?: (text: string) => void;
   /** Cancels the start-up. It has no effect once the process is ready. */
   signal?: AbortSignal;
 }
@@ -43,7 +42,7 @@ export async function runCommand(
 export function startBackgroundProcess(
   command: string,
   args: string[],
-  { readyPattern, onOutput, signal, ...options }: BackgroundProcessOptions,
+  { readyPattern, signal, ...options }: BackgroundProcessOptions,
 ): Promise<BackgroundProcess> {
   signal?.throwIfAborted();
   // Detached, so that Ctrl-C reaches it once, through stop(). A second SIGINT skips its clean-up.
@@ -62,7 +61,6 @@ export function startBackgroundProcess(
   return new Promise((resolve, reject) => {
     function handleOutput(text: string): void {
       output = (output + text).slice(-RETAINED_OUTPUT_LENGTH);
-      onOutput?.(text);
       if (readyPattern.test(output)) {
         signal?.removeEventListener('abort', stop);
         resolve({ exited, stop });

@@ -1,7 +1,7 @@
 import type { Browser } from '@playwright/test';
 import express, { type RequestHandler, type Router } from 'express';
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { fetchEmulatorHosts, PROJECT_ID } from '../../test/emulators/emulatorHosts';
@@ -20,9 +20,8 @@ interface DevServerOptions {
   getPrintBrowser: () => Promise<Browser>;
 }
 
-export interface DevServer {
+interface DevServer {
   url: string;
-  httpServer: Server;
   stop(): Promise<void>;
 }
 
@@ -62,7 +61,6 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   await once(httpServer.listen(options.port, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
-    httpServer,
     async stop() {
       httpServer.close();
       httpServer.closeAllConnections();

@@ -18,6 +18,8 @@ const HOST = '127.0.0.1';
 interface EmulatorOptions {
   /** Accounts and documents are imported from this directory, and exported to it on stop. */
   dataDirectory?: string;
+  /** A free port by default. */
+  functionsPort?: number;
   signal?: AbortSignal;
 }
 
@@ -26,13 +28,13 @@ interface RunningEmulators extends BackgroundProcess {
 }
 
 /** Writes firebase.json plus a free loopback port for each emulator. Returns the hub's host. */
-async function writeEmulatorConfig(configPath: string): Promise<string> {
+async function writeEmulatorConfig(configPath: string, functionsPort?: number): Promise<string> {
   const findPort = (): Promise<number> => getPort({ host: HOST });
   const listeners = {
     hub: { port: await findPort() },
     auth: { port: await findPort() },
     firestore: { port: await findPort(), websocketPort: await findPort() },
-    functions: { port: await findPort() },
+    functions: { port: functionsPort ?? (await findPort()) },
     logging: { port: await findPort() },
     eventarc: { port: await findPort() },
     tasks: { port: await findPort() },
@@ -55,6 +57,7 @@ async function buildServer(): Promise<void> {
 /** Builds the server, then starts the Auth, Firestore and Functions emulators on free ports. */
 export async function startEmulators({
   dataDirectory,
+  functionsPort,
   signal,
 }: EmulatorOptions = {}): Promise<RunningEmulators> {
   requireCommand('java', '-version', 'Install Java 21: the Firestore emulator needs it.');
@@ -64,7 +67,7 @@ export async function startEmulators({
   const workingDirectory = await mkdtemp(path.join(tmpdir(), 'emulators-'));
   // The CLI refuses a rules file outside the directory of its config, so the config is in the root.
   const configPath = resolveProjectPath(`.${path.basename(workingDirectory)}.json`);
-  const hub = await writeEmulatorConfig(configPath);
+  const hub = await writeEmulatorConfig(configPath, functionsPort);
   const args = ['emulators:start', '--only', 'auth,firestore,functions'];
   args.push('--project', PROJECT_ID, '--config', configPath);
   if (dataDirectory) {

@@ -1,0 +1,64 @@
+import { createApp } from '@boresight/mobile/src/createApp';
+import type { AppPorts } from '@boresight/mobile/src/types/ports.types';
+import { prepareZXingModule } from 'barcode-detector';
+import { registerRootComponent } from 'expo';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+import { DEV_API_PATHS, type DevConfig } from './devApi';
+import { useDeviceStore } from './device/deviceStore';
+import { simulateCamera } from './device/simulatedCamera';
+import { simulateDisk } from './device/simulatedDisk';
+import { simulateNetwork } from './device/simulatedNetwork';
+import { simulatePermissions } from './device/simulatedPermissions';
+import { simulatePosition } from './device/simulatedPosition';
+import { browserFiles } from './ports/browserFiles';
+import { BrowserPdfView } from './ports/BrowserPdfView';
+import { browserPrinter } from './ports/browserPrinter';
+import { browserKeychain, browserMediaStore, browserRecordFiles } from './ports/browserStorage';
+import { browserSystem } from './ports/browserSystem';
+import { browserWifi } from './ports/browserWifi';
+import { createEmulatorClients } from './ports/emulatorClients';
+
+const MIGRATION_NOTICE = 'Finish your open jobs here, then install the new version.';
+
+function createBrowserPorts(devConfig: DevConfig): AppPorts {
+  return {
+    config: {
+      terminalAddress: devConfig.terminalAddress,
+      migrationNotice: useDeviceStore.getState().hasMigrationNotice ? MIGRATION_NOTICE : null,
+    },
+    firebase: createEmulatorClients(devConfig),
+    files: browserFiles,
+    keychain: browserKeychain,
+    mediaStore: browserMediaStore,
+    printer: browserPrinter,
+    recordFiles: browserRecordFiles,
+    sensors: {
+      rotationConvention: 'android',
+      watchRotation: async () => null,
+      watchCompass: async () => null,
+    },
+    system: browserSystem,
+    views: { PdfView: BrowserPdfView, SkyCameraView: () => null },
+    wifi: browserWifi,
+  };
+}
+
+/** Turns this page into a simulated phone, and starts the app on it. */
+export function startApp(devConfig: DevConfig): void {
+  simulateNetwork(Object.values(devConfig.emulatorHosts));
+  simulateDisk();
+  simulatePermissions();
+  simulatePosition();
+  simulateCamera();
+  // expo-camera's barcode reader would otherwise come from a CDN.
+  prepareZXingModule({ overrides: { locateFile: () => DEV_API_PATHS.barcodeReader } });
+
+  const ports = createBrowserPorts(devConfig);
+  window.appBridge = {
+    ports,
+    async signIn({ email, password }) {
+      await signInWithEmailAndPassword(ports.firebase.auth, email, password);
+    },
+  };
+  registerRootComponent(createApp(ports));
+}
