@@ -1,0 +1,31 @@
+import { UserFacingError } from '../domain/errors';
+import type { PageLayout } from '../types/ports.types';
+import { getPorts } from './ports.service';
+
+export const PDF_MIME = 'application/pdf';
+
+const PRINT_TIMEOUT_MS = 60_000;
+
+/** The phone's printer can hang without an error, so the call has a timeout. */
+export async function printPdf(markup: string, layout: PageLayout): Promise<Uint8Array> {
+  const { printer, files } = getPorts();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    const message = 'The phone took too long to build the PDF. Close other apps, then try again.';
+    timer = setTimeout(() => reject(new UserFacingError(message)), PRINT_TIMEOUT_MS);
+  });
+  try {
+    return await files.readBytes(
+      await Promise.race([printer.printToFile(markup, layout), timeout]),
+    );
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Shares a cache copy, because the recipient sees the name of the file on disk. */
+export async function sharePdfFile(uri: string, fileName: string): Promise<void> {
+  const { files, system } = getPorts();
+  const namedUri = await files.writeCacheFile(fileName, await files.readBytes(uri), PDF_MIME);
+  await system.shareFile(namedUri, PDF_MIME);
+}
