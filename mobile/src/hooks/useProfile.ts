@@ -1,0 +1,7 @@
+import type { ProfileFields } from '@boresight/shared/cloudApi';
+import { useStore } from 'zustand';
+import { getProfile, profileStore } from '../store/profileStore';
+
+export function useProfile(): ProfileFields {
+  return useStore(profileStore, getProfile);
+}
