@@ -1,8 +1,8 @@
 import { createApp } from '@boresight/mobile/src/createApp';
+import { signIn } from '@boresight/mobile/src/store/accountStore';
 import type { AppPorts } from '@boresight/mobile/src/types/ports.types';
 import { prepareZXingModule } from 'barcode-detector';
 import { registerRootComponent } from 'expo';
-import { signInWithEmailAndPassword } from 'firebase/auth';
 import { DEV_API_PATHS, type DevConfig } from './devApi';
 import { useDeviceStore } from './device/deviceStore';
 import { simulateCamera } from './device/simulatedCamera';
@@ -54,11 +54,6 @@ export function startApp(devConfig: DevConfig): void {
   prepareZXingModule({ overrides: { locateFile: () => DEV_API_PATHS.barcodeReader } });
 
   const ports = createBrowserPorts(devConfig);
-  window.appBridge = {
-    ports,
-    async signIn({ email, password }) {
-      await signInWithEmailAndPassword(ports.firebase.auth, email, password);
-    },
-  };
+  window.appBridge = { ports, signIn };
   registerRootComponent(createApp(ports));
 }
