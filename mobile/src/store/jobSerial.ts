@@ -1,0 +1,29 @@
+import { haveSerialsChanged, type JobSerials } from '../domain/jobs/serials';
+import type { Installation } from '../types/job.types';
+import type { ValueSource } from '../types/reading.types';
+import { confirmSetupChange, stageJobUpdate } from './jobStore';
+import { runTransaction } from './records/transaction';
+
+/**
+ * Changes the job and its linked records in one transaction. Resolves to false when the user
+ * declines to commission again.
+ */
+export async function changeJobSerials(
+  job: Installation,
+  serials: JobSerials,
+  serialSource: ValueSource,
+): Promise<boolean> {
+  if (!haveSerialsChanged(job, serials)) {
+    return true;
+  }
+  if (!(await confirmSetupChange(job, 'the serial number'))) {
+    return false;
+  }
+  await runTransaction((transaction) => {
+    stageJobUpdate(transaction, job.id, { ...serials, serialSource }, [
+      'setupChanged',
+      'preparationEdited',
+    ]);
+  });
+  return true;
+}
