@@ -11,5 +11,6 @@ export type TroubleshootingEntry =
 export type SupportParams = {
   Support: undefined;
   Guide: { guideId: GuideId };
-  Troubleshooting: TroubleshootingEntry | undefined;
+  /** `jobId` names the installation that recovery actions apply to. */
+  Troubleshooting: (TroubleshootingEntry & { jobId?: string }) | undefined;
 };
