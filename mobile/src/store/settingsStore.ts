@@ -7,10 +7,12 @@ const SETTINGS_ID = 'current';
 const settingsSchema = z.object({
   statsIntervalSec: z.literal([10, 30, 60, 300]),
   theme: z.enum(['system', 'daylight', 'night']),
+  /** The terminal to reconnect to at start. */
+  lastTerminalId: z.string().nullable(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-const DEFAULT_SETTINGS: Settings = { statsIntervalSec: 10, theme: 'system' };
+const DEFAULT_SETTINGS: Settings = { statsIntervalSec: 10, theme: 'system', lastTerminalId: null };
 
 export const settingsStore = createRecordStore({
   name: 'settings',

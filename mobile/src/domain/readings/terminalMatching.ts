@@ -1,0 +1,41 @@
+import type { Installation } from '../../types/job.types';
+import type { TerminalRecord } from '../../types/link.types';
+import { findJobInProgress, findLatestJob } from '../jobs/jobQueries';
+
+const MAX_VISIT_GAP_MS = 15 * 60_000;
+
+/** A serial that is not reported contradicts nothing. */
+export function isOtherSerial(
+  reportedSerial: string | null,
+  expectedSerial: string | null,
+): boolean {
+  return reportedSerial !== null && reportedSerial !== expectedSerial;
+}
+
+/** A terminal that reports no serial is taken to belong to the job in progress. */
+export function findTerminalJob(
+  jobs: readonly Installation[],
+  serial: string | null,
+): Installation | undefined {
+  return serial === null
+    ? findJobInProgress(jobs)
+    : findLatestJob(jobs, (job) => job.terminalSerial === serial);
+}
+
+/**
+ * Terminals share one default address. Without a serial, a connection continues a record only on
+ * the same network and within one site visit.
+ */
+export function isSameTerminal(
+  record: TerminalRecord,
+  sighting: Pick<TerminalRecord, 'serial' | 'ipAddress' | 'ssid' | 'lastSeen'>,
+): boolean {
+  if (record.serial !== null || sighting.serial !== null) {
+    return record.serial === sighting.serial;
+  }
+  return (
+    record.ipAddress === sighting.ipAddress &&
+    record.ssid === sighting.ssid &&
+    Math.abs(sighting.lastSeen - record.lastSeen) < MAX_VISIT_GAP_MS
+  );
+}

@@ -1,0 +1,37 @@
+import { DEFAULT_LEVEL_TARGET } from '../domain/readings/levelRule';
+import { alignmentSchema, type Alignment } from '../types/alignment.types';
+import { stageJobUpdate } from './jobStore';
+import { createRecordStore, getRecord } from './records/recordStore';
+import { runTransaction } from './records/transaction';
+
+const DEFAULT_ALIGNMENT: Alignment = {
+  target: DEFAULT_LEVEL_TARGET,
+  level: null,
+  heading: null,
+  measuredAt: null,
+  lteVerdict: 'notMeasured',
+  lteCheckedAt: null,
+};
+
+export const alignmentStore = createRecordStore({
+  name: 'alignment',
+  version: 1,
+  schema: alignmentSchema,
+  scope: 'job',
+});
+
+/** The job's records must be loaded. A job with no record has the defaults. */
+export function getAlignment(installationId: string): Alignment {
+  return getRecord(alignmentStore, installationId) ?? DEFAULT_ALIGNMENT;
+}
+
+export function updateAlignment(
+  installationId: string,
+  changes: Partial<Alignment>,
+): Promise<void> {
+  return runTransaction((transaction) => {
+    const alignment = { ...getAlignment(installationId), ...changes };
+    transaction.putRecord(alignmentStore, installationId, alignment);
+    stageJobUpdate(transaction, installationId, {});
+  });
+}

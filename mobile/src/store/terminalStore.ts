@@ -1,0 +1,168 @@
+import { noop } from 'es-toolkit';
+import { create } from 'zustand';
+import { getUserMessage } from '../domain/errors';
+import {
+  applyPollFailure,
+  applyPollSuccess,
+  CONNECTED_LINK,
+} from '../domain/readings/linkStateMachine';
+import { createReading } from '../domain/readings/onlineRule';
+import { getPollDelayMs } from '../domain/readings/pollSchedule';
+import { findTerminalJob, isOtherSerial } from '../domain/readings/terminalMatching';
+import { isAppInForeground } from '../services/appEvents.service';
+import { createPoller, type Poller } from '../services/poller.service';
+import type { TerminalConnection } from '../services/terminal/detect.service';
+import { hasErrorCode } from '../services/terminal/terminalError';
+import type { Link, LinkError } from '../types/link.types';
+import type { Unsubscribe } from '../types/ports.types';
+import type { Reading, TerminalStatus } from '../types/reading.types';
+import type { TerminalDriver, TerminalIdentity } from '../types/terminal.types';
+import { jobStore } from './jobStore';
+import { recordReading } from './readingHistoryStore';
+import { listRecords } from './records/recordStore';
+import { getSettings } from './settingsStore';
+
+const MAX_LINK_ERROR_COUNT = 20;
+
+/** `driver`, `identity` and `reading` outlive a lost link. */
+interface TerminalState extends Link {
+  driver: TerminalDriver | null;
+  identity: TerminalIdentity | null;
+  reading: Reading | null;
+  /** In the `otherTerminal` state, the serial that responds, if it reports one. */
+  otherSerial: string | null;
+  /** Failed polls and connection attempts, oldest first. */
+  linkErrors: readonly LinkError[];
+}
+
+export const useTerminalStore = create<TerminalState>(() => ({
+  linkState: 'disconnected',
+  failureCount: 0,
+  expectedOutage: null,
+  driver: null,
+  identity: null,
+  reading: null,
+  otherSerial: null,
+  linkErrors: [],
+}));
+
+let poller: Poller | null = null;
+const fastPollingRequests = new Set<symbol>();
+
+/** The latest reading while the link is up, otherwise null. */
+export function selectLiveReading({ linkState, reading }: TerminalState): Reading | null {
+  return linkState === 'connected' ? reading : null;
+}
+
+/** The driver while the link is up, otherwise null. */
+export function selectLiveDriver({ linkState, driver }: TerminalState): TerminalDriver | null {
+  return linkState === 'connected' ? driver : null;
+}
+
+export function subscribeToReadings(listener: (reading: Reading) => void): Unsubscribe {
+  return useTerminalStore.subscribe(({ reading }, previousState) => {
+    if (reading && reading !== previousState.reading) {
+      listener(reading);
+    }
+  });
+}
+
+export function pollNow(): void {
+  if (isAppInForeground()) {
+    poller?.pollNow();
+  }
+}
+
+/** Failures from before the pause do not count towards a loss. `pollNow` resumes. */
+export function pausePolling(): void {
+  poller?.stopPolling();
+  useTerminalStore.setState({ failureCount: 0 });
+}
+
+/** Polls each second until every caller has released its request. */
+export function requestFastPolling(): Unsubscribe {
+  const request = Symbol('fastPollingRequest');
+  fastPollingRequests.add(request);
+  pollNow();
+  return () => void fastPollingRequests.delete(request);
+}
+
+export function recordLinkError(error: unknown): void {
+  const linkError = { at: Date.now(), message: getUserMessage(error) };
+  useTerminalStore.setState(({ linkErrors }) => ({
+    linkErrors: [...linkErrors, linkError].slice(-MAX_LINK_ERROR_COUNT),
+  }));
+}
+
+/** On failure the identity from the time of connection stays. */
+export function refreshIdentity(): void {
+  const driver = selectLiveDriver(useTerminalStore.getState());
+  driver?.getIdentity().then((identity) => {
+    const state = useTerminalStore.getState();
+    if (state.driver === driver && state.identity?.serial === identity.serial) {
+      useTerminalStore.setState({ identity });
+    }
+  }, noop);
+}
+
+function reportOtherTerminal(otherSerial: string | null): void {
+  useTerminalStore.setState({ linkState: 'otherTerminal', failureCount: 0, otherSerial });
+}
+
+function handleStatus(status: TerminalStatus): void {
+  const state = useTerminalStore.getState();
+  const serial = state.identity?.serial ?? null;
+  if (isOtherSerial(status.terminalSerial, serial)) {
+    reportOtherTerminal(status.terminalSerial);
+    return;
+  }
+  const antennaType =
+    state.identity?.antennaType ??
+    findTerminalJob(listRecords(jobStore), serial)?.antenna?.antennaType;
+  const reading = createReading(status, antennaType ?? null, Date.now());
+  useTerminalStore.setState({ ...applyPollSuccess(state, reading.bootId, reading.at), reading });
+  void recordReading(reading);
+  if (state.reading && state.reading.bootId !== reading.bootId) {
+    // A reboot can activate new software.
+    refreshIdentity();
+  }
+}
+
+function handlePollError(error: unknown): void {
+  if (hasErrorCode(error, 'notFound')) {
+    // The device that responded does not know this driver's status path.
+    reportOtherTerminal(null);
+    return;
+  }
+  recordLinkError(error);
+  useTerminalStore.setState((state) => applyPollFailure(state, Date.now()));
+}
+
+function getNextPollDelayMs(): number {
+  const { linkState, failureCount, reading } = useTerminalStore.getState();
+  return getPollDelayMs({
+    linkState,
+    failureCount,
+    offlineReason: reading?.offlineReason ?? null,
+    isFastPolling: fastPollingRequests.size > 0,
+    statsIntervalSec: getSettings().statsIntervalSec,
+  });
+}
+
+export function startMonitoring({ driver, identity }: TerminalConnection): void {
+  poller?.stopPolling();
+  poller = createPoller({
+    fetchResult: () => driver.getStatus(),
+    onResult: handleStatus,
+    onError: handlePollError,
+    getDelayMs: getNextPollDelayMs,
+  });
+  useTerminalStore.setState({ ...CONNECTED_LINK, driver, identity, reading: null });
+  pollNow();
+}
+
+export function stopMonitoring(): void {
+  poller?.stopPolling();
+  poller = null;
+  useTerminalStore.setState(useTerminalStore.getInitialState());
+}
