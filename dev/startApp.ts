@@ -17,6 +17,8 @@ import { browserKeychain, browserMediaStore, browserRecordFiles } from './ports/
 import { browserSystem } from './ports/browserSystem';
 import { browserWifi } from './ports/browserWifi';
 import { createEmulatorClients } from './ports/emulatorClients';
+import { simulatedSensors } from './sky/simulatedSensors';
+import { SimulatedSkyView } from './sky/SimulatedSkyView';
 
 const MIGRATION_NOTICE = 'Finish your open jobs here, then install the new version.';
 
@@ -32,13 +34,9 @@ function createBrowserPorts(devConfig: DevConfig): AppPorts {
     mediaStore: browserMediaStore,
     printer: browserPrinter,
     recordFiles: browserRecordFiles,
-    sensors: {
-      rotationConvention: 'android',
-      watchRotation: async () => null,
-      watchCompass: async () => null,
-    },
+    sensors: simulatedSensors,
     system: browserSystem,
-    views: { PdfView: BrowserPdfView, SkyCameraView: () => null },
+    views: { PdfView: BrowserPdfView, SkyCameraView: SimulatedSkyView },
     wifi: browserWifi,
   };
 }

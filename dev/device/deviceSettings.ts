@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DEV_API_PATHS } from '../devApi';
+import { sensorSettingsSchema } from '../sky/sensorSettings';
 
 export const DEVICE_SETTINGS_KEY = 'simulated-device';
 
@@ -21,6 +22,7 @@ export const deviceSettingsSchema = z.object({
     .object({ latitude: z.number(), longitude: z.number() })
     .nullable()
     .catch({ latitude: 42.36, longitude: -71.06 }),
+  ...sensorSettingsSchema.shape,
   isDiskFull: z.boolean().catch(false),
   /** Read once at start-up, like the build's configuration. */
   hasMigrationNotice: z.boolean().catch(false),

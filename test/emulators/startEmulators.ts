@@ -27,14 +27,17 @@ interface RunningEmulators extends BackgroundProcess {
   hosts: EmulatorHosts;
 }
 
+function findPort(): Promise<number> {
+  return getPort({ host: HOST });
+}
+
 /** Writes firebase.json plus a free loopback port for each emulator. Returns the hub's host. */
-async function writeEmulatorConfig(configPath: string, functionsPort?: number): Promise<string> {
-  const findPort = (): Promise<number> => getPort({ host: HOST });
+async function writeEmulatorConfig(configPath: string, functionsPort: number): Promise<string> {
   const listeners = {
     hub: { port: await findPort() },
     auth: { port: await findPort() },
     firestore: { port: await findPort(), websocketPort: await findPort() },
-    functions: { port: functionsPort ?? (await findPort()) },
+    functions: { port: functionsPort },
     logging: { port: await findPort() },
     eventarc: { port: await findPort() },
     tasks: { port: await findPort() },
@@ -57,8 +60,8 @@ async function buildServer(): Promise<void> {
 /** Builds the server, then starts the Auth, Firestore and Functions emulators on free ports. */
 export async function startEmulators({
   dataDirectory,
-  functionsPort,
   signal,
+  ...options
 }: EmulatorOptions = {}): Promise<RunningEmulators> {
   requireCommand('java', '-version', 'Install Java 21: the Firestore emulator needs it.');
   requireCommand('firebase', '--version', 'Install it with "npm install -g firebase-tools".');
@@ -67,6 +70,7 @@ export async function startEmulators({
   const workingDirectory = await mkdtemp(path.join(tmpdir(), 'emulators-'));
   // The CLI refuses a rules file outside the directory of its config, so the config is in the root.
   const configPath = resolveProjectPath(`.${path.basename(workingDirectory)}.json`);
+  const functionsPort = options.functionsPort ?? (await findPort());
   const hub = await writeEmulatorConfig(configPath, functionsPort);
   const args = ['emulators:start', '--only', 'auth,firestore,functions'];
   args.push('--project', PROJECT_ID, '--config', configPath);
@@ -89,6 +93,9 @@ export async function startEmulators({
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         METADATA_SERVER_DETECTION: 'none',
         NO_UPDATE_NOTIFIER: '1',
+        // The server's own settings, which the functions inherit.
+        REPORT_LINK_BASE_URL: `http://${HOST}:${functionsPort}/${PROJECT_ID}/us-central1/downloadReport`,
+        ROLE_ADMIN_UIDS: 'role-admin',
       },
       readyPattern: /All emulators ready/,
       signal,
