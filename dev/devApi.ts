@@ -42,3 +42,14 @@ export async function fetchDevApi(path: string, jsonBody?: object): Promise<Resp
   }
   return response;
 }
+
+export interface SampleFile {
+  /** Its content is at `DEV_API_PATHS.samples/name`. */
+  name: string;
+  description: string;
+  kind: 'document' | 'photo';
+}
+
+export function getSamplePath({ name }: SampleFile): string {
+  return `${DEV_API_PATHS.samples}/${name}`;
+}

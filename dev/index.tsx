@@ -1,10 +1,14 @@
 import '@expo/metro-runtime';
-import { DEV_API_PATHS, fetchDevApi, type DevConfig } from './devApi';
+import { registerRootComponent } from 'expo';
+import { APP_PATH, DEV_API_PATHS, fetchDevApi, type DevConfig, type SampleFile } from './devApi';
+import { DevPage } from './panel/DevPage';
 import { startApp } from './startApp';
 
-async function startPage(): Promise<void> {
-  const devConfig: DevConfig = await (await fetchDevApi(DEV_API_PATHS.config)).json();
-  startApp(devConfig);
+async function startDevPage({ terminalAddress }: DevConfig): Promise<void> {
+  const samples: SampleFile[] = await (await fetchDevApi(DEV_API_PATHS.samples)).json();
+  registerRootComponent(() => <DevPage terminalAddress={terminalAddress} samples={samples} />);
 }
 
-void startPage();
+void fetchDevApi(DEV_API_PATHS.config)
+  .then((response) => response.json())
+  .then(location.pathname === APP_PATH ? startApp : startDevPage);

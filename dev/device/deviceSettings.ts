@@ -1,8 +1,14 @@
 import { z } from 'zod';
 import { DEV_API_PATHS } from '../devApi';
 import { sensorSettingsSchema } from '../sky/sensorSettings';
+import { DEFAULT_TERMINAL_CONTROLS } from '../terminal/controls';
 
 export const DEVICE_SETTINGS_KEY = 'simulated-device';
+
+export const DEFAULT_POSITION = {
+  latitude: DEFAULT_TERMINAL_CONTROLS.position.latitudeDeg,
+  longitude: DEFAULT_TERMINAL_CONTROLS.position.longitudeDeg,
+};
 
 /** `prompt` is a permission that has not been requested yet, and is granted on request. */
 const permissionSchema = z.enum(['granted', 'prompt', 'denied']).catch('granted');
@@ -21,7 +27,7 @@ export const deviceSettingsSchema = z.object({
   position: z
     .object({ latitude: z.number(), longitude: z.number() })
     .nullable()
-    .catch({ latitude: 42.36, longitude: -71.06 }),
+    .catch(DEFAULT_POSITION),
   ...sensorSettingsSchema.shape,
   isDiskFull: z.boolean().catch(false),
   /** Read once at start-up, like the build's configuration. */

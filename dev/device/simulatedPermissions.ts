@@ -15,7 +15,22 @@ export function requestPermission(setting: PermissionSetting): boolean {
   return useDeviceStore.getState()[setting] === 'granted';
 }
 
+/** A permission changes in the phone's Settings, so the app goes to the background and returns. */
+function simulateSettingsVisit(): void {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  Reflect.deleteProperty(document, 'visibilityState');
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 export function simulatePermissions(): void {
+  useDeviceStore.subscribe((current, previous) => {
+    const settings = Object.values(SETTING_BY_PERMISSION_NAME);
+    if (settings.some((name) => previous[name] !== 'prompt' && previous[name] !== current[name])) {
+      simulateSettingsVisit();
+    }
+  });
+
   const queryBrowser = navigator.permissions.query.bind(navigator.permissions);
   navigator.permissions.query = async ({ name }) => {
     const setting = SETTING_BY_PERMISSION_NAME[name];

@@ -7,15 +7,16 @@ function dispatchSystemRequest(detail: SystemRequest): void {
   window.parent.dispatchEvent(new CustomEvent('systemrequest', { detail }));
 }
 
+export function downloadFile(url: string, fileName = ''): void {
+  Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
+}
+
 export const browserSystem: SystemActions = {
   async shareFile(uri) {
     if (new URL(uri, location.href).origin !== location.origin) {
       throw new Error(`shareFile() accepts only local files, received ${uri}`);
     }
-    const link = document.createElement('a');
-    link.href = uri;
-    link.download = getCacheFileName(uri) ?? '';
-    link.click();
+    downloadFile(uri, getCacheFileName(uri));
   },
   shareText: async (text) => dispatchSystemRequest({ kind: 'shareText', text }),
   openAppSettings: async () => dispatchSystemRequest({ kind: 'openAppSettings' }),

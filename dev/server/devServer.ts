@@ -9,6 +9,7 @@ import { DEV_API_PATHS, type DevConfig, type PrintRequest } from '../devApi';
 import { drawSerialLabel } from '../samples/serialLabel';
 import type { TerminalStandIn } from '../terminal/standIn';
 import { printHtmlToPdf } from './chromium';
+import { createSampleRouter } from './sampleRoutes';
 
 const MAX_PRINT_REQUEST_SIZE = '64mb';
 
@@ -52,6 +53,7 @@ function createDevApi({ terminal, getPrintBrowser }: DevServerOptions): Router {
       const readerPath = require.resolve('zxing-wasm/reader/zxing_reader.wasm');
       response.sendFile(readerPath, { dotfiles: 'allow' });
     })
+    .use(createSampleRouter(getPrintBrowser))
     .use(DEV_API_PATHS.pdfReader, express.static(pdfReaderDirectory));
 }
 
