@@ -1,0 +1,52 @@
+import type { GeoPosition } from '@boresight/shared/equipment';
+import type { Sector } from '@boresight/shared/sector';
+import { round } from 'es-toolkit';
+import type { AzimuthRange, NorthReference } from '../../types/blockage.types';
+import { formatDegrees, formatPercent } from '../format/units';
+import { getRangeCenterDeg, isFullCircle } from './azimuthRanges';
+
+export const NORTH_LABELS: Record<NorthReference, string> = {
+  true: 'True north',
+  magnetic: 'Magnetic north',
+};
+
+const COMPASS_POINTS = [
+  'North',
+  'North-east',
+  'East',
+  'South-east',
+  'South',
+  'South-west',
+  'West',
+  'North-west',
+];
+
+export function formatRangeDirection(range: AzimuthRange): string {
+  const pointIndex = Math.round(getRangeCenterDeg(range) / 45) % COMPASS_POINTS.length;
+  return isFullCircle(range) ? 'All around' : (COMPASS_POINTS[pointIndex] as string);
+}
+
+/** For example `350°–20°, up to 30°`. */
+export function formatSector({ azStartDeg, azEndDeg, elMaxDeg }: Sector): string {
+  return `${round(azStartDeg, 1)}°–${round(azEndDeg, 1)}°, up to ${round(elMaxDeg, 1)}°`;
+}
+
+/** A loss that is not zero never prints as zero. */
+export function formatMinutes(minutes: number): string {
+  if (minutes > 0 && minutes < 1) {
+    return '<1 min';
+  }
+  const wholeMinutes = Math.round(minutes);
+  return wholeMinutes < 100 ? `${wholeMinutes} min` : `${round(minutes / 60, 1)} h`;
+}
+
+/** A share that is not zero never prints as zero. */
+export function formatTimeShare(timeBlockedPct: number): string {
+  return timeBlockedPct > 0 && timeBlockedPct < 0.1 ? '<0.1%' : formatPercent(timeBlockedPct);
+}
+
+export function formatPosition({ latitudeDeg, longitudeDeg }: GeoPosition): string {
+  const latitude = `${formatDegrees(Math.abs(latitudeDeg), 4)} ${latitudeDeg < 0 ? 'S' : 'N'}`;
+  const longitude = `${formatDegrees(Math.abs(longitudeDeg), 4)} ${longitudeDeg < 0 ? 'W' : 'E'}`;
+  return `${latitude}, ${longitude}`;
+}

@@ -1,0 +1,63 @@
+import type { AzimuthRange } from '../../types/blockage.types';
+import type { StateAppearance } from '../../types/theme.types';
+import type { Forecast } from './forecast';
+
+export interface Verdict extends StateAppearance {
+  advice: string;
+}
+
+/** Upper limits of `timeBlockedPct`. They are ours, not an operator's or a maker's. */
+export const VERDICT_LIMITS_PCT = { good: 0.1, fair: 2 } as const;
+
+/** The ideal constellation departs further from the real one beyond this latitude. */
+const MAX_VALIDATED_LATITUDE_DEG = 70;
+
+const VERDICTS = {
+  good: {
+    label: 'Good spot',
+    tone: 'good',
+    icon: 'check-circle',
+    advice: 'The satellites in use stay in view.',
+  },
+  incomplete: {
+    label: 'Unchecked sky',
+    tone: 'neutral',
+    icon: 'help-circle',
+    advice: 'Some sky is unchecked, so the real loss may be higher.',
+  },
+  fair: {
+    label: 'Fair spot',
+    tone: 'caution',
+    icon: 'alert-triangle',
+    advice: 'Browsing will work. Calls will drop at times.',
+  },
+  poor: {
+    label: 'Poor spot',
+    tone: 'fault',
+    icon: 'alert-octagon',
+    advice: 'The link will drop often. Move or raise the mount.',
+  },
+} satisfies Record<string, Verdict>;
+
+/** Unchecked sky can only add to the loss, so it withholds every verdict except the worst. */
+export function getVerdict(
+  { timeBlockedPct }: Pick<Forecast, 'timeBlockedPct'>,
+  uncheckedRanges: readonly AzimuthRange[],
+): Verdict {
+  if (timeBlockedPct > VERDICT_LIMITS_PCT.fair) {
+    return VERDICTS.poor;
+  }
+  if (uncheckedRanges.length > 0) {
+    return VERDICTS.incomplete;
+  }
+  return timeBlockedPct > VERDICT_LIMITS_PCT.good ? VERDICTS.fair : VERDICTS.good;
+}
+
+/** Accompanies a forecast wherever it is shown or printed. */
+export function getForecastNote(latitudeDeg: number): string {
+  const { good, fair } = VERDICT_LIMITS_PCT;
+  const note = `An estimate for a OneWeb-type constellation. The limits are Boresight's own: good up to ${good}% of the time, fair up to ${fair}%.`;
+  return Math.abs(latitudeDeg) > MAX_VALIDATED_LATITUDE_DEG
+    ? `${note} Beyond ${MAX_VALIDATED_LATITUDE_DEG}° of latitude it can be off by several points.`
+    : note;
+}
