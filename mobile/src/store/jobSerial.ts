@@ -3,6 +3,7 @@ import type { Installation } from '../types/job.types';
 import type { ValueSource } from '../types/reading.types';
 import { confirmSetupChange, stageJobUpdate } from './jobStore';
 import { runTransaction } from './records/transaction';
+import { stageWarrantySerialChange } from './warrantyStore';
 
 /**
  * Changes the job and its linked records in one transaction. Resolves to false when the user
@@ -24,6 +25,12 @@ export async function changeJobSerials(
       'setupChanged',
       'preparationEdited',
     ]);
+    for (const field of ['terminalSerial', 'secondSerial'] as const) {
+      const [previousSerial, serial] = [job[field], serials[field]];
+      if (previousSerial !== null && serial !== null && serial !== previousSerial) {
+        stageWarrantySerialChange(transaction, job.id, previousSerial, serial);
+      }
+    }
   });
   return true;
 }

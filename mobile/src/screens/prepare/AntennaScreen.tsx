@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { AppText } from '../../components/base/AppText';
+import { ListGroup } from '../../components/base/ListGroup';
+import { SwitchRow } from '../../components/base/ListRow';
+import { TextField } from '../../components/base/TextField';
+import { ANTENNA_TYPES } from '../../constants/catalogues/antennaTypes';
+import { suggestAntenna, type AntennaInput } from '../../domain/jobs/antennaSuggestion';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useJob } from '../../hooks/useJob';
+import { useJobTerminalIdentity } from '../../hooks/useJobTerminalIdentity';
+import { useRecordList } from '../../hooks/useRecords';
+import { useSaveAndContinue } from '../../hooks/useSaveAndContinue';
+import { confirmSetupChange, jobStore, updateJob } from '../../store/jobStore';
+import type { Installation } from '../../types/job.types';
+import type { ScreenProps } from '../../types/navigation.types';
+import { WizardScreen } from '../jobs/WizardScreen';
+import { CatalogueChoices } from './CatalogueChoices';
+
+const MAX_MODEL_LENGTH = 60;
+
+async function saveAntenna(
+  job: Installation,
+  antenna: NonNullable<Installation['antenna']>,
+): Promise<boolean> {
+  // Correcting the model's name alone does not void a commissioning result.
+  if (antenna.antennaType === job.antenna?.antennaType && antenna.ppType === job.antenna.ppType) {
+    await updateJob(job.id, { antenna });
+    return true;
+  }
+  const isConfirmed = await confirmSetupChange(job, 'the antenna');
+  if (isConfirmed) {
+    await updateJob(job.id, { antenna }, ['setupChanged', 'preparationEdited']);
+  }
+  return isConfirmed;
+}
+
+export function AntennaScreen({ route }: ScreenProps<'Antenna'>): ReactElement {
+  const job = useJob(route.params.installationId);
+  const jobs = useRecordList(jobStore);
+  const identity = useJobTerminalIdentity(job);
+  const [editedInput, setEditedInput] = useState<AntennaInput | null>(null);
+  const input = editedInput ?? job.antenna ?? suggestAntenna(identity, jobs);
+  const { antennaType, ppType } = input;
+  const releaseGuard = useDiscardGuard(editedInput !== null);
+
+  const continueAction = useSaveAndContinue(job.id, 'Antenna', async () => {
+    if (antennaType === null) {
+      return false;
+    }
+    const model = input.model.trim();
+    const isAsReported =
+      model === identity?.model &&
+      antennaType === identity.antennaType &&
+      ppType === identity.ppType;
+    const source = isAsReported ? 'terminal' : 'keyboard';
+    const isSaved =
+      input === job.antenna || (await saveAntenna(job, { model, antennaType, ppType, source }));
+    if (isSaved) {
+      releaseGuard();
+    }
+    return isSaved;
+  });
+
+  return (
+    <WizardScreen
+      installationId={job.id}
+      page="Antenna"
+      action={{ ...continueAction, isDisabled: antennaType === null }}
+    >
+      <AppText color="textSecondary">
+        {identity?.antennaType && !job.antenna
+          ? 'Filled in from the connected terminal.'
+          : 'Which antenna are you installing?'}
+      </AppText>
+      <TextField
+        label="Model"
+        placeholder="As printed on the label"
+        autoCorrect={false}
+        maxLength={MAX_MODEL_LENGTH}
+        value={input.model}
+        onChangeText={(model) => setEditedInput({ ...input, model })}
+      />
+      <CatalogueChoices
+        catalogue={ANTENNA_TYPES}
+        guideLabel="Assembly guide"
+        getGuideId={(type) => `antenna.${type}`}
+        selectedKey={antennaType}
+        onSelect={(type) => setEditedInput({ ...input, antennaType: type })}
+      />
+      <ListGroup>
+        <SwitchRow
+          label="PP type"
+          hint="Switch on if the label or the work order says PP."
+          isOn={ppType}
+          onChange={(isOn) => setEditedInput({ ...input, ppType: isOn })}
+        />
+      </ListGroup>
+    </WizardScreen>
+  );
+}
