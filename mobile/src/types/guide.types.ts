@@ -15,7 +15,7 @@ export interface CatalogueEntry {
   label: string;
   summary: string;
   /** Shown 88 points wide, so it carries no text. */
-  drawing?: Drawing;
+  drawing: Drawing;
 }
 
 export interface SafetyMeasure {

@@ -7,7 +7,12 @@ export type ThemeName = 'daylight' | 'night';
 /** The meaning of a state's colour. */
 export type Tone = 'neutral' | 'action' | 'good' | 'caution' | 'fault';
 
+/** Colours of illustrations. They keep their hue in both themes, and never carry text. */
+type MaterialRole =
+  'lineArt' | 'housing' | 'steel' | 'casing' | 'concrete' | 'brick' | 'foliage' | 'soil' | 'hiVis';
+
 export type ColorRole =
+  | MaterialRole
   | Tone
   | `${Tone}Tint`
   | 'page'
