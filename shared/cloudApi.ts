@@ -51,7 +51,7 @@ export type ReportFile = z.infer<typeof reportFileSchema>;
 export const reportLinkSchema = z.object({ url: z.string(), expiresAt: z.number() });
 export type ReportLink = z.infer<typeof reportLinkSchema>;
 
-const roleAssignmentSchema = z.object({ email: z.email(), role: roleSchema });
+const roleAssignmentSchema = z.object({ email: z.email().toLowerCase(), role: roleSchema });
 export type RoleAssignment = z.infer<typeof roleAssignmentSchema>;
 
 /** The callable functions. Each is idempotent, because a timeout does not cancel a request. */

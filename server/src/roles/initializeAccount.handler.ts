@@ -1,19 +1,12 @@
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import { auth } from 'firebase-functions/v1';
 import { parseRoleClaim } from '../../../shared/role';
+import { findUser } from '../account/userLookup.service';
+import { saveRole } from './role.service';
 
 export const initializeAccount = auth.user().onCreate(async ({ uid }) => {
-  // The trigger can run late, so it keeps a role that was assigned in the meantime.
-  const user = await getAuth().getUser(uid);
-  const role = parseRoleClaim(user.customClaims?.role);
-  if (user.customClaims?.role === undefined) {
-    await getAuth().setCustomUserClaims(uid, { ...user.customClaims, role });
+  // The trigger can run late, after the account was given a role or deleted.
+  const user = await findUser({ uid });
+  if (user) {
+    await saveRole(user, parseRoleClaim(user.customClaims?.role));
   }
-  await getFirestore()
-    .doc(`users/${uid}`)
-    .set(
-      { role, email: user.email ?? null, createdAt: new Date(user.metadata.creationTime) },
-      { merge: true },
-    );
 });
