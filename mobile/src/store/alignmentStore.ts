@@ -1,5 +1,6 @@
+import { mergeMeasurements } from '../domain/readings/alignmentMeasurement';
 import { DEFAULT_LEVEL_TARGET } from '../domain/readings/levelRule';
-import { alignmentSchema, type Alignment } from '../types/alignment.types';
+import { alignmentSchema, type Alignment, type AlignmentMeasurement, type LteVerdict } from '../types/alignment.types';
 import { stageJobUpdate } from './jobStore';
 import { createRecordStore, getRecord } from './records/recordStore';
 import { runTransaction } from './records/transaction';
@@ -34,4 +35,19 @@ export function updateAlignment(
     transaction.putRecord(alignmentStore, installationId, alignment);
     stageJobUpdate(transaction, installationId, {});
   });
+}
+
+/** A part that was not measured keeps its saved value. */
+export async function saveMeasurement(installationId: string, measurement: AlignmentMeasurement): Promise<void> {
+  if (measurement.level || measurement.heading) {
+    const merged = mergeMeasurements(measurement, getAlignment(installationId));
+    await updateAlignment(installationId, { ...merged, measuredAt: Date.now() });
+  }
+}
+
+/** `notMeasured` never replaces an earlier verdict. */
+export async function saveLteVerdict(installationId: string, lteVerdict: LteVerdict): Promise<void> {
+  if (lteVerdict !== 'notMeasured') {
+    await updateAlignment(installationId, { lteVerdict, lteCheckedAt: Date.now() });
+  }
 }

@@ -9,10 +9,12 @@ const settingsSchema = z.object({
   theme: z.enum(['system', 'daylight', 'night']),
   /** The terminal to reconnect to at start. */
   lastTerminalId: z.string().nullable(),
+  /** The text of the dismissed migration notice, so that a reworded one shows again. */
+  dismissedNotice: z.string().nullable(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-const DEFAULT_SETTINGS: Settings = { statsIntervalSec: 10, theme: 'system', lastTerminalId: null };
+const DEFAULT_SETTINGS: Settings = { statsIntervalSec: 10, theme: 'system', lastTerminalId: null, dismissedNotice: null };
 
 export const settingsStore = createRecordStore({
   name: 'settings',

@@ -97,6 +97,13 @@ export async function connectTerminal(request: ConnectRequest): Promise<void> {
   await adoptTerminal(probe);
 }
 
+/** Connects to whatever responds at the last address, or at the default one. */
+export async function reconnectTerminal(): Promise<void> {
+  const lastTerminal = getLastTerminal();
+  const defaultRequest = { ...NO_CREDENTIALS, address: getPorts().config.terminalAddress };
+  await connectTerminal(lastTerminal ? await buildSavedRequest(lastTerminal) : defaultRequest);
+}
+
 function closeConnection(): void {
   stopSearch();
   stopMonitoring();

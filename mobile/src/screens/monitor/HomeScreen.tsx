@@ -1,17 +1,62 @@
-import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/base/EmptyState';
+import { useMemo, type ReactElement } from 'react';
+import { Button, IconButton } from '../../components/base/Button';
+import { ListGroup, Section } from '../../components/base/ListGroup';
+import { ListRow } from '../../components/base/ListRow';
 import { Screen } from '../../components/base/Screen';
+import { JobCard } from '../../components/jobs/JobCard';
+import { findJobInProgress } from '../../domain/jobs/jobQueries';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRecordList } from '../../hooks/useRecords';
+import { createJob, jobStore } from '../../store/jobStore';
+import { useTerminalStore } from '../../store/terminalStore';
+import type { Installation } from '../../types/job.types';
+import type { ScreenProps } from '../../types/navigation.types';
 import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
+import { MigrationNotice } from './MigrationNotice';
+import { NoTerminalCard } from './NoTerminalCard';
+import { TerminalStatusCard } from './TerminalStatusCard';
+import { UploadsRow } from './UploadsRow';
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const identity = useTerminalStore((state) => state.identity);
+  const jobs = useRecordList(jobStore);
+  const jobInProgress = useMemo(() => findJobInProgress(jobs), [jobs]);
+
+  function openJob(job: Installation): void {
+    navigation.navigate(job.currentPage, { installationId: job.id });
+  }
+  const [startJob, isStarting] = useAsyncAction(
+    async () => openJob(await createJob()),
+    'Could not start an installation',
+  );
+  const newJobAction = { label: 'New installation', icon: 'plus', onPress: startJob } as const;
+
   return (
-    <Screen title="Boresight">
+    <Screen
+      title="Boresight"
+      headerActions={
+        <IconButton label="Settings" icon="settings" onPress={() => navigation.navigate('Settings')} />
+      }
+      footer={!jobInProgress && <Button {...newJobAction} isBusy={isStarting} />}
+    >
+      <MigrationNotice />
       <SessionExpiredBanner />
-      <EmptyState
-        icon="radio"
-        title="No terminal connected"
-        hint="Join the terminal’s Wi-Fi to see its live readings."
-      />
+      {identity ? <TerminalStatusCard identity={identity} /> : <NoTerminalCard />}
+      {jobInProgress && (
+        <Section title="Job in progress">
+          <JobCard job={jobInProgress} onOpen={() => openJob(jobInProgress)} />
+        </Section>
+      )}
+      <ListGroup title="Work">
+        {jobInProgress && <ListRow {...newJobAction} />}
+        <ListRow
+          icon="camera"
+          label="Sky surveys"
+          hint="Compare spots before you drill"
+          onPress={() => navigation.navigate('Surveys')}
+        />
+        <UploadsRow />
+      </ListGroup>
     </Screen>
   );
 }

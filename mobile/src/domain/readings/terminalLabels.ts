@@ -1,0 +1,13 @@
+import type { TerminalIdentity } from '../../types/terminal.types';
+
+export function getSerialLabel(identity: Pick<TerminalIdentity, 'serial'>): string {
+  return identity.serial ?? 'Serial not reported';
+}
+
+export function getModelLabel({ vendor, model }: TerminalIdentity): string {
+  return [vendor, model].filter(Boolean).join(' ') || 'Terminal';
+}
+
+export function getAntennaLabel(antennaIndex: number, antennaCount: number): string {
+  return antennaCount > 1 ? `Antenna ${antennaIndex + 1}` : 'Antenna';
+}

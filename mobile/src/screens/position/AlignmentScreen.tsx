@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { Banner } from '../../components/base/Banner';
+import { ListGroup } from '../../components/base/ListGroup';
+import { ListRow } from '../../components/base/ListRow';
+import { formatDateTime } from '../../domain/format/dates';
+import { formatDegrees } from '../../domain/format/units';
+import {
+  getPhoneMeasurement,
+  getTerminalMeasurement,
+  mergeMeasurements,
+} from '../../domain/readings/alignmentMeasurement';
+import { useAlignment } from '../../hooks/useAlignment';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFastPolling } from '../../hooks/useFastPolling';
+import { useJob } from '../../hooks/useJob';
+import { useJobReading } from '../../hooks/useJobReading';
+import { usePhoneLevel } from '../../hooks/usePhoneLevel';
+import { useScreenAwake } from '../../hooks/useScreenAwake';
+import { useWizardNavigation } from '../../hooks/useWizardNavigation';
+import { saveMeasurement } from '../../store/alignmentStore';
+import { showToast } from '../../store/dialogStore';
+import type { ScreenProps } from '../../types/navigation.types';
+import { WizardScreen } from '../jobs/WizardScreen';
+import { AlignmentGauges } from './AlignmentGauges';
+import { JobTerminalRow } from './JobTerminalRow';
+import { LevelTargetSheet } from './LevelTargetSheet';
+
+export function AlignmentScreen({ route }: ScreenProps<'Alignment'>): ReactElement {
+  const { installationId } = route.params;
+  const job = useJob(installationId);
+  const { target, measuredAt } = useAlignment(installationId);
+  const { openNextPage } = useWizardNavigation(installationId, 'Alignment');
+  const [isEditingTarget, setIsEditingTarget] = useState(false);
+  useFastPolling();
+  useScreenAwake();
+
+  const terminalMeasurement = getTerminalMeasurement(useJobReading(job));
+  const isPhoneUsed = terminalMeasurement.level === null;
+  const phoneLevel = usePhoneLevel(isPhoneUsed);
+  const measurement = mergeMeasurements(
+    terminalMeasurement,
+    getPhoneMeasurement(phoneLevel.sample, null),
+  );
+
+  // The phone may be in the installer's hand by now, so Continue saves only the terminal's values.
+  const [saveAndContinue, isSaving] = useAsyncAction(async () => {
+    await saveMeasurement(installationId, terminalMeasurement);
+    openNextPage();
+  }, 'Could not save the alignment');
+  const [savePhoneReading] = useAsyncAction(async () => {
+    await saveMeasurement(installationId, measurement);
+    showToast('Reading saved for the report');
+  }, 'Could not save the reading');
+
+  return (
+    <WizardScreen
+      installationId={installationId}
+      page="Alignment"
+      action={{ onPress: saveAndContinue, isBusy: isSaving }}
+    >
+      {isPhoneUsed && phoneLevel.isUnavailable && (
+        <Banner
+          tone="caution"
+          title="No tilt reading"
+          message="This phone’s motion sensors are missing or switched off. Level the mount with a spirit level."
+        />
+      )}
+      {isPhoneUsed && !phoneLevel.isUnavailable && (
+        <Banner
+          icon="smartphone"
+          title="Using this phone’s sensors"
+          message="With the antenna switched off, lay the phone on it, screen up, top edge to the front."
+          action={{
+            label: 'Save this reading',
+            isDisabled: phoneLevel.sample === null,
+            onPress: savePhoneReading,
+          }}
+        />
+      )}
+      <AlignmentGauges {...measurement} target={target} targetHeadingDeg={null} />
+      <ListGroup footnote={measuredAt === null ? undefined : `Reading saved ${formatDateTime(measuredAt)}`}>
+        <ListRow
+          label="Target tilt"
+          value={`${formatDegrees(target.tiltDeg)} ± ${formatDegrees(target.toleranceDeg)}`}
+          onPress={() => setIsEditingTarget(true)}
+        />
+      </ListGroup>
+      <JobTerminalRow job={job} />
+      {isEditingTarget && (
+        <LevelTargetSheet installationId={installationId} onClose={() => setIsEditingTarget(false)} />
+      )}
+    </WizardScreen>
+  );
+}
