@@ -7,15 +7,15 @@ const ephemerisSummarySchema = z.discriminatedUnion('format', [
 ]);
 export type EphemerisSummary = z.infer<typeof ephemerisSummarySchema>;
 
-/** The last file that the installer picked or downloaded. Later jobs reuse it. */
+/** A file that the installer picked or downloaded. Later jobs reuse it. */
 export const ephemerisFileSchema = z.object({
   fileName: z.string(),
   sizeBytes: z.number().int(),
   mediaKey: z.string(),
+  sha256: z.string(),
   summary: ephemerisSummarySchema,
   /** Null for a picked file. */
   sourceUrl: z.string().nullable(),
-  savedAt: z.number(),
 });
 export type EphemerisFile = z.infer<typeof ephemerisFileSchema>;
 

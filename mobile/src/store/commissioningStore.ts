@@ -1,0 +1,124 @@
+import { isEqual, union } from 'es-toolkit';
+import { useStore } from 'zustand';
+import {
+  addObservedTime,
+  createRun,
+  evaluateRun,
+  getCurrentCheck,
+} from '../domain/commissioning/commissioningRun';
+import {
+  commissioningRunSchema,
+  type CheckId,
+  type CommissioningRun,
+} from '../types/commissioning.types';
+import { getAlignment } from './alignmentStore';
+import { blockageStore } from './blockageStore';
+import { getEphemerisUpload } from './ephemerisStore';
+import { jobStore, loadJobRecords, stageJobUpdate } from './jobStore';
+import { requireJob } from './jobTerminal';
+import { createRecordStore, getRecord } from './records/recordStore';
+import { runTransaction } from './records/transaction';
+import { pollNow, selectLiveReading, useTerminalStore } from './terminalStore';
+import {
+  confirmZonesEnteredByHand,
+  getZoneConfirmation,
+  zoneConfirmationStore,
+} from './zoneConfirmationStore';
+
+const commissioningStore = createRecordStore({
+  name: 'commissioningRun',
+  version: 1,
+  schema: commissioningRunSchema,
+  scope: 'job',
+});
+
+/** Null once the serial, antenna or zones have changed. The job's records must be loaded. */
+export function getCommissioningRun(installationId: string): CommissioningRun | null {
+  const run = getRecord(commissioningStore, installationId);
+  const job = getRecord(jobStore, installationId);
+  return run && run.setupRevision === job?.setupRevision ? run : null;
+}
+
+export function useCommissioningRun(installationId: string): CommissioningRun | null {
+  useStore(jobStore, () => getCommissioningRun(installationId));
+  return useStore(commissioningStore, () => getCommissioningRun(installationId));
+}
+
+/**
+ * Saves the next run and the job state that follows from it in one transaction.
+ * Resolves to null, and changes nothing, unless a run is in progress.
+ */
+export function updateRun(
+  installationId: string,
+  getNextRun: (run: CommissioningRun) => CommissioningRun,
+): Promise<CommissioningRun | null> {
+  return runTransaction((transaction) => {
+    const previousRun = getCommissioningRun(installationId);
+    if (!previousRun || requireJob(installationId).state !== 'commissioning') {
+      return null;
+    }
+    const run = getNextRun(previousRun);
+    if (!isEqual(run, previousRun)) {
+      transaction.putRecord(commissioningStore, installationId, run);
+    }
+    if (run.finishedAt !== null) {
+      const event = getCurrentCheck(run) ? 'commissioningFailed' : 'commissioningPassed';
+      stageJobUpdate(transaction, installationId, {}, [event]);
+    }
+    return run;
+  });
+}
+
+/** Evaluates the run against the live reading. Without one the run stays as it is. */
+export function applyLiveReading(
+  installationId: string,
+  observedMs = 0,
+): Promise<CommissioningRun | null> {
+  return updateRun(installationId, (run) => {
+    const state = useTerminalStore.getState();
+    const reading = selectLiveReading(state);
+    if (!reading || !state.identity) {
+      return run;
+    }
+    return evaluateRun(addObservedTime(run, observedMs), {
+      job: requireJob(installationId),
+      identity: state.identity,
+      reading,
+      alignment: getAlignment(installationId),
+      blockage: getRecord(blockageStore, installationId),
+      canSendZones: state.driver?.zones !== undefined,
+      zoneConfirmation: getZoneConfirmation(installationId),
+      ephemerisUpload: getEphemerisUpload(installationId),
+    });
+  });
+}
+
+/** Takes effect at the next reading, and only while the terminal does not report the check. */
+export async function confirmCheck(installationId: string, checkId: CheckId): Promise<void> {
+  if (checkId === 'zones') {
+    await confirmZonesEnteredByHand(installationId);
+  } else {
+    await updateRun(installationId, (run) => ({
+      ...run,
+      installerConfirmedIds: union(run.installerConfirmedIds, [checkId]),
+    }));
+  }
+  pollNow();
+}
+
+/** Starts a new run. A retry after a failure keeps what the installer has confirmed. */
+export async function restartCommissioning(installationId: string): Promise<void> {
+  await loadJobRecords(installationId);
+  await runTransaction((transaction) => {
+    const isRetry = requireJob(installationId).state === 'failed';
+    const job = stageJobUpdate(transaction, installationId, {}, ['commissioningRestarted']);
+    const failedRun = isRetry ? getCommissioningRun(installationId) : null;
+    transaction.putRecord(commissioningStore, installationId, {
+      ...createRun(job, Date.now()),
+      installerConfirmedIds: failedRun?.installerConfirmedIds ?? [],
+    });
+    if (!isRetry || getZoneConfirmation(installationId)?.verifiedBy !== 'installer') {
+      transaction.deleteRecord(zoneConfirmationStore, installationId);
+    }
+  });
+}

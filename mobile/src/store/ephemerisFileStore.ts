@@ -1,0 +1,100 @@
+import { differenceBy, uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+import { useStore } from 'zustand';
+import { getUrlFileName } from '../domain/ephemeris/downloadUrl';
+import { readEphemeris } from '../domain/ephemeris/ephemerisReader';
+import { computeSha256Hex } from '../services/crypto.service';
+import { downloadEphemerisBytes } from '../services/ephemerisDownload.service';
+import { pickEphemerisDocument } from '../services/ephemerisPicker.service';
+import { getPorts } from '../services/ports.service';
+import { UserFacingError } from '../domain/errors';
+import { ephemerisFileSchema, type EphemerisFile } from '../types/ephemeris.types';
+import { createMediaKey, deleteMedia, readMedia, saveMedia } from './mediaQueueStore';
+import { assertSessionIsCurrent, getRecordSession } from './records/recordSession';
+import { createRecordStore, getRecord } from './records/recordStore';
+import { runTransaction } from './records/transaction';
+
+const RECORD_ID = 'recent';
+const MIME = 'application/octet-stream';
+/** Earlier files are kept so that a wrong pick, with no internet, does not lose the right one. */
+const MAX_FILE_COUNT = 3;
+const NO_FILES: EphemerisFile[] = [];
+
+const ephemerisFileStore = createRecordStore({
+  name: 'ephemerisFiles',
+  version: 1,
+  schema: z.array(ephemerisFileSchema),
+  scope: 'account',
+  listMediaKeys: (files) => files.map(({ mediaKey }) => mediaKey),
+});
+
+/** The selected file comes first. */
+export function getEphemerisFiles(): EphemerisFile[] {
+  return getRecord(ephemerisFileStore, RECORD_ID) ?? NO_FILES;
+}
+
+export function useEphemerisFiles(): EphemerisFile[] {
+  return useStore(ephemerisFileStore, getEphemerisFiles);
+}
+
+export async function selectEphemerisFile(file: EphemerisFile): Promise<void> {
+  const removedFiles = await runTransaction((transaction) => {
+    const previousFiles = getEphemerisFiles();
+    const files = uniqBy([file, ...previousFiles], ({ sha256 }) => sha256).slice(0, MAX_FILE_COUNT);
+    transaction.putRecord(ephemerisFileStore, RECORD_ID, files);
+    return differenceBy(previousFiles, files, ({ mediaKey }) => mediaKey);
+  });
+  await Promise.allSettled(removedFiles.map(({ mediaKey }) => deleteMedia(mediaKey)));
+}
+
+/** Throws a `UserFacingError`, and keeps the selection, when the reader rejects `content`. */
+export async function importEphemerisFile(
+  fileName: string,
+  content: Uint8Array,
+  sourceUrl: string | null,
+): Promise<void> {
+  const { summary, bytes } = readEphemeris(content);
+  const mediaKey = createMediaKey('ephemeris', 'dat');
+  const sha256 = await computeSha256Hex(bytes);
+  await saveMedia({ key: mediaKey, mime: MIME, bytes });
+  await selectEphemerisFile({
+    fileName,
+    sizeBytes: bytes.length,
+    mediaKey,
+    sha256,
+    summary,
+    sourceUrl,
+  });
+}
+
+export async function pickEphemerisFile(): Promise<void> {
+  const pickedFile = await pickEphemerisDocument();
+  if (pickedFile) {
+    await importEphemerisFile(pickedFile.fileName, pickedFile.bytes, null);
+  }
+}
+
+export async function downloadEphemerisFile(url: string): Promise<void> {
+  const session = getRecordSession();
+  const bytes = await downloadEphemerisBytes(url);
+  assertSessionIsCurrent(session);
+  await importEphemerisFile(getUrlFileName(url), bytes, url);
+}
+
+export async function readEphemerisFile({ mediaKey }: EphemerisFile): Promise<Uint8Array> {
+  const bytes = await readMedia(mediaKey);
+  if (!bytes) {
+    throw new UserFacingError('The file is no longer on this phone. Choose or download it again.');
+  }
+  return bytes;
+}
+
+/** The share sheet can save the file where a browser can upload it from. */
+export async function shareEphemerisFile(file: EphemerisFile): Promise<void> {
+  const { files, system } = getPorts();
+  const cacheName = file.fileName.replace(/[^\w.-]/g, '_');
+  await system.shareFile(
+    await files.writeCacheFile(cacheName, await readEphemerisFile(file), MIME),
+    MIME,
+  );
+}
