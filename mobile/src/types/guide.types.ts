@@ -1,5 +1,6 @@
 import type { AntennaType } from '@boresight/shared/equipment';
 import type { Drawing } from './drawing.types';
+import type { Scene } from './illustration.types';
 import type { ConnectionBoxType, MountType } from './job.types';
 import type { IconName } from './theme.types';
 
@@ -22,4 +23,42 @@ export interface SafetyMeasure {
   label: string;
   summary: string;
   icon: IconName;
+}
+
+export interface GuideStep {
+  title: string;
+  text: string;
+  /** A risk to people or equipment. */
+  warning?: string;
+  scene?: Scene;
+}
+
+export interface Guide {
+  title: string;
+  summary: string;
+  scene?: Scene;
+  /** Conditions under which this equipment is the right choice. */
+  suitability?: string[];
+  tools?: string[];
+  steps: GuideStep[];
+  /** Values that depend on the model. A guide names them and never states them. */
+  makerFigures: string[];
+}
+
+export type GuideGroupId = 'antennas' | 'mounts' | 'boxes';
+
+export interface GuideGroup {
+  title: string;
+  summary: string;
+  icon: IconName;
+  entries: (CatalogueEntry & { guideId: GuideId })[];
+}
+
+export type VideoId = 'prepare' | 'position' | 'commission';
+
+export interface VideoGuide {
+  title: string;
+  summary: string;
+  /** By shot name, in playing order. */
+  captions: Record<string, string>;
 }

@@ -104,7 +104,7 @@ export const OVERVIEW_SCENES = {
       placePart(EQUIPPED_BUILDING, [-56, 0, 0]),
       createArrow([66, 0, 112], [-14, 0, 89], 'fault'),
       placePart(CELL_TOWER, [100, 0, 0], 1.2),
-      createCallout('LTE mast', [100, 2, 60], [-30, 76]),
+      createCallout('LTE mast', [98, 2, 30], [-130, 56]),
     ],
   },
   heat: {

@@ -42,7 +42,7 @@ export const SAFETY_SCENES = {
     description:
       'An installer on a roof is clipped to an anchor. The ladder is tied, and rises past the edge.',
     parts: [
-      createBox('brick', [0, -8, 0], [180, 74, 64]),
+      createBox('brick', [0, -8, 0], [180, 74, 60]),
       placePart(createBrickWall(180, 60), [0, 45, 0]),
       createBox('concrete', [0, 0, 60], [186, 96, 8]),
       createCylinder('casing', [-56, -14, 68], 7, 2),

@@ -40,7 +40,7 @@ function createAntennaCable(socketHeight: number): Part {
 
 function createMainsCable(socketHeight: number): Part {
   return groupParts(
-    placePart(MAINS_SOCKET, [112, 60, 13]),
+    placePart(MAINS_SOCKET, [120, 66, 11], 0.85),
     createTube(
       'fault',
       2.6,
@@ -50,7 +50,7 @@ function createMainsCable(socketHeight: number): Part {
       [112, 80, 2],
       [112, 67, 13],
     ),
-    createCallout('Mains', [84, 79, 2], [0, 34]),
+    createCallout('Mains', [84, 81, 2], [0, 34]),
   );
 }
 
@@ -80,7 +80,16 @@ export const WIRING_SCENES: Record<ConnectionBoxType, Scene> = {
       BOARD_WITH_ANTENNA,
       DESKTOP_BOX,
       ROUTER_WITH_WIFI,
-      createTube('action', 2.6, [20, 24, 9], [24, 42, 2], [70, 36, 2], [94, 12, 2], [94, -2, 5.5]),
+      createTube(
+        'action',
+        2.6,
+        [20, 24, 9],
+        [24, 40, 2],
+        [56, 34, 2],
+        [66, 12, 2],
+        [94, 10, 2],
+        [94, -2, 5.5],
+      ),
       createAntennaCable(9),
       createMainsCable(9),
       createCallout('Box', [-10, -16, 18], [0, -54]),
