@@ -39,11 +39,13 @@ function createPendingCheck(id: CheckId): CheckResult {
   return { id, status: 'pending', verifiedBy: null, detail: '', finishedAt: null };
 }
 
+export const PENDING_CHECKS = checkIdSchema.options.map(createPendingCheck);
+
 export function createRun(job: Installation, nowMs: number): CommissioningRun {
   return {
     installationId: job.id,
     setupRevision: job.setupRevision,
-    checks: checkIdSchema.options.map(createPendingCheck),
+    checks: PENDING_CHECKS,
     waitedMs: {},
     installerConfirmedIds: [],
     startedAt: nowMs,

@@ -1,6 +1,8 @@
+import { CommissioningScreen } from '../../screens/commission/CommissioningScreen';
+import { EphemerisScreen } from '../../screens/commission/EphemerisScreen';
 import type { RouteGroup } from '../../types/navigation.types';
 import type { CommissionParams } from '../../types/routes/commission.types';
 
 export const commissionRoutes: RouteGroup<CommissionParams> = {
-  screens: {},
+  screens: { Ephemeris: EphemerisScreen, Commissioning: CommissioningScreen },
 };

@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { getUserMessage } from '../domain/errors';
+import { startCommissioningRunner } from '../store/commissioningRunner';
+import type { CommissioningRun } from '../types/commissioning.types';
+import type { Installation } from '../types/job.types';
+import { useScreenAwake } from './useScreenAwake';
+
+/**
+ * Runs the job's checks while the calling screen is in front, so nothing reaches a terminal unseen.
+ * Returns text for the user while the run cannot be saved, otherwise null.
+ */
+export function useCommissioningRunner(
+  job: Installation,
+  onFinished: (run: CommissioningRun) => void,
+): string | null {
+  const [saveProblem, setSaveProblem] = useState<string | null>(null);
+  const isActive = useIsFocused() && job.state === 'commissioning';
+  useScreenAwake(isActive);
+
+  const handleProgress = useEffectEvent((run: CommissioningRun) => {
+    setSaveProblem(null);
+    if (run.finishedAt !== null) {
+      onFinished(run);
+    }
+  });
+
+  useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
+    return startCommissioningRunner(job.id, {
+      onProgress: (run) => handleProgress(run),
+      onError: (error) => setSaveProblem(getUserMessage(error)),
+    });
+  }, [isActive, job.id]);
+
+  return isActive ? saveProblem : null;
+}

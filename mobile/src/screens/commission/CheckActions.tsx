@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/base/AppText';
+import { Button } from '../../components/base/Button';
+import { ProgressBar } from '../../components/base/ProgressBar';
+import { WIZARD_PAGES } from '../../constants/wizard';
+import { CHECK_TIMEOUTS_MS } from '../../domain/commissioning/commissioningRun';
+import type { CheckId, CheckResult } from '../../types/commissioning.types';
+import type { WizardPage } from '../../types/job.types';
+import { TerminalPageButton } from './TerminalPageButton';
+
+/** The wizard page on which the installer corrects a failed check. */
+const CORRECTION_PAGES: Partial<Record<CheckId, WizardPage>> = {
+  terminal: 'Serial',
+  level: 'Alignment',
+  zones: 'BlockageSettings',
+  ephemeris: 'Ephemeris',
+};
+
+/** Help is offered long before a 15-minute allowance runs out. */
+const TROUBLESHOOT_AFTER_MS = 30_000;
+
+function formatMinutesAndSeconds(durationMs: number): string {
+  const seconds = Math.floor(durationMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+interface CheckActionsProps {
+  check: CheckResult;
+  waitedMs: number;
+  onOpenPage: (page: WizardPage) => void;
+  onTroubleshoot: () => void;
+}
+
+/** What the installer can see and do about the run's current check. */
+export function CheckActions({
+  check,
+  waitedMs,
+  onOpenPage,
+  onTroubleshoot,
+}: CheckActionsProps): ReactElement | null {
+  const timeoutMs = CHECK_TIMEOUTS_MS[check.id];
+  const page = CORRECTION_PAGES[check.id];
+  const troubleshootButton = (
+    <Button label="Troubleshoot" variant="secondary" icon="life-buoy" onPress={onTroubleshoot} />
+  );
+
+  if (check.status === 'needsConfirmation') {
+    return check.id === 'level' ? null : <TerminalPageButton />;
+  }
+  if (check.status === 'failed') {
+    return (
+      <>
+        {page && (
+          <Button
+            label={WIZARD_PAGES[page].title}
+            variant="secondary"
+            icon={WIZARD_PAGES[page].icon}
+            onPress={() => onOpenPage(page)}
+          />
+        )}
+        {troubleshootButton}
+      </>
+    );
+  }
+  if (timeoutMs === undefined) {
+    return null;
+  }
+  return (
+    <>
+      <ProgressBar label="Time used" fraction={waitedMs / timeoutMs} />
+      <AppText variant="caption" color="textSecondary">
+        {`Waited ${formatMinutesAndSeconds(waitedMs)} of up to ${formatMinutesAndSeconds(timeoutMs)}. Keep this page open.`}
+      </AppText>
+      {waitedMs >= TROUBLESHOOT_AFTER_MS && troubleshootButton}
+    </>
+  );
+}

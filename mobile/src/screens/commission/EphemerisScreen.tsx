@@ -1,0 +1,159 @@
+import { isEqual } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/base/AppText';
+import { Banner } from '../../components/base/Banner';
+import { Button, type ButtonProps } from '../../components/base/Button';
+import { Card } from '../../components/base/Card';
+import { EmptyState } from '../../components/base/EmptyState';
+import { ProgressBar } from '../../components/base/ProgressBar';
+import { EphemerisFileCard } from '../../components/commission/EphemerisFileCard';
+import { UploadStatusBanner } from '../../components/commission/UploadStatusBanner';
+import { findSerialMismatch } from '../../domain/commissioning/equipmentChecks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useJob } from '../../hooks/useJob';
+import { useSaveAndContinue } from '../../hooks/useSaveAndContinue';
+import { restartCommissioning } from '../../store/commissioningStore';
+import {
+  pickEphemerisFile,
+  shareEphemerisFile,
+  useEphemerisFiles,
+} from '../../store/ephemerisFileStore';
+import {
+  confirmEphemerisFile,
+  confirmEphemerisLoadedByHand,
+  uploadEphemeris,
+  useEphemerisUpload,
+  useUploadProgressStore,
+} from '../../store/ephemerisStore';
+import { selectLiveDriver, useTerminalStore } from '../../store/terminalStore';
+import type { ScreenProps } from '../../types/navigation.types';
+import { WizardScreen } from '../jobs/WizardScreen';
+import { EphemerisSources } from './EphemerisSources';
+import { runWithRetryDialog } from './retryDialog';
+import { TerminalPageButton } from './TerminalPageButton';
+
+const AGE_REFRESH_INTERVAL_MS = 60_000;
+
+export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactElement {
+  const { installationId } = route.params;
+  const navigation = useAppNavigation();
+  const job = useJob(installationId);
+  const [file] = useEphemerisFiles();
+  const upload = useEphemerisUpload(installationId);
+  const { fraction } = useUploadProgressStore();
+  const nowMs = useCurrentTime(AGE_REFRESH_INTERVAL_MS);
+  const driver = useTerminalStore(selectLiveDriver);
+  const identity = useTerminalStore((state) => state.identity);
+  const serialMismatch = driver && identity && findSerialMismatch({ job, identity });
+  const isLoadedByHand = driver !== null && !driver.uploadEphemeris && !serialMismatch;
+
+  const [pickFile, isPicking] = useAsyncAction(pickEphemerisFile, 'This file cannot be used');
+  const [shareFile] = useAsyncAction(shareEphemerisFile, 'Could not save a copy');
+  const confirmAction = useSaveAndContinue(installationId, 'Ephemeris', async () => {
+    await confirmEphemerisLoadedByHand(installationId);
+    return true;
+  });
+  const uploadAction = useSaveAndContinue(
+    installationId,
+    'Ephemeris',
+    async () =>
+      (await confirmEphemerisFile()) &&
+      runWithRetryDialog(uploadAndResume, {
+        title: 'Upload failed',
+        onTroubleshoot: () =>
+          navigation.navigate('Troubleshooting', { topic: 'ephemeris', jobId: installationId }),
+      }),
+  );
+
+  async function uploadAndResume(): Promise<void> {
+    await uploadEphemeris(installationId);
+    if (job.state === 'failed') {
+      await restartCommissioning(installationId);
+    }
+  }
+
+  // A newly selected file makes the upload the main action again.
+  const isDone =
+    upload?.status === 'done' &&
+    (upload.verifiedBy === 'installer' || !file || isEqual(file.summary, upload.summary));
+
+  function getMainAction(): Partial<ButtonProps> {
+    if (isDone) {
+      return { isDisabled: uploadAction.isBusy };
+    }
+    if (isLoadedByHand) {
+      return { label: 'I have loaded it', ...confirmAction };
+    }
+    if (!file) {
+      return { label: 'Choose a file', icon: 'folder', onPress: pickFile, isBusy: isPicking };
+    }
+    if (!driver || serialMismatch) {
+      return {
+        label: 'Connect terminal',
+        icon: 'wifi',
+        onPress: () => navigation.navigate('Connect'),
+      };
+    }
+    return { label: 'Upload and commission', ...uploadAction };
+  }
+
+  return (
+    <WizardScreen installationId={installationId} page="Ephemeris" action={getMainAction()}>
+      {serialMismatch !== null && !isDone && (
+        <Banner tone="caution" title="A different terminal" message={serialMismatch} />
+      )}
+      {upload && fraction === null && !uploadAction.isBusy && (
+        <UploadStatusBanner upload={upload} />
+      )}
+      {isLoadedByHand && !isDone && (
+        <Card edgeTone="action">
+          <AppText role="heading" variant="heading">
+            Load it on the terminal’s page
+          </AppText>
+          <AppText color="textSecondary">
+            Boresight cannot upload to this terminal. Load a current ephemeris on its own page, then
+            confirm here.
+          </AppText>
+          <TerminalPageButton />
+        </Card>
+      )}
+      {file && (
+        <EphemerisFileCard file={file} nowMs={nowMs}>
+          {fraction !== null && (
+            <>
+              <ProgressBar label="Ephemeris upload" fraction={fraction} />
+              <AppText
+                variant="caption"
+                color="textSecondary"
+              >{`Uploading… ${Math.round(fraction * 100)}%`}</AppText>
+            </>
+          )}
+          {isDone && driver?.uploadEphemeris && (
+            <Button label="Upload again" variant="secondary" icon="upload" {...uploadAction} />
+          )}
+          {isLoadedByHand && (
+            <Button
+              label="Save a copy for the browser"
+              variant="secondary"
+              icon="share"
+              onPress={() => shareFile(file)}
+            />
+          )}
+        </EphemerisFileCard>
+      )}
+      {!file && !isLoadedByHand && (
+        <EmptyState
+          icon="globe"
+          title="No ephemeris yet"
+          hint="It tells the terminal where the satellites are. Your operator supplies it, usually as ltef.csv."
+        />
+      )}
+      <EphemerisSources
+        onPickFile={file || isLoadedByHand || isDone ? pickFile : undefined}
+        isDisabled={uploadAction.isBusy}
+      />
+    </WizardScreen>
+  );
+}
