@@ -49,7 +49,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: PALETTES.night.page,
+      backgroundColor: PALETTES.daylight.action,
     },
     // Without it, Android 12 and later report the phone's attitude only five times a second.
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],

@@ -31,7 +31,7 @@ export const deviceSensors: OrientationSensors = {
     const subscription = await watchHeadingAsync(({ magHeading, accuracy }) => {
       // iOS reports an invalid heading as a negative one.
       if (magHeading >= 0) {
-        listener({ magneticHeadingDeg: magHeading, accuracyLevel: Math.max(accuracy, 0) });
+        listener({ magneticHeadingDeg: magHeading, accuracyLevel: accuracy });
       }
     });
     return () => subscription.remove();
