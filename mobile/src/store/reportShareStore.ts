@@ -1,7 +1,17 @@
-import { reportShareSchema } from '../types/outbox.types';
-import { requeueItem } from '../domain/outbox/deliveryState';
+import { create } from 'zustand';
+import { createOutboxItem, requeueItem } from '../domain/outbox/deliveryState';
+import { RefusalError } from '../domain/outbox/refusalError';
+import { isShareActive } from '../domain/outbox/shareState';
+import { callCloud } from '../services/cloud.service';
+import { createId } from '../services/crypto.service';
+import { uploadReport } from '../services/reportUpload.service';
+import { reportShareSchema, type ReportShare } from '../types/outbox.types';
+import type { ReportRevision } from '../types/report.types';
+import { readMedia } from './mediaQueueStore';
+import type { DeliveryContext } from './outbox/itemDelivery';
 import { createRecordStore, listRecords } from './records/recordStore';
-import type { Transaction } from './records/transaction';
+import { runTransaction, type Transaction } from './records/transaction';
+import { markRevisionUploaded } from './reportStore';
 
 // Not deleted with the job: a link stays revocable for as long as it opens.
 export const reportShareStore = createRecordStore({
@@ -11,12 +21,81 @@ export const reportShareStore = createRecordStore({
   scope: 'account',
 });
 
+/** The uploaded fraction by share id. Undefined while an upload waits for its next attempt. */
+export const useUploadProgressStore = create<Record<string, number | undefined>>(() => ({}));
+
+/** Does nothing when the revision already has an active share. */
+export function queueReportShare(
+  installationId: string,
+  { id: revisionId, pdfKey, fileName }: Pick<ReportRevision, 'id' | 'pdfKey' | 'fileName'>,
+): Promise<void> {
+  return runTransaction((transaction) => {
+    const nowMs = Date.now();
+    const hasActiveShare = listRecords(reportShareStore).some(
+      (share) => share.revisionId === revisionId && isShareActive(share, nowMs),
+    );
+    if (!hasActiveShare) {
+      const item = createOutboxItem(createId(), nowMs);
+      transaction.putRecord(reportShareStore, item.id, {
+        ...item,
+        installationId,
+        revisionId,
+        pdfKey,
+        fileName,
+        operation: 'share',
+        link: null,
+      });
+    }
+  });
+}
+
+/** An unfinished upload is revoked too: the server may have made a link whose reply was lost. */
+function stageRevocation(transaction: Transaction, shareId: string): void {
+  const share = transaction.getRecord(reportShareStore, shareId);
+  if (share) {
+    transaction.putRecord(reportShareStore, shareId, {
+      ...requeueItem(share),
+      operation: 'revoke',
+    });
+  }
+}
+
+export function queueShareRevocation(shareId: string): Promise<void> {
+  return runTransaction((transaction) => stageRevocation(transaction, shareId));
+}
+
 /** Cancels the unfinished uploads of a job that `transaction` deletes. Its links stay open. */
 export function stageShareCancellation(transaction: Transaction, installationId: string): void {
-  for (const share of listRecords(reportShareStore)) {
-    if (share.installationId === installationId && share.link === null) {
-      const cancelledShare = requeueItem({ ...share, operation: 'revoke' as const });
-      transaction.putRecord(reportShareStore, share.id, cancelledShare);
-    }
+  listRecords(reportShareStore)
+    .filter((share) => share.installationId === installationId && share.link === null)
+    .forEach((share) => stageRevocation(transaction, share.id));
+}
+
+export async function sendReportShare(
+  share: ReportShare,
+  { userId, assertIsCurrent }: DeliveryContext,
+): Promise<ReportShare | null> {
+  const { id: reportId, fileName } = share;
+  if (share.operation === 'revoke') {
+    await callCloud('revokeReport', { userId, reportId });
+    return null;
+  }
+  const bytes = await readMedia(share.pdfKey);
+  if (!bytes) {
+    throw new RefusalError('fileMissing');
+  }
+
+  function onProgress(fraction: number): void {
+    assertIsCurrent();
+    useUploadProgressStore.setState({ [reportId]: fraction });
+  }
+
+  try {
+    const link = await uploadReport({ userId, reportId, fileName, bytes, onProgress });
+    await markRevisionUploaded(share.installationId, share.revisionId);
+    return { ...share, link };
+  } catch (error) {
+    useUploadProgressStore.setState({ [reportId]: undefined });
+    throw error;
   }
 }

@@ -1,10 +1,12 @@
-import type { WarrantyFields } from '@boresight/shared/cloudApi';
+import { warrantyFieldsSchema, type WarrantyFields } from '@boresight/shared/cloudApi';
 import { createOutboxItem, requeueItem } from '../domain/outbox/deliveryState';
 import { applySerialChange } from '../domain/warranty/serialChange';
+import { callCloud } from '../services/cloud.service';
 import { createId } from '../services/crypto.service';
 import { warrantySchema, type Warranty } from '../types/outbox.types';
+import type { DeliveryContext } from './outbox/itemDelivery';
 import { createRecordStore, listRecords } from './records/recordStore';
-import { saveRecord, updateRecord, type Transaction } from './records/transaction';
+import { runTransaction, updateRecord, type Transaction } from './records/transaction';
 
 export const warrantyStore = createRecordStore({
   name: 'warranty',
@@ -13,14 +15,18 @@ export const warrantyStore = createRecordStore({
   scope: 'account',
 });
 
-export async function queueWarranty(
-  fields: WarrantyFields,
+/** One transaction, so the two antennas of a pair are saved together. */
+export function queueWarranties(
+  fieldsList: readonly WarrantyFields[],
   installationId: string | null,
-): Promise<Warranty> {
-  const item = createOutboxItem(createId(), Date.now());
-  const warranty = { ...item, ...fields, installationId, changedSerial: null };
-  await saveRecord(warrantyStore, warranty.id, warranty);
-  return warranty;
+): Promise<void> {
+  return runTransaction((transaction) => {
+    for (const fields of fieldsList) {
+      const item = createOutboxItem(createId(), Date.now());
+      const warranty = { ...item, ...fields, installationId, changedSerial: null };
+      transaction.putRecord(warrantyStore, warranty.id, warranty);
+    }
+  });
 }
 
 /** The id is kept, so the server corrects a registration that it already has. */
@@ -28,6 +34,15 @@ export function editWarranty(warranty: Warranty, fields: WarrantyFields): Promis
   return updateRecord(warrantyStore, warranty.id, (latestWarranty = warranty) =>
     requeueItem({ ...latestWarranty, ...fields, changedSerial: null }),
   );
+}
+
+/** Keeps a warranty that was sent in the meantime. */
+export function discardWarranty(warrantyId: string): Promise<void> {
+  return runTransaction((transaction) => {
+    if (transaction.getRecord(warrantyStore, warrantyId)?.status !== 'sent') {
+      transaction.deleteRecord(warrantyStore, warrantyId);
+    }
+  });
 }
 
 /** Updates the job's unsent warranties for `previousSerial`, and flags the sent ones. */
@@ -44,4 +59,14 @@ export function stageWarrantySerialChange(
       transaction.putRecord(warrantyStore, warranty.id, applySerialChange(warranty, serial));
     }
   }
+}
+
+export async function sendWarranty(
+  warranty: Warranty,
+  { userId }: DeliveryContext,
+): Promise<Warranty> {
+  const { id: warrantyId, revision } = warranty;
+  const fields = warrantyFieldsSchema.parse(warranty);
+  await callCloud('registerWarranty', { userId, warrantyId, revision, ...fields });
+  return warranty;
 }

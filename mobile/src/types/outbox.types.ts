@@ -52,3 +52,9 @@ export const queuedMediaSchema = outboxItemSchema.extend({
   sourceUri: z.string(),
 });
 export type QueuedMedia = z.infer<typeof queuedMediaSchema>;
+
+export type OutboxEntry =
+  | (Warranty & { kind: 'warranty' })
+  | (ReportShare & { kind: 'share' })
+  | (Profile & { kind: 'profile' })
+  | (QueuedMedia & { kind: 'media' });

@@ -1,6 +1,9 @@
-import type { FailureReason, OutboxItem } from '../../types/outbox.types';
+import { orderBy } from 'es-toolkit';
+import type { DeliveryStatus, FailureReason, OutboxItem } from '../../types/outbox.types';
+import { FAILURE_MESSAGES } from './refusalError';
 
 const MAX_REFUSAL_COUNT = 3;
+const STATUS_ORDER: readonly DeliveryStatus[] = ['failed', 'pending', 'sent'];
 
 const PENDING_STATE = { status: 'pending', refusalCount: 0, failureReason: null } as const;
 
@@ -24,4 +27,18 @@ export function markItemRefused<Item extends OutboxItem>(
   const refusalCount = item.refusalCount + 1;
   const status = refusalCount < MAX_REFUSAL_COUNT ? 'pending' : 'failed';
   return { ...item, status, refusalCount, failureReason };
+}
+
+/** Failed items first, then pending, then sent; the newest first within each. */
+export function sortByUrgency<Item extends OutboxItem>(items: readonly Item[]): Item[] {
+  return orderBy(
+    items,
+    [({ status }) => STATUS_ORDER.indexOf(status), 'queuedAt'],
+    ['asc', 'desc'],
+  );
+}
+
+/** Undefined unless `item` has failed. */
+export function getFailureMessage({ status, failureReason }: OutboxItem): string | undefined {
+  return status === 'failed' && failureReason ? FAILURE_MESSAGES[failureReason] : undefined;
 }

@@ -2,6 +2,7 @@ import type { JobParam } from './jobs.types';
 
 export type CloudParams = {
   Profile: undefined;
+  DeleteAccount: undefined;
   Roles: undefined;
   Uploads: undefined;
   Warranties: undefined;

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/base/AppText';
+import { Banner } from '../../components/base/Banner';
+import type { ButtonProps } from '../../components/base/Button';
+import { Column } from '../../components/base/Layout';
+import { DeliveryCard } from '../../components/outbox/DeliveryCard';
+import { DELIVERY_APPEARANCES } from '../../constants/deliveryStates';
+import { getFailureMessage } from '../../domain/outbox/deliveryState';
+import { formatCalendarDate } from '../../domain/warranty/typedDate';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { requestConfirmation } from '../../store/dialogStore';
+import { retryItem } from '../../store/outbox/itemDelivery';
+import { discardWarranty, warrantyStore } from '../../store/warrantyStore';
+import type { DeliveryStatus, Warranty } from '../../types/outbox.types';
+
+async function confirmAndDiscard({ id, serial }: Warranty): Promise<void> {
+  const isConfirmed = await requestConfirmation({
+    title: 'Discard this warranty?',
+    message: `This phone stops trying to register ${serial}, and forgets what you entered.`,
+    confirmLabel: 'Discard warranty',
+    isDestructive: true,
+  });
+  if (isConfirmed) {
+    await discardWarranty(id);
+  }
+}
+
+export function WarrantyCard({ warranty }: { warranty: Warranty }): ReactElement {
+  const { id: warrantyId, status, changedSerial } = warranty;
+  const navigation = useAppNavigation();
+  const [retry] = useAsyncAction(() => retryItem(warrantyStore, warrantyId), 'Could not retry');
+  const [discard] = useAsyncAction(() => confirmAndDiscard(warranty), 'Could not discard it');
+
+  const editAction: ButtonProps = {
+    label: changedSerial === null ? 'Edit' : 'Correct the serial',
+    onPress: () => navigation.navigate('WarrantyForm', { warrantyId }),
+  };
+  const discardAction: ButtonProps = { label: 'Discard', variant: 'destructive', onPress: discard };
+  const actionsByStatus: Record<DeliveryStatus, ButtonProps[]> = {
+    sent: [editAction],
+    pending: [editAction, discardAction],
+    failed: [{ label: 'Retry', onPress: retry }, editAction, discardAction],
+  };
+
+  return (
+    <DeliveryCard
+      category="Warranty"
+      title={warranty.site}
+      appearance={DELIVERY_APPEARANCES[status]}
+      message={
+        status === 'pending'
+          ? 'Saved on this phone. It goes by itself when the app has internet.'
+          : getFailureMessage(warranty)
+      }
+      actions={actionsByStatus[status]}
+    >
+      <Column gap="x1">
+        <AppText variant="mono">{warranty.serial}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {warranty.company} · installed {formatCalendarDate(warranty.installDate)}
+        </AppText>
+      </Column>
+      {changedSerial !== null && (
+        <Banner
+          tone="caution"
+          message={`The job’s serial changed to ${changedSerial} after this was sent.`}
+        />
+      )}
+    </DeliveryCard>
+  );
+}

@@ -1,0 +1,55 @@
+import { retry } from 'es-toolkit';
+import { authenticateUser } from '../services/account.service';
+import { callCloud } from '../services/cloud.service';
+import { getPorts } from '../services/ports.service';
+import { deleteTerminalCredentials } from '../services/terminalCredentials.service';
+import type { Credentials } from '../types/account.types';
+import { refreshRole, signOut } from './accountStore';
+import { assertSessionIsCurrent, getRecordSession, loadRecords } from './records/recordSession';
+import { listRecords, listRecordStores } from './records/recordStore';
+
+const LOST_REPLY_RETRY_COUNT = 1;
+
+async function listAccountMediaKeys(): Promise<string[]> {
+  const stores = listRecordStores().filter(({ kind }) => kind.listMediaKeys);
+  await Promise.all(stores.map((store) => loadRecords(store)));
+  return stores.flatMap((store) =>
+    listRecords(store).flatMap((record) => store.kind.listMediaKeys?.(record) ?? []),
+  );
+}
+
+/** Deletes everything that the signed-in user has on this phone, and signs out. */
+export async function eraseAccountFromPhone(): Promise<void> {
+  const { userId, service } = getRecordSession();
+  const { files, mediaStore } = getPorts();
+  const mediaKeys = await listAccountMediaKeys();
+
+  async function deleteStoredData(): Promise<void> {
+    await Promise.all(mediaKeys.map((key) => mediaStore.delete(key)));
+    await service.deleteAllRecords();
+  }
+
+  // Sign-out comes after the data, so that the user can repeat an interrupted erase.
+  await files.clearCache([]);
+  await deleteTerminalCredentials(userId);
+  await deleteStoredData();
+  await signOut();
+  // Background work, such as the poller, may have written again before the sign-out.
+  await deleteStoredData();
+}
+
+/** The server requires a recent sign-in. The phone is erased only after it has confirmed. */
+export async function deleteAccount(credentials: Credentials): Promise<void> {
+  const session = getRecordSession();
+  const { userId } = session;
+  try {
+    await authenticateUser(credentials);
+    await retry(() => callCloud('deleteAccount', { userId }), LOST_REPLY_RETRY_COUNT);
+  } catch (error) {
+    // If the account is in fact gone, this expires the session, and the screen offers the erase.
+    void refreshRole();
+    throw error;
+  }
+  assertSessionIsCurrent(session);
+  await eraseAccountFromPhone();
+}
