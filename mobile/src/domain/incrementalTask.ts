@@ -14,6 +14,17 @@ export function* processInBatches(
   }
 }
 
+export function forEachIndex(
+  count: number,
+  visitIndex: (index: number) => void,
+): IncrementalTask<void> {
+  return processInBatches(count, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) {
+      visitIndex(index);
+    }
+  });
+}
+
 export function runToCompletion<Result>(task: IncrementalTask<Result>): Result {
   let step = task.next();
   while (!step.done) {

@@ -1,13 +1,13 @@
 import { bisectRight } from 'd3-array';
 import { scaleTime } from 'd3-scale';
-import type { ChartSize, PlotBounds, TimeChartSpec, TimeRange } from '../../types/chart.types';
+import type { ChartSize, PlotBounds, TimeChartSpec } from '../../types/chart.types';
 import type { Drawing, Shape } from '../../types/drawing.types';
 import { createLinePlot, describeLine, drawLine, drawValueAxis, type LinePlot } from './linePlot';
 import { drawTimeAxis, formatAxisCaption, type TimeScale } from './timeAxis';
+import { ensureMinDuration } from './timeRange';
 import { findIndexRange } from './timeSeries';
 
 const MARGINS = { axis: 42, bare: 8, top: 30, bottom: 42 };
-const MIN_DURATION_MS = 1000;
 const MIN_BAND_WIDTH = 2;
 const MARKER_LENGTH = 6;
 
@@ -18,12 +18,6 @@ export function getPlotBounds({ width, height }: ChartSize, hasSecondAxis: boole
     top: MARGINS.top,
     bottom: height - MARGINS.bottom,
   };
-}
-
-/** Widens the range of a single sample. */
-function ensureMinDuration({ startMs, endMs }: TimeRange): TimeRange {
-  const paddingMs = Math.max(MIN_DURATION_MS - (endMs - startMs), 0) / 2;
-  return { startMs: startMs - paddingMs, endMs: endMs + paddingMs };
 }
 
 function drawBands({ bands = [] }: TimeChartSpec, scale: TimeScale, bounds: PlotBounds): Shape[] {

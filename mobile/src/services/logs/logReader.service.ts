@@ -10,8 +10,15 @@ import { createTaskRunner, type TaskRunner } from '../taskRunner.service';
 const CHUNK_BYTES = 256 * 1024;
 const BATCH_BYTES = 16 * 1024;
 
+type ReadableSource = Omit<ByteSource, 'close'>;
+
+export interface ReadOptions {
+  runner?: TaskRunner;
+  onProgress?: (fraction: number) => void;
+}
+
 /** Reads whole lines from `offset`. The next read starts at the partial line that this one drops. */
-async function readChunk(source: ByteSource, offset: number): Promise<Uint8Array> {
+async function readChunk(source: ReadableSource, offset: number): Promise<Uint8Array> {
   const length = Math.min(CHUNK_BYTES, source.sizeBytes - offset);
   const bytes = await source.readRange(offset, length);
   if (bytes.length < length) {
@@ -34,7 +41,7 @@ function* parseChunk(parser: LogParser, chunk: Uint8Array): IncrementalTask<void
 
 /** Counting lines is far quicker than parsing them, so a file with too many is refused early. */
 async function assertRemainingRowCount(
-  source: ByteSource,
+  source: ReadableSource,
   startOffset: number,
   parsedRowCount: number,
   runner: TaskRunner,
@@ -49,11 +56,10 @@ async function assertRemainingRowCount(
   }
 }
 
-/** Streams `source` into typed arrays. The caller closes it. */
+/** Streams `source` into typed arrays. */
 export async function readLog(
-  source: ByteSource,
-  runner: TaskRunner = createTaskRunner(),
-  onProgress?: (fraction: number) => void,
+  source: ReadableSource,
+  { runner = createTaskRunner(), onProgress }: ReadOptions = {},
 ): Promise<ParsedLog> {
   const { sizeBytes } = source;
   assertLogSize(sizeBytes);
