@@ -75,12 +75,12 @@ function getInterference(state: TerminalState, nowMs: number): boolean | null {
 
 function buildAntennas(
   controls: TerminalControls,
-  satelliteId: string | null,
-  handoverCount: number,
+  satelliteId: number | null,
 ): StatusResponse['antennas'] {
   const serials = getAntennaSerials(controls);
   return serials.map((serial, index) => {
-    const carriesLink = satelliteId !== null && index === handoverCount % serials.length;
+    // The antennas of a pair take turns as satellites follow each other.
+    const carriesLink = satelliteId !== null && index === satelliteId % serials.length;
     const idleState = satelliteId === null ? 'searching' : 'standby';
     const healthyState = carriesLink ? 'tracking' : idleState;
     return {
@@ -91,7 +91,7 @@ function buildAntennas(
       rollDeg: controls.rollDeg,
       yawDeg: controls.yawDeg,
       temperatureC: controls.temperatureC - index,
-      targetSatId: carriesLink ? satelliteId : null,
+      targetSatId: carriesLink ? String(satelliteId) : null,
       cl: (-controls.rollDeg).toFixed(1),
     };
   });
@@ -125,6 +125,6 @@ export function buildStatus(state: TerminalState, nowMs: number): StatusResponse
     position: hasFix ? controls.position : null,
     northCalibration,
     northOffsetDeg: northCalibration === 'complete' ? northOffsetDeg : null,
-    antennas: buildAntennas(controls, link?.satelliteId ?? null, link?.handoverCount ?? 0),
+    antennas: buildAntennas(controls, link?.satelliteId ?? null),
   };
 }

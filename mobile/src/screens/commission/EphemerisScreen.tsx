@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { Banner } from '../../components/base/Banner';
@@ -9,6 +8,7 @@ import { ProgressBar } from '../../components/base/ProgressBar';
 import { EphemerisFileCard } from '../../components/commission/EphemerisFileCard';
 import { UploadStatusBanner } from '../../components/commission/UploadStatusBanner';
 import { findSerialMismatch } from '../../domain/commissioning/equipmentChecks';
+import { isEphemerisStepDone } from '../../domain/ephemeris/ephemerisStep';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -28,6 +28,7 @@ import {
   useUploadProgressStore,
 } from '../../store/ephemerisStore';
 import { selectLiveDriver, useTerminalStore } from '../../store/terminalStore';
+import type { Installation } from '../../types/job.types';
 import type { ScreenProps } from '../../types/navigation.types';
 import { WizardScreen } from '../jobs/WizardScreen';
 import { EphemerisSources } from './EphemerisSources';
@@ -35,6 +36,13 @@ import { runWithRetryDialog } from './retryDialog';
 import { TerminalPageButton } from './TerminalPageButton';
 
 const AGE_REFRESH_INTERVAL_MS = 60_000;
+
+async function uploadAndResume(job: Installation): Promise<void> {
+  await uploadEphemeris(job.id);
+  if (job.state === 'failed') {
+    await restartCommissioning(job.id);
+  }
+}
 
 export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactElement {
   const { installationId } = route.params;
@@ -47,6 +55,7 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
   const driver = useTerminalStore(selectLiveDriver);
   const identity = useTerminalStore((state) => state.identity);
   const serialMismatch = driver && identity && findSerialMismatch({ job, identity });
+  const isDone = isEphemerisStepDone(job, upload, file);
   const isLoadedByHand = driver !== null && !driver.uploadEphemeris && !serialMismatch;
 
   const [pickFile, isPicking] = useAsyncAction(pickEphemerisFile, 'This file cannot be used');
@@ -60,24 +69,12 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
     'Ephemeris',
     async () =>
       (await confirmEphemerisFile()) &&
-      runWithRetryDialog(uploadAndResume, {
+      runWithRetryDialog(() => uploadAndResume(job), {
         title: 'Upload failed',
         onTroubleshoot: () =>
           navigation.navigate('Troubleshooting', { topic: 'ephemeris', jobId: installationId }),
       }),
   );
-
-  async function uploadAndResume(): Promise<void> {
-    await uploadEphemeris(installationId);
-    if (job.state === 'failed') {
-      await restartCommissioning(installationId);
-    }
-  }
-
-  // A newly selected file makes the upload the main action again.
-  const isDone =
-    upload?.status === 'done' &&
-    (upload.verifiedBy === 'installer' || !file || isEqual(file.summary, upload.summary));
 
   function getMainAction(): Partial<ButtonProps> {
     if (isDone) {
