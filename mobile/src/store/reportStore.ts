@@ -1,8 +1,13 @@
 import { createId } from '../services/crypto.service';
-import { reportSchema, type Report, type ReportText } from '../types/report.types';
+import {
+  reportSchema,
+  type Report,
+  type ReportDraft,
+  type ReportText,
+} from '../types/report.types';
 import { stageJobUpdate } from './jobStore';
 import { loadRecords } from './records/recordSession';
-import { createRecordStore } from './records/recordStore';
+import { createRecordStore, getRecord } from './records/recordStore';
 import { runTransaction, type Transaction } from './records/transaction';
 
 export const reportStore = createRecordStore({
@@ -17,7 +22,7 @@ export const reportStore = createRecordStore({
 });
 
 /** What a job's report holds before its first edit. */
-export const BLANK_REPORT: Omit<Report, 'id' | 'installationId'> = {
+const BLANK_REPORT: ReportDraft = {
   siteName: '',
   siteAddress: '',
   ticketNo: '',
@@ -29,18 +34,22 @@ export const BLANK_REPORT: Omit<Report, 'id' | 'installationId'> = {
   revisions: [],
 };
 
+export function getReport(installationId: string): ReportDraft {
+  return getRecord(reportStore, installationId) ?? BLANK_REPORT;
+}
+
 /** The job's records must be loaded, or a stored report would be replaced by a blank one. */
 export function stageReportUpdate(
   transaction: Transaction,
   installationId: string,
-  getChanges: (report: Report) => Partial<Report>,
+  getChanges: (report: Report) => Partial<Report> = () => ({}),
 ): Report {
   const report = transaction.getRecord(reportStore, installationId) ?? {
     ...BLANK_REPORT,
     id: createId(),
     installationId,
   };
-  const updatedReport = { ...report, ...getChanges(report) };
+  const updatedReport: Report = { ...report, status: 'draft', ...getChanges(report) };
   transaction.putRecord(reportStore, installationId, updatedReport);
   stageJobUpdate(transaction, installationId, {
     siteName: updatedReport.siteName.trim(),
@@ -62,7 +71,7 @@ export async function saveReportText(installationId: string, text: ReportText): 
   await updateReport(installationId, () => text);
 }
 
-/** Does nothing when the job was deleted, or when a later revision exists. */
+/** Does nothing when the job was deleted, or the report has changed since that revision. */
 export async function markRevisionUploaded(
   installationId: string,
   revisionId: string,
@@ -70,7 +79,7 @@ export async function markRevisionUploaded(
   await loadRecords(reportStore, [installationId]);
   await runTransaction((transaction) => {
     const report = transaction.getRecord(reportStore, installationId);
-    if (report?.revisions.at(-1)?.id === revisionId) {
+    if (report?.status === 'generated' && report.revisions.at(-1)?.id === revisionId) {
       transaction.putRecord(reportStore, installationId, { ...report, status: 'uploaded' });
     }
   });

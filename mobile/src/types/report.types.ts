@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { readingSchema } from './reading.types';
+import { terminalIdentitySchema } from './terminal.types';
 
 export const MAX_PHOTO_COUNT = 12;
 
@@ -23,10 +24,11 @@ export const photoSubjectSchema = z.enum([
 ]);
 export type PhotoSubject = z.infer<typeof photoSubjectSchema>;
 
-export const photoOriginSchema = z.enum(['camera', 'library']);
-export type PhotoOrigin = z.infer<typeof photoOriginSchema>;
+const photoOriginSchema = z.enum(['camera', 'library']);
 
 const photoDetailsSchema = z.object({
+  /** A retake changes the photo's media key and keeps its id. */
+  id: z.string(),
   subject: photoSubjectSchema.nullable(),
   caption: z.string(),
   origin: photoOriginSchema,
@@ -35,8 +37,19 @@ const photoDetailsSchema = z.object({
   addedAt: z.number(),
 });
 export type PhotoDetails = z.infer<typeof photoDetailsSchema>;
+export type ReportPhoto = PhotoDetails & { key: string };
 
-export const reportOutcomeSchema = z.enum(['commissioned', 'notCommissioned']);
+/** Says where the photos of one pick or capture belong. */
+export const photoRequestSchema = z.object({
+  installationId: z.string(),
+  origin: photoOriginSchema,
+  subject: photoSubjectSchema.nullable(),
+  /** The photo that a retake replaces. */
+  replacedId: z.string().nullable(),
+});
+export type PhotoRequest = z.infer<typeof photoRequestSchema>;
+
+const reportOutcomeSchema = z.enum(['commissioned', 'notCommissioned']);
 export type ReportOutcome = z.infer<typeof reportOutcomeSchema>;
 
 /** An issued PDF. It never changes: regenerating adds a revision. */
@@ -47,13 +60,12 @@ const reportRevisionSchema = z.object({
   pdfKey: z.string(),
   fileName: z.string(),
   sizeBytes: z.number().int(),
-  /** The serial printed in the PDF, which a later serial change does not reach. */
+  // The serials printed in the PDF, which a later serial change does not reach.
   terminalSerial: z.string(),
+  secondSerial: z.string().nullable(),
   outcome: reportOutcomeSchema,
   /** The readings snapshot printed in the PDF. */
   reading: readingSchema.nullable(),
-  /** Identifies the printed content, so that later edits can be detected. */
-  contentHash: z.string(),
   generatedAt: z.number(),
 });
 export type ReportRevision = z.infer<typeof reportRevisionSchema>;
@@ -69,12 +81,45 @@ export const reportSchema = z.object({
   /** In print order. */
   photoKeys: z.array(z.string()).max(MAX_PHOTO_COUNT),
   photoDetailsByKey: z.record(z.string(), photoDetailsSchema),
-  /** `pdfKey` and `status` describe the latest revision. */
+  /** The latest revision's. */
   pdfKey: z.string().nullable(),
+  /** Any edit returns the report to `draft`. */
   status: z.enum(['draft', 'generated', 'uploaded']),
   /** Oldest first. */
   revisions: z.array(reportRevisionSchema),
 });
 export type Report = z.infer<typeof reportSchema>;
 
+export type ReportDraft = Omit<Report, 'id' | 'installationId'>;
 export type ReportText = Pick<Report, 'siteName' | 'siteAddress' | 'ticketNo' | 'notes'>;
+
+export const signerSchema = z.enum(['installer', 'customer']);
+export type Signer = z.infer<typeof signerSchema>;
+
+const signatureSchema = z.object({
+  name: z.string(),
+  /** SVG path data within `SIGNATURE_SIZE`. */
+  path: z.string(),
+  signedAt: z.number(),
+  // What was signed for. The signature is void once either differs from the job's.
+  setupRevision: z.number().int(),
+  outcome: reportOutcomeSchema,
+});
+export type Signature = z.infer<typeof signatureSchema>;
+
+export const signaturesSchema = z.partialRecord(signerSchema, signatureSchema);
+export type Signatures = z.infer<typeof signaturesSchema>;
+
+/** The latest data from a job's terminal, kept so that the report can be finished off site. */
+export const terminalSnapshotSchema = z.object({
+  /** The job's serial at capture. The snapshot is void once the job has another. */
+  jobSerial: z.string(),
+  /** The `TerminalRecord`, which identifies a terminal that reports no serial. */
+  terminalId: z.string().nullable(),
+  identity: terminalIdentitySchema,
+  reading: readingSchema,
+});
+export type TerminalSnapshot = z.infer<typeof terminalSnapshotSchema>;
+
+/** `unconfirmed`: the connected terminal reports no serial, so only the installer can tell. */
+export type TerminalMatch = 'matching' | 'unconfirmed' | 'otherTerminal' | 'disconnected';

@@ -1,0 +1,45 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  createServiceChartSpec,
+  listServiceFigures,
+  SERVICE_CHART_LEGEND,
+} from '../../domain/report/serviceTestDisplay';
+import { summarizeServiceTest } from '../../domain/report/serviceTestSummary';
+import { useWidthBand } from '../../theme';
+import type { ServiceTest } from '../../types/serviceTest.types';
+import { AppText } from '../base/AppText';
+import { Card } from '../base/Card';
+import { Grid } from '../base/Layout';
+import { TimeChart } from '../charts/TimeChart';
+
+export function ServiceTestResult({ test }: { test: ServiceTest }): ReactElement {
+  const summary = useMemo(() => summarizeServiceTest(test), [test]);
+  const chartSpec = useMemo(() => createServiceChartSpec(test, summary), [test, summary]);
+  const columnCount = useWidthBand() === 'wide' ? 3 : 2;
+  return (
+    <>
+      <Card>
+        <TimeChart spec={chartSpec} height={190} />
+        <AppText variant="caption" color="textSecondary">
+          {SERVICE_CHART_LEGEND}
+        </AppText>
+      </Card>
+      <Card>
+        <Grid columnCount={columnCount}>
+          {listServiceFigures(summary).map(({ label, value, note }) => (
+            <View key={label} accessible role="group" aria-label={`${label}: ${value}, ${note}`}>
+              <AppText variant="overline" color="textSecondary">
+                {label}
+              </AppText>
+              <AppText variant="reading">{value}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {note}
+              </AppText>
+            </View>
+          ))}
+        </Grid>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReportContent } from '../../../types/reportContent.types';
+import { html } from '../../print/html';
+import { PAGE_LAYOUTS } from '../../print/pageLayouts';
+import { renderMasthead, renderPrintDocument } from '../../print/printDocument';
+import { forecastSky } from '../../sky/forecast';
+import { getReportOutcome, OUTCOME_APPEARANCES } from '../reportOutcome';
+import {
+  renderChecks,
+  renderInstallation,
+  renderNotes,
+  renderReadings,
+  renderServiceTest,
+  renderSignatures,
+} from './detailSections';
+import { renderPhotos } from './photoSection';
+import { REPORT_STYLES } from './reportStyles';
+import { renderSky } from './skySection';
+import { renderSummary } from './summarySection';
+
+export function renderReportDocument(content: ReportContent): string {
+  const { job, report, blockage, serviceTest, revisionNumber } = content;
+  const layout = PAGE_LAYOUTS[content.paperSize];
+  const forecast = blockage && forecastSky(blockage);
+  const outcomeLabel = OUTCOME_APPEARANCES[getReportOutcome(job)].label;
+  const sections = [
+    renderMasthead(`Installation report · Revision ${revisionNumber}`),
+    renderSummary(content, forecast),
+    renderInstallation(content),
+    renderChecks(content.run),
+    renderReadings(content.snapshot),
+    blockage && renderSky(blockage, content.zoneConfirmation, forecast),
+    serviceTest && renderServiceTest(serviceTest),
+    renderNotes(report.notes),
+    renderPhotos(content.photos, layout),
+    renderSignatures(content),
+  ];
+  return renderPrintDocument({
+    title: `Installation report: ${report.siteName}`,
+    footerText: `Boresight installation report · ${job.terminalSerial} · Revision ${revisionNumber} · ${outcomeLabel}`,
+    layout,
+    styles: REPORT_STYLES,
+    body: html`${sections}`,
+  });
+}

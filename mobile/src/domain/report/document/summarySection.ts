@@ -1,0 +1,111 @@
+import type { KeyFigure, ReportContent } from '../../../types/reportContent.types';
+import { formatDateTime, formatUtcOffset } from '../../format/dates';
+import { formatDecibels, formatPercent, UNKNOWN_VALUE } from '../../format/units';
+import { html, type HtmlValue, type SafeHtml } from '../../print/html';
+import { getServiceAppearance } from '../../readings/offlineReasons';
+import { isServiceUnobserved } from '../../readings/onlineRule';
+import type { Forecast } from '../../sky/forecast';
+import { formatTimeShare } from '../../sky/skyLabels';
+import {
+  describeOutcome,
+  getReportOutcome,
+  listFindings,
+  OUTCOME_APPEARANCES,
+} from '../reportOutcome';
+import { createTimeOnlineFigure } from '../serviceTestDisplay';
+import { summarizeServiceTest } from '../serviceTestSummary';
+import { renderFigures, renderMark, renderTypedLines } from './blocks';
+
+function renderReference(label: string, lines: readonly (string | null)[]): HtmlValue {
+  const [firstLine, ...otherLines] = lines.filter(Boolean);
+  return (
+    firstLine &&
+    html`<div>
+      <p class="overline">${label}</p>
+      <p class="value"><bdi>${firstLine}</bdi></p>
+      ${otherLines.map((line) => html`<p class="caption"><bdi>${line}</bdi></p>`)}
+    </div>`
+  );
+}
+
+function renderReferences(content: ReportContent): SafeHtml {
+  const { job, report, installer, installerEmail, generatedAt } = content;
+  const references = [
+    renderReference('Ticket', [report.ticketNo.trim()]),
+    renderReference('Terminal', [job.terminalSerial, job.secondSerial]),
+    renderReference('Issued', [
+      formatDateTime(generatedAt),
+      `Times are ${formatUtcOffset(generatedAt)}`,
+    ]),
+    renderReference('Installer', [installer.name, installer.company, installerEmail]),
+  ];
+  return html`<div class="references">${references}</div>`;
+}
+
+function renderOutcome(content: ReportContent): SafeHtml {
+  const outcome = getReportOutcome(content.job);
+  const { label, tone } = OUTCOME_APPEARANCES[outcome];
+  return html`<div class="outcome unbroken ${tone}">
+    ${renderMark(outcome === 'commissioned' ? 'passed' : 'failed')}
+    <div>
+      <strong>${label}</strong>
+      ${describeOutcome(content).map((sentence) => html`<p>${sentence}</p>`)}
+    </div>
+  </div>`;
+}
+
+function createServiceFigure({ serviceTest, snapshot }: ReportContent): KeyFigure {
+  const summary = serviceTest && summarizeServiceTest(serviceTest);
+  if (summary && summary.onlinePct !== null) {
+    return createTimeOnlineFigure(summary);
+  }
+  if (!snapshot || isServiceUnobserved(snapshot.reading.offlineReason)) {
+    return { label: 'Service', value: UNKNOWN_VALUE, note: 'Not reported' };
+  }
+  const { label: value } = getServiceAppearance(snapshot.reading.offlineReason);
+  return { label: 'Service', value, note: 'Read from the terminal' };
+}
+
+function listKeyFigures(content: ReportContent, forecast: Forecast | null): KeyFigure[] {
+  const sinrDb = content.snapshot?.reading.sinrDb ?? null;
+  return [
+    createServiceFigure(content),
+    {
+      label: 'Signal (SINR)',
+      value: formatDecibels(sinrDb),
+      note: sinrDb === null ? 'Not reported' : 'Read from the terminal',
+    },
+    {
+      label: 'Sky blocked',
+      value: formatPercent(content.blockage?.blockedPct ?? null),
+      note: 'Calculated by the phone',
+    },
+    {
+      label: 'Time blocked',
+      value: forecast ? formatTimeShare(forecast.timeBlockedPct) : UNKNOWN_VALUE,
+      note: forecast ? 'Forecast by the phone' : 'No site position',
+    },
+  ];
+}
+
+export function renderSummary(content: ReportContent, forecast: Forecast | null): HtmlValue {
+  const { siteName, siteAddress } = content.report;
+  return [
+    html`<div class="site">
+      <h1 dir="auto">${siteName}</h1>
+      ${renderTypedLines(
+        siteAddress
+          .split('\n')
+          .map((line) => line.trim())
+          .filter(Boolean)
+          .join(', '),
+      )}
+    </div>`,
+    renderReferences(content),
+    renderOutcome(content),
+    listFindings(content).map(
+      (finding) => html`<p class="finding unbroken">${renderMark('caution')}${finding}</p>`,
+    ),
+    renderFigures(listKeyFigures(content, forecast)),
+  ];
+}

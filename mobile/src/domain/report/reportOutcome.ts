@@ -1,0 +1,81 @@
+import { partition } from 'es-toolkit';
+import type { CheckResult } from '../../types/commissioning.types';
+import type { Installation } from '../../types/job.types';
+import type { ReportOutcome } from '../../types/report.types';
+import type { ReportRecords } from '../../types/reportContent.types';
+import type { StateAppearance } from '../../types/theme.types';
+import { CHECK_LABELS, VERIFIER_LABELS } from '../commissioning/checkLabels';
+import { formatDateTime } from '../format/dates';
+import { formatCelsius, formatCount } from '../format/units';
+import { isJobCommissioned } from '../jobs/jobStateMachine';
+import { OFFLINE_REASON_TEXTS } from '../readings/offlineReasons';
+import { isServiceUnobserved } from '../readings/onlineRule';
+import { getTemperatureBand } from '../readings/temperatureBands';
+
+export const OUTCOME_APPEARANCES: Record<ReportOutcome, StateAppearance> = {
+  commissioned: { label: 'Commissioned', tone: 'good', icon: 'check-circle' },
+  notCommissioned: { label: 'Not commissioned', tone: 'fault', icon: 'x-circle' },
+};
+
+export function getReportOutcome(job: Installation): ReportOutcome {
+  return isJobCommissioned(job) ? 'commissioned' : 'notCommissioned';
+}
+
+function describeVerifiers(checks: readonly CheckResult[]): string {
+  const [installerChecks, terminalChecks] = partition(
+    checks,
+    ({ verifiedBy }) => verifiedBy === 'installer',
+  );
+  if (installerChecks.length === 0) {
+    return 'The terminal confirmed each of them.';
+  }
+  const labels = installerChecks.map(({ id }) => CHECK_LABELS[id]).join(', ');
+  return `The terminal confirmed ${terminalChecks.length}. ${VERIFIER_LABELS.installer}: ${labels}.`;
+}
+
+/** The evidence for the outcome, or the cause of a failed visit. */
+export function describeOutcome({ job, run, ephemerisUpload }: ReportRecords): string[] {
+  const checks = run?.checks ?? [];
+  if (isJobCommissioned(job)) {
+    return run?.finishedAt
+      ? [
+          `All ${formatCount(checks.length, 'check')} passed on ${formatDateTime(run.finishedAt)}.`,
+          describeVerifiers(checks),
+        ]
+      : [];
+  }
+  const causes = checks
+    .filter(({ status }) => status === 'failed')
+    .map(({ id, detail }) => `${CHECK_LABELS[id]} check failed: ${detail}`);
+  if (ephemerisUpload?.error) {
+    causes.push(`Ephemeris upload failed: ${ephemerisUpload.error}`);
+  }
+  return causes.length > 0 ? causes : ['Commissioning was not finished.'];
+}
+
+/** Findings that fail no check but that an operator must see. */
+export function listFindings({
+  alignment,
+  blockage,
+  snapshot,
+  zoneConfirmation,
+}: ReportRecords): string[] {
+  const { temperatureC = null, offlineReason = null, lteInterference } = snapshot?.reading ?? {};
+  const temperatureBand = getTemperatureBand(temperatureC);
+  const findings = [
+    offlineReason !== null &&
+      !isServiceUnobserved(offlineReason) &&
+      `The terminal was offline at the last reading. ${OFFLINE_REASON_TEXTS[offlineReason].cause}`,
+    (alignment.lteVerdict === 'detected' || lteInterference) &&
+      'The terminal detected LTE interference.',
+    (temperatureBand === 'warning' || temperatureBand === 'critical') &&
+      `The terminal reported ${formatCelsius(temperatureC)}, which is in the ${temperatureBand} range.`,
+    blockage?.transmissionProhibited &&
+      !zoneConfirmation &&
+      'The no-transmit zones are not confirmed. The terminal may still transmit inside them.',
+    blockage !== null &&
+      blockage.uncheckedRanges.length > 0 &&
+      'Part of the sky was not surveyed, so the real blockage may be higher.',
+  ];
+  return findings.filter((finding) => typeof finding === 'string');
+}

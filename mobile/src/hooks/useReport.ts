@@ -1,0 +1,33 @@
+import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { listRecordStores } from '../store/records/recordStore';
+import { getReportRecords } from '../store/reportRecords';
+import { getReport, reportStore } from '../store/reportStore';
+import { getTerminalMatch } from '../store/terminalSnapshotStore';
+import { useTerminalStore } from '../store/terminalStore';
+import type { Unsubscribe } from '../types/ports.types';
+import type { ReportDraft, TerminalMatch } from '../types/report.types';
+import type { ReportRecords } from '../types/reportContent.types';
+import { useJob } from './useJob';
+
+function subscribeToReportSources(listener: () => void): Unsubscribe {
+  const unsubscribers = [...listRecordStores(), useTerminalStore].map((store) =>
+    store.subscribe(listener),
+  );
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
+
+export function useReport(installationId: string): ReportDraft {
+  return useStore(reportStore, () => getReport(installationId));
+}
+
+export function useReportRecords(installationId: string): ReportRecords {
+  const job = useJob(installationId);
+  const selectRecords = useShallow(getReportRecords);
+  return useSyncExternalStore(subscribeToReportSources, () => selectRecords(job));
+}
+
+export function useTerminalMatch(installationId: string): TerminalMatch {
+  return useSyncExternalStore(subscribeToReportSources, () => getTerminalMatch(installationId));
+}

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/base/Button';
+import { EmptyState } from '../../components/base/EmptyState';
+import { Screen } from '../../components/base/Screen';
+import { SegmentedControl } from '../../components/base/SegmentedControl';
+import { ServiceTestResult } from '../../components/report/ServiceTestResult';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useReportRecords, useTerminalMatch } from '../../hooks/useReport';
+import { requestConfirmation } from '../../store/dialogStore';
+import { deleteServiceTest, startServiceTest, stopServiceTest } from '../../store/serviceTestStore';
+import type { ScreenProps } from '../../types/navigation.types';
+import { TerminalMatchNotice } from './TerminalMatchNotice';
+
+const DEFAULT_DURATION_MINUTES = 10;
+const DURATION_OPTIONS = [2, 5, DEFAULT_DURATION_MINUTES, 20].map((value) => ({
+  value,
+  label: `${value} min`,
+}));
+
+function confirmResultLoss(confirmLabel: string): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Discard this result?',
+    message: 'It stays in any PDF that you already generated.',
+    confirmLabel,
+    isDestructive: true,
+  });
+}
+
+export function ServiceTestScreen({ navigation, route }: ScreenProps<'ServiceTest'>): ReactElement {
+  const { installationId } = route.params;
+  const { job, serviceTest: test } = useReportRecords(installationId);
+  const canStart = useTerminalMatch(installationId) === 'matching';
+  const [durationMinutes, setDurationMinutes] = useState(DEFAULT_DURATION_MINUTES);
+  const [startTest] = useAsyncAction(async () => {
+    if (!test || (await confirmResultLoss('Discard and test again'))) {
+      await startServiceTest(installationId, durationMinutes * 60_000);
+    }
+  }, 'Could not start the test');
+  const [stopTest] = useAsyncAction(
+    () => stopServiceTest(installationId),
+    'Could not stop the test',
+  );
+  const [removeTest] = useAsyncAction(async () => {
+    if (await confirmResultLoss('Discard')) {
+      await deleteServiceTest(installationId);
+    }
+  }, 'Could not remove the test');
+
+  const footer = test?.isRunning ? (
+    <>
+      <Button label="Stop test" icon="square" variant="secondary" onPress={stopTest} />
+      <Button
+        label="Take photos meanwhile"
+        icon="camera"
+        onPress={() => navigation.replace('ReportPhotos', { installationId })}
+      />
+    </>
+  ) : (
+    <>
+      <SegmentedControl
+        label="Test length"
+        options={DURATION_OPTIONS}
+        value={durationMinutes}
+        onChange={setDurationMinutes}
+      />
+      <Button
+        label={test ? 'Test again' : 'Start test'}
+        icon="play"
+        variant={test ? 'secondary' : 'primary'}
+        isDisabled={!canStart}
+        onPress={startTest}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Service test" subtitle={job.terminalSerial ?? undefined} footer={footer}>
+      <TerminalMatchNotice job={job} />
+      {test ? (
+        <ServiceTestResult test={test} />
+      ) : (
+        <EmptyState
+          icon="activity"
+          title="Show that the service holds"
+          hint="Records signal, time online and handovers for the report. Keep Boresight open, and take your photos meanwhile."
+        />
+      )}
+      {test && !test.isRunning && (
+        <Button
+          label="Remove from report"
+          icon="trash-2"
+          variant="destructive"
+          onPress={removeTest}
+        />
+      )}
+    </Screen>
+  );
+}
