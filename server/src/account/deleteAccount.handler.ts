@@ -17,13 +17,13 @@ export const deleteAccount = onCall(
   async (request): Promise<CloudResponse<'deleteAccount'>> => {
     const { uid, token, rawToken } = parseRequest('deleteAccount', request).auth;
     if (await findUser({ uid })) {
-      await assertTokenIsNotRevoked(rawToken);
       if (Date.now() / 1000 - token.auth_time > MAX_SIGN_IN_AGE_SEC) {
         throw createRefusal(
           'recentSignInRequired',
           `auth_time is over ${MAX_SIGN_IN_AGE_SEC} s old`,
         );
       }
+      await assertTokenIsNotRevoked(rawToken);
       // The data goes first, so after a failure the user can still sign in and try again.
       await purgeAccountData(uid);
       await getAuth().deleteUser(uid);
