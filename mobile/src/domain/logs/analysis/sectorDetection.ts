@@ -4,7 +4,7 @@ import type { TimeRange } from '../../../types/chart.types';
 import type { SuspectedSector } from '../../../types/logAnalysis.types';
 import { findIndexRange } from '../../charts/timeSeries';
 import { forEachIndex, type IncrementalTask } from '../../incrementalTask';
-import { containsAzimuth } from '../../sky/azimuthRanges';
+import { containsAzimuth, getRangeWidthDeg } from '../../sky/azimuthRanges';
 import { findEpisodes } from './episodes';
 import { listSampleIndices } from './logTiming';
 import { SIGNIFICANT_DROP_DB, type SignalSamples } from './signalSamples';
@@ -12,6 +12,12 @@ import { addVote, clearVotes, createVoteGrid, findBestSector } from './voteGrid'
 import { MAX_WEATHER_STEP_DB } from './weatherLevel';
 
 const MAX_CANDIDATE_COUNT = 6;
+const MIN_SECTOR_WIDTH_DEG = 6;
+/** The drops this close to a sector's edges belong to that sector. */
+const EDGE_MARGIN_DEG = 3;
+/** The satellites' tracks cross the sky about once an hour. */
+const MIN_REPEATED_COVERAGE_MS = 4 * 3_600_000;
+const MAX_PASS_MS = 150_000;
 const MIN_VISIT_MS = 5000;
 /** A visit is compared with the signal for this long on either side of it. */
 const CONTEXT_MS = 20_000;
@@ -26,17 +32,42 @@ export function containsDirection(
   return (elevationDeg ?? NaN) < sector.elMaxDeg && containsAzimuth(sector, azimuthDeg ?? NaN);
 }
 
-/** A weak sample that the weather explains says nothing about its direction, and has no vote. */
+function isNearSector(sector: Sector, azimuthDeg = NaN, elevationDeg = NaN): boolean {
+  return [-EDGE_MARGIN_DEG, EDGE_MARGIN_DEG].some((offsetDeg) =>
+    containsDirection(sector, azimuthDeg + offsetDeg, elevationDeg - EDGE_MARGIN_DEG),
+  );
+}
+
+/** Weak periods that outlast a pass could be rain, and a short log has no dry hour to outvote them. */
+function* findAmbiguousPeriods(samples: SignalSamples): IncrementalTask<TimeRange[]> {
+  const { timesMs, smoothedDb, weakThresholdDb, intervalMs, maxGapMs } = samples;
+  if (timesMs.length * intervalMs >= MIN_REPEATED_COVERAGE_MS) {
+    return [];
+  }
+  return yield* findEpisodes(timesMs, (index) => (smoothedDb[index] ?? NaN) < weakThresholdDb, {
+    maxGapMs,
+    maxPauseMs: 0,
+    minDurationMs: MAX_PASS_MS,
+  });
+}
+
+/** A weak sample that the weather may explain says nothing about its direction, and has no vote. */
 function* collectVotes(
-  { sinrDb, azimuthDeg, elevationDeg, weakThresholdDb }: SignalSamples,
+  samples: SignalSamples,
   weatherLevelsDb: Float32Array,
 ): IncrementalTask<Int32Array> {
+  const { timesMs, sinrDb, azimuthDeg, elevationDeg, weakThresholdDb } = samples;
+  const isAmbiguous = new Uint8Array(timesMs.length);
+  for (const period of yield* findAmbiguousPeriods(samples)) {
+    isAmbiguous.fill(1, ...findIndexRange(timesMs, period));
+  }
   const grid = createVoteGrid();
   yield* forEachIndex(azimuthDeg.length, (index) => {
     const valueDb = sinrDb[index] ?? NaN;
-    const isWeak = valueDb < weakThresholdDb;
-    if (!isWeak || valueDb < (weatherLevelsDb[index] ?? NaN) - MAX_WEATHER_STEP_DB) {
-      addVote(grid, azimuthDeg[index] ?? NaN, elevationDeg[index] ?? NaN, isWeak ? 1 : -1);
+    const isClear = valueDb >= weakThresholdDb;
+    const isBelowWeather = valueDb < (weatherLevelsDb[index] ?? NaN) - MAX_WEATHER_STEP_DB;
+    if (isClear || (isBelowWeather && !isAmbiguous[index])) {
+      addVote(grid, azimuthDeg[index] ?? NaN, elevationDeg[index] ?? NaN, isClear ? -1 : 1);
     }
   });
   return grid;
@@ -63,12 +94,13 @@ function judgeVisit(
 function* confirmSector(
   samples: SignalSamples,
   sector: Sector,
+  knownSectors: readonly SuspectedSector[],
 ): IncrementalTask<TimeRange[] | null> {
   const { timesMs, azimuthDeg, elevationDeg, intervalMs, maxGapMs } = samples;
   const visits = yield* findEpisodes(
     timesMs,
-    (index) => containsDirection(sector, azimuthDeg[index], elevationDeg[index]),
-    { maxGapMs, maxPauseMs: CONTEXT_MS, minDurationMs: MIN_VISIT_MS - intervalMs },
+    (index) => containsDirection(sector, azimuthDeg[index], elevationDeg[index]) && !knownSectors.some((known) => isNearSector(known.sector, azimuthDeg[index], elevationDeg[index])),
+    { maxGapMs, maxPauseMs: 0, minDurationMs: MIN_VISIT_MS - intervalMs },
   );
   const drops: TimeRange[] = [];
   let clearCount = 0;
@@ -97,8 +129,8 @@ export function* findSuspectedSectors(
       break;
     }
     clearVotes(grid, sector);
-    const drops = yield* confirmSector(samples, sector);
-    if (drops) {
+    const drops = yield* confirmSector(samples, sector, suspectedSectors);
+    if (drops && getRangeWidthDeg(sector) >= MIN_SECTOR_WIDTH_DEG) {
       suspectedSectors.push({ sector, drops });
     }
   }

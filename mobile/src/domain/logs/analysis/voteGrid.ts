@@ -9,8 +9,9 @@ const COLUMN_WIDTH_DEG = 2;
 const COLUMN_COUNT = 360 / COLUMN_WIDTH_DEG;
 const ROW_COUNT = 90;
 
-/** A sector may span this many adjacent columns that no satellite crossed. */
-const MAX_EMPTY_COLUMNS = 70 / COLUMN_WIDTH_DEG;
+/** Between two blocked columns, a sector may span this many that are not, and this many clear. */
+const MAX_BRIDGED_COLUMNS = 70 / COLUMN_WIDTH_DEG;
+const MAX_BRIDGED_CLEAR_COLUMNS = 2;
 
 interface Arc {
   startColumn: number;
@@ -45,14 +46,15 @@ export function clearVotes(grid: Int32Array, sector: Sector): void {
 /** Kadane's maximum subarray, on a circle that is cut at `firstColumn`. */
 function findBestArc(columnScores: Int32Array, firstColumn: number): Arc {
   let best = { startColumn: 0, columnCount: 0, score: 0 };
-  let [startColumn, score, emptyCount] = [firstColumn, 0, 0];
+  let [startColumn, score, bridgedCount, clearCount] = [firstColumn, 0, 0, 0];
   for (let column = firstColumn; column < firstColumn + COLUMN_COUNT; column++) {
     const columnScore = columnScores[column % COLUMN_COUNT] ?? 0;
-    if (score <= 0 || emptyCount > MAX_EMPTY_COLUMNS) {
+    if (score <= 0 || bridgedCount > MAX_BRIDGED_COLUMNS || clearCount > MAX_BRIDGED_CLEAR_COLUMNS) {
       startColumn = column;
       score = 0;
     }
-    emptyCount = columnScore === 0 ? emptyCount + 1 : 0;
+    bridgedCount = columnScore > 0 ? 0 : bridgedCount + 1;
+    clearCount = columnScore > 0 ? 0 : clearCount + Number(columnScore < 0);
     score += columnScore;
     if (score > best.score) {
       best = { startColumn, columnCount: column + 1 - startColumn, score };
