@@ -1,52 +1,56 @@
 import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { readPhonePosition } from '../services/position.service';
-import { setSkyPosition } from '../store/skyEdits';
+import { isSkyUnsurveyed } from '../domain/sky/skySurvey';
+import { jobStore } from '../store/jobStore';
+import { locateSkyByPhone, setSkyPosition } from '../store/skyEdits';
 import { selectLiveReading, useTerminalStore } from '../store/terminalStore';
-import type { SitePosition } from '../types/blockage.types';
+import type { SkySurvey } from '../types/blockage.types';
 import type { SkyTarget } from '../types/routes/sky.types';
 import { usePermission } from './usePermission';
+import { useRecord } from './useRecords';
 import { useSky } from './useSky';
 
+/** A job can be opened at the depot first, so its position follows the phone until it is surveyed. */
+function isLookupDue(sky: SkySurvey, isOnSite: boolean): boolean {
+  return isSkyUnsurveyed(sky)
+    ? sky.position?.source !== 'keyboard'
+    : isOnSite && sky.position === null;
+}
+
 /**
- * Fills in the target's position while it has none: from the connected terminal, or from the phone
- * when location is already allowed. It never prompts. Returns whether the phone is still searching.
+ * Fills in the target's position from the connected terminal, or from the phone when location is
+ * already allowed. It never prompts. Returns whether the phone is still searching.
+ *
+ * Pass `isOnSite: false` on a screen that may show a finished survey far from its site. Such a
+ * survey takes a position only from its own job's terminal.
  */
-export function usePositionLookup(target: SkyTarget): boolean {
-  const isMissing = useSky(target).position === null;
-  const terminalPosition = useTerminalStore((state) =>
-    isMissing ? selectLiveReading(state)?.position : null,
-  );
+export function usePositionLookup(target: SkyTarget, { isOnSite = true } = {}): boolean {
+  const sky = useSky(target);
+  const job = useRecord(jobStore, 'installationId' in target ? target.installationId : '');
   const isAllowed = usePermission('location').state === 'granted';
-  const [hasPhoneFailed, setHasPhoneFailed] = useState(false);
-  const isSearching = isMissing && !terminalPosition && isAllowed && !hasPhoneFailed;
-
-  // After a failure the screen still shows the position as missing, and offers to set it.
-  const savePosition = useEffectEvent((position: SitePosition) => {
-    if (isMissing) {
-      setSkyPosition(target, position).catch(() => setHasPhoneFailed(true));
-    }
+  const [isDue, setIsDue] = useState(() => isLookupDue(sky, isOnSite));
+  const terminalPosition = useTerminalStore((state) => {
+    const isOwnTerminal = job !== undefined && state.identity?.serial === job.terminalSerial;
+    const isNeeded = isDue || (isOwnTerminal && sky.position === null);
+    return (isNeeded && selectLiveReading(state)?.position) || null;
   });
+  const hasTerminalPosition = terminalPosition !== null;
+  const isSearching = isDue && isAllowed && !hasTerminalPosition;
+
+  const lookUpPosition = useEffectEvent(() =>
+    terminalPosition
+      ? setSkyPosition(target, { ...terminalPosition, source: 'terminal' })
+      : locateSkyByPhone(target),
+  );
 
   useEffect(() => {
-    if (terminalPosition) {
-      savePosition({ ...terminalPosition, source: 'terminal' });
+    if (hasTerminalPosition || isSearching) {
+      // After a failure the screen still shows the position as missing, and offers to set it.
+      void lookUpPosition()
+        .catch(noop)
+        .then(() => setIsDue(false));
     }
-  }, [terminalPosition]);
-
-  useEffect(() => {
-    if (!isSearching) {
-      return noop;
-    }
-    let isCurrent = true;
-    readPhonePosition().then(
-      (position) => isCurrent && savePosition({ ...position, source: 'phone' }),
-      () => setHasPhoneFailed(true),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [isSearching]);
+  }, [hasTerminalPosition, isSearching]);
 
   return isSearching;
 }

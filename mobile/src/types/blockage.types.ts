@@ -3,10 +3,19 @@ import { sectorSchema } from '@boresight/shared/sector';
 import { z } from 'zod';
 import { valueSourceSchema } from './reading.types';
 
+const DISTANCE_MESSAGE = 'Distance is above 0 and at most 10000 m.';
+
+/** Horizontal, from the antenna to the obstruction's top. */
+export const distanceSchema = z
+  .number()
+  .positive(DISTANCE_MESSAGE)
+  .max(10_000, DISTANCE_MESSAGE)
+  .nullable();
+
 const surveySectorSchema = sectorSchema.safeExtend({
   id: z.string(),
   photoKey: z.string().nullable(),
-  distanceM: z.number().positive().nullable(),
+  distanceM: distanceSchema,
   /** The azimuths were measured by a compass, so they follow the survey's declination. */
   isFromCompass: z.boolean(),
   /** Fitted to a sweep and not edited since. Only such a sector is replaced by a later sweep. */
@@ -24,12 +33,10 @@ export type NorthReference = z.infer<typeof northReferenceSchema>;
 const sitePositionSchema = geoPositionSchema.extend({ source: valueSourceSchema });
 export type SitePosition = z.infer<typeof sitePositionSchema>;
 
-export const minElevationSchema = sectorSchema.shape.elMaxDeg;
-
 /** The sky at one spot. A job and a stand-alone survey hold the same shape. */
 export const skySurveySchema = z.object({
   sectors: z.array(surveySectorSchema),
-  minElevationDeg: minElevationSchema,
+  minElevationDeg: sectorSchema.shape.elMaxDeg,
   /** Magnetic while compass azimuths await a position. */
   northReference: northReferenceSchema,
   /** Already added to every compass azimuth. Null until `position` is known. */
@@ -41,7 +48,7 @@ export const skySurveySchema = z.object({
 export type SkySurvey = z.infer<typeof skySurveySchema>;
 
 const HEADING_MESSAGE = 'Heading runs from 0 to 359.9.';
-const MOUNT_HEIGHT_MESSAGE = 'Mount height runs from 0 to 1,000 m.';
+const MOUNT_HEIGHT_MESSAGE = 'Mount height runs from 0 to 1000 m.';
 
 export const blockageValuesSchema = skySurveySchema.extend({
   mountHeightM: z.number().min(0, MOUNT_HEIGHT_MESSAGE).max(1000, MOUNT_HEIGHT_MESSAGE),
@@ -76,9 +83,21 @@ export const surveySchema = skySurveySchema.extend({
 });
 export type Survey = z.infer<typeof surveySchema>;
 
-export interface SkyDirection {
-  azimuthDeg: number;
-  elevationDeg: number;
+/** The sector that an open camera or picker is fetching a photo for. */
+export const sectorPhotoRequestSchema = z.object({
+  target: z.union([z.object({ installationId: z.string() }), z.object({ surveyId: z.string() })]),
+  sectorId: z.string(),
+});
+export type SectorPhotoRequest = z.infer<typeof sectorPhotoRequestSchema>;
+
+/** Values that Load Data offers. */
+export interface BlockageSource {
+  id: string;
+  kind: 'thisJob' | 'otherJob' | 'terminal' | 'survey';
+  title: string;
+  /** When the values were saved, or read from the terminal. */
+  recordedAt: number;
+  values: SkySurvey & Partial<BlockageValues>;
 }
 
 /** 360 elevations. Entry i is the top from azimuth i to i + 1, or null where it was not swept. */

@@ -1,10 +1,11 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, round } from 'es-toolkit';
 import {
   blockageValuesSchema,
   type BlockageConfig,
   type BlockageDraft,
   type BlockageValues,
 } from '../../types/blockage.types';
+import { normalizeDegrees } from '../angles';
 import { UNSURVEYED_SKY } from './skySurvey';
 
 const DEFAULT_VALUES: BlockageValues = {
@@ -26,4 +27,9 @@ export function createBlockageDraft(config: BlockageConfig | undefined): Blockag
 
 export function isDraftSaved(draft: BlockageDraft, config: BlockageConfig | undefined): boolean {
   return config !== undefined && isEqual(draft, createBlockageDraft(config));
+}
+
+/** A measured angle as a heading: from 0 to 359.9, in tenths of a degree. */
+export function roundHeading(angleDeg: number): number {
+  return round(normalizeDegrees(angleDeg), 1) % 360;
 }

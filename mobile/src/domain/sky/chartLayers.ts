@@ -1,7 +1,8 @@
 import type { Sector } from '@boresight/shared/sector';
 import { range } from 'es-toolkit';
-import type { AzimuthRange, SkyDirection } from '../../types/blockage.types';
+import type { AzimuthRange } from '../../types/blockage.types';
 import type { Shape, ShapeStyle } from '../../types/drawing.types';
+import type { SkyDirection } from '../../types/sweep.types';
 import { getRangeWidthDeg } from './azimuthRanges';
 import { getEnvelope } from './blockedArea';
 import type { SatelliteRegion } from './satelliteRegion';

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import type { SkyDirection } from '../../types/blockage.types';
+import type { SkyDirection } from '../../types/sweep.types';
 import { RADIANS_PER_DEGREE } from '../angles';
 
 // An ideal OneWeb-type constellation. docs/sky-method.md describes the model and its accuracy.

@@ -1,5 +1,5 @@
+import type { GeoPosition } from '@boresight/shared/equipment';
 import type { Sector } from '@boresight/shared/sector';
-import type { SkySurvey } from '../../types/blockage.types';
 import { getEnvelope } from './blockedArea';
 import {
   AZIMUTH_UNITS_PER_DEGREE,
@@ -72,6 +72,9 @@ export function forecastService(latitudeDeg: number, sectors: readonly Sector[])
 }
 
 /** Null until the position is known. */
-export function forecastSky(sky: Pick<SkySurvey, 'position' | 'sectors'>): Forecast | null {
+export function forecastSky(sky: {
+  position: GeoPosition | null;
+  sectors: readonly Sector[];
+}): Forecast | null {
   return sky.position && forecastService(sky.position.latitudeDeg, sky.sectors);
 }

@@ -1,5 +1,5 @@
 import { mean, sortBy, uniqBy } from 'es-toolkit';
-import type { SkyDirection } from '../../types/blockage.types';
+import type { SkyDirection } from '../../types/sweep.types';
 import { RADIANS_PER_DEGREE } from '../angles';
 import {
   AZIMUTH_UNITS_PER_DEGREE,

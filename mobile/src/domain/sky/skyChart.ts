@@ -11,6 +11,7 @@ import {
   drawServiceLoss,
   drawSkyBackground,
   drawUncheckedRanges,
+  joinPaths,
 } from './chartLayers';
 import { drawCenteredLabel, drawGrid, drawHeadingArrow, drawScales } from './chartScales';
 import { getSatelliteRegion } from './satelliteRegion';
@@ -38,6 +39,7 @@ export interface SkyChartOptions {
   headingDeg?: number | null;
   /** Labels each sector with its index plus one. */
   isNumbered?: boolean;
+  selectedSector?: Sector;
   drawOverlay?: SkyOverlay;
 }
 
@@ -49,8 +51,8 @@ const NUMBER_ELEVATION_DEG = 9;
 
 export const NORTH_UP_PROJECTION = createSkyProjection(CHART_CENTER, CHART_HORIZON_RADIUS);
 
-const DISC_SIZE = 160;
-const DISC_PROJECTION = createSkyProjection({ x: DISC_SIZE / 2, y: DISC_SIZE / 2 }, 72);
+export const DISC_SIZE = 160;
+export const DISC_PROJECTION = createSkyProjection({ x: DISC_SIZE / 2, y: DISC_SIZE / 2 }, 72);
 
 function drawSky(projection: SkyProjection, sky: ChartSky, grid: Shape[]): Shape[] {
   const region = sky.position && getSatelliteRegion(sky.position.latitudeDeg);
@@ -90,7 +92,7 @@ function getFrameLabel(sky: ChartSky, { frame, headingDeg = null }: SkyChartOpti
 }
 
 export function drawSkyChart(sky: ChartSky, options: SkyChartOptions = {}): Drawing {
-  const { frame, headingDeg = null, isNumbered, drawOverlay } = options;
+  const { frame, headingDeg = null, isNumbered, selectedSector, drawOverlay } = options;
   const upAzimuthDeg = frame === 'yaw' ? (headingDeg ?? 0) : 0;
   const projection = createSkyProjection(CHART_CENTER, CHART_HORIZON_RADIUS, upAzimuthDeg);
   const grid = drawGrid(projection, sky.minElevationDeg ?? DEFAULT_MIN_ELEVATION_DEG);
@@ -103,6 +105,10 @@ export function drawSkyChart(sky: ChartSky, options: SkyChartOptions = {}): Draw
       ...drawSky(projection, sky, grid),
       ...drawScales(projection),
       ...(headingDeg === null ? [] : drawHeadingArrow(projection, headingDeg)),
+      ...joinPaths(selectedSector ? [projection.getSectorPath(selectedSector)] : [], {
+        stroke: 'text',
+        strokeWidth: 2.5,
+      }),
       ...(isNumbered ? drawSectorNumbers(projection, sky.sectors) : []),
       drawCenteredLabel({ x: CHART_CENTER.x, y: CHART_HEIGHT - 10 }, frameLabel, {
         fill: sky.northReference === 'magnetic' ? 'caution' : 'textSecondary',

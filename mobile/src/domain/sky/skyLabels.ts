@@ -50,3 +50,12 @@ export function formatPosition({ latitudeDeg, longitudeDeg }: GeoPosition): stri
   const longitude = `${formatDegrees(Math.abs(longitudeDeg), 4)} ${longitudeDeg < 0 ? 'W' : 'E'}`;
   return `${latitude}, ${longitude}`;
 }
+
+export function formatSectorCost(minutesPerDay: number): string {
+  return minutesPerDay === 0 ? 'No loss' : `${formatMinutes(minutesPerDay)} a day`;
+}
+
+export function describeDeclination(declinationDeg: number): string {
+  const side = declinationDeg < 0 ? 'west' : 'east';
+  return `Here a compass points ${formatDegrees(Math.abs(declinationDeg))} ${side} of true north.`;
+}

@@ -1,6 +1,6 @@
 import type { Sector } from '@boresight/shared/sector';
 import { range } from 'es-toolkit';
-import type { SkyDirection } from '../../types/blockage.types';
+import type { SkyDirection } from '../../types/sweep.types';
 import type { Point } from '../../types/drawing.types';
 import { getPointAtBearing, normalizeDegrees, RADIANS_PER_DEGREE } from '../angles';
 import { getRangeWidthDeg, isFullCircle } from './azimuthRanges';

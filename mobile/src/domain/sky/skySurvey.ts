@@ -73,6 +73,31 @@ export function addTypedSector(sky: SkySurvey, sector: SurveySector): SkySurvey 
   return replaceSectors({ ...sky, uncheckedRanges }, [...sky.sectors, typedSector]);
 }
 
+export function changeSector(
+  sky: SkySurvey,
+  sectorId: string,
+  changes: Partial<SurveySector>,
+): SkySurvey {
+  return replaceSectors(
+    sky,
+    sky.sectors.map((sector) =>
+      sector.id === sectorId ? { ...sector, isGenerated: false, ...changes } : sector,
+    ),
+  );
+}
+
+export function removeSector(sky: SkySurvey, sectorId: string): SkySurvey {
+  return replaceSectors(
+    sky,
+    sky.sectors.filter((sector) => sector.id !== sectorId),
+  );
+}
+
+/** Keeps the position and the minimum elevation. */
+export function resetSky(sky: SkySurvey): SkySurvey {
+  return replaceSectors({ ...sky, uncheckedRanges: [FULL_CIRCLE] }, []);
+}
+
 /** Turns compass azimuths to true north. A corrected position replaces the earlier declination. */
 export function applyPosition(sky: SkySurvey, position: SitePosition, nowMs: number): SkySurvey {
   const declinationDeg = round(calculateDeclinationDeg(position, nowMs), 1);

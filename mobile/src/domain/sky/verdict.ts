@@ -1,6 +1,8 @@
-import type { AzimuthRange } from '../../types/blockage.types';
+import type { AzimuthRange, SkySurvey } from '../../types/blockage.types';
 import type { StateAppearance } from '../../types/theme.types';
-import type { Forecast } from './forecast';
+import { calculateBlockedPct } from './blockedArea';
+import { forecastSky, type Forecast } from './forecast';
+import { isSkyUnsurveyed } from './skySurvey';
 
 export interface Verdict extends StateAppearance {
   advice: string;
@@ -13,6 +15,18 @@ export const VERDICT_LIMITS_PCT = { good: 0.1, fair: 2 } as const;
 const MAX_VALIDATED_LATITUDE_DEG = 70;
 
 const VERDICTS = {
+  unsurveyed: {
+    label: 'Not surveyed',
+    tone: 'neutral',
+    icon: 'help-circle',
+    advice: 'Nothing is known about this sky yet.',
+  },
+  unlocated: {
+    label: 'No forecast',
+    tone: 'neutral',
+    icon: 'map-pin',
+    advice: 'The forecast needs the site position.',
+  },
   good: {
     label: 'Good spot',
     tone: 'good',
@@ -60,4 +74,21 @@ export function getForecastNote(latitudeDeg: number): string {
   return Math.abs(latitudeDeg) > MAX_VALIDATED_LATITUDE_DEG
     ? `${note} Beyond ${MAX_VALIDATED_LATITUDE_DEG}° of latitude it can be off by several points.`
     : note;
+}
+
+export interface SkyAssessment {
+  /** Null while the sky is unsurveyed. */
+  blockedPct: number | null;
+  /** Null while the sky is unsurveyed or has no position. */
+  forecast: Forecast | null;
+  verdict: Verdict;
+}
+
+export function assessSky(sky: SkySurvey): SkyAssessment {
+  if (isSkyUnsurveyed(sky)) {
+    return { blockedPct: null, forecast: null, verdict: VERDICTS.unsurveyed };
+  }
+  const forecast = forecastSky(sky);
+  const verdict = forecast ? getVerdict(forecast, sky.uncheckedRanges) : VERDICTS.unlocated;
+  return { blockedPct: calculateBlockedPct(sky.sectors, sky.minElevationDeg), forecast, verdict };
 }

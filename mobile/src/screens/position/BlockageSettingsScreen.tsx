@@ -1,0 +1,72 @@
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { ListGroup } from '../../components/base/ListGroup';
+import { ListRow, SwitchRow } from '../../components/base/ListRow';
+import { ZoneStatus } from '../../components/sky/ZoneStatus';
+import { isSkyUnsurveyed } from '../../domain/sky/skySurvey';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useJob } from '../../hooks/useJob';
+import { useJobBlockage } from '../../hooks/useSky';
+import { confirmAndSaveBlockage } from '../../store/blockageSaving';
+import { updateBlockageDraft } from '../../store/blockageStore';
+import { useZoneConfirmation } from '../../store/zoneConfirmationStore';
+import type { ScreenProps } from '../../types/navigation.types';
+import { WizardScreen } from '../jobs/WizardScreen';
+import { MissingPositionBanner } from '../sky/MissingPositionBanner';
+import { SkyEditor } from '../sky/SkyEditor';
+import { UnconfirmedValuesBanner } from './UnconfirmedValuesBanner';
+
+export function BlockageSettingsScreen({
+  navigation,
+  route,
+}: ScreenProps<'BlockageSettings'>): ReactElement {
+  const job = useJob(route.params.installationId);
+  const { draft, isSaved } = useJobBlockage(job.id);
+  const confirmation = useZoneConfirmation(job.id);
+  const scrollRef = useRef<ScrollView>(null);
+
+  const [saveSettings, isSaving] = useAsyncAction(async () => {
+    await confirmAndSaveBlockage(job);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, 'Could not save the blockage settings');
+  const [setProhibited] = useAsyncAction(
+    (transmissionProhibited: boolean) =>
+      updateBlockageDraft(job.id, () => ({ transmissionProhibited })),
+    'Could not change the setting',
+  );
+
+  return (
+    <WizardScreen
+      installationId={job.id}
+      page="BlockageSettings"
+      scrollRef={scrollRef}
+      action={isSaved ? undefined : { label: 'Save', isBusy: isSaving, onPress: saveSettings }}
+    >
+      <UnconfirmedValuesBanner installationId={job.id} />
+      <MissingPositionBanner target={route.params} />
+      <ListGroup>
+        <ZoneStatus isSaved={isSaved} verifier={confirmation?.verifiedBy} />
+        <SwitchRow
+          label="Transmission prohibited"
+          hint={
+            draft.sectors.length > 0
+              ? 'Stops the terminal from transmitting into the sectors'
+              : 'It has no effect until you add a sector'
+          }
+          icon="slash"
+          tone={draft.transmissionProhibited ? 'caution' : 'action'}
+          isOn={draft.transmissionProhibited}
+          onChange={setProhibited}
+        />
+        {!isSkyUnsurveyed(draft) && (
+          <ListRow
+            label="Obstruction analysis"
+            icon="pie-chart"
+            onPress={() => navigation.navigate('ObstructionAnalysis', route.params)}
+          />
+        )}
+      </ListGroup>
+      <SkyEditor target={route.params} />
+    </WizardScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { Image } from 'react-native';
+import { Button, IconButton } from '../../components/base/Button';
+import { Column, Row } from '../../components/base/Layout';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useMediaUrl } from '../../hooks/useMediaUrl';
+import { pickLibraryPhotos, takeCameraPhoto, type PickedPhoto } from '../../services/photo.service';
+import { requestConfirmation } from '../../store/dialogStore';
+import { createStyleHook, RADIUS } from '../../theme';
+
+interface SectorPhotoFieldProps {
+  photoKey: string | null;
+  onAdd: (pickPhotos: () => Promise<PickedPhoto[]>) => Promise<unknown>;
+  onRemove: () => Promise<void>;
+}
+
+export function SectorPhotoField({
+  photoKey,
+  onAdd,
+  onRemove,
+}: SectorPhotoFieldProps): ReactElement {
+  const styles = useStyles();
+  const uri = useMediaUrl(photoKey);
+  const [addPhoto, isAdding] = useAsyncAction(onAdd, 'Could not add the photo');
+  const [removePhoto] = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Remove this photo?',
+      message: 'The sector stays as it is.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await onRemove();
+    }
+  }, 'Could not remove the photo');
+
+  return (
+    <Column gap="x2">
+      {uri !== null && (
+        <Image
+          aria-label="Sector photo"
+          source={{ uri }}
+          resizeMode="contain"
+          style={styles.photo}
+        />
+      )}
+      <Row gap="x2">
+        <Button
+          label={photoKey === null ? 'Take a photo' : 'Retake'}
+          icon="camera"
+          variant="secondary"
+          isFlexible
+          isBusy={isAdding}
+          onPress={() => addPhoto(takeCameraPhoto)}
+        />
+        <IconButton
+          label="Choose a photo"
+          icon="image"
+          color="action"
+          isOutlined
+          onPress={() => addPhoto(() => pickLibraryPhotos(1))}
+        />
+        {photoKey !== null && (
+          <IconButton
+            label="Remove photo"
+            icon="x"
+            color="fault"
+            isOutlined
+            onPress={removePhoto}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  photo: { width: '100%', height: 220, borderRadius: RADIUS.group, backgroundColor: palette.inset },
+}));

@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { Button } from '../../components/base/Button';
+import { EmptyState } from '../../components/base/EmptyState';
+import { Screen } from '../../components/base/Screen';
+import { SkySummaryCard } from '../../components/sky/SkySummaryCard';
+import { sortNewestFirst } from '../../domain/sky/surveys';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRecordList } from '../../hooks/useRecords';
+import { createSurvey, surveyStore } from '../../store/surveyStore';
+import type { Survey } from '../../types/blockage.types';
+import type { ScreenProps } from '../../types/navigation.types';
+
+export function SurveysScreen({ navigation }: ScreenProps<'Surveys'>): ReactElement {
+  const surveys = useRecordList(surveyStore);
+  const sortedSurveys = useMemo(() => sortNewestFirst(surveys), [surveys]);
+
+  function openSurvey(survey: Survey): void {
+    navigation.navigate('Survey', { surveyId: survey.id });
+  }
+
+  const [startSurvey, isStarting] = useAsyncAction(
+    () => createSurvey().then(openSurvey),
+    'Could not start a survey',
+  );
+
+  return (
+    <Screen
+      title="Sky surveys"
+      isScrollable={surveys.length === 0}
+      footer={
+        <>
+          {surveys.length > 1 && (
+            <Button
+              label="Compare spots"
+              icon="columns"
+              variant="secondary"
+              onPress={() => navigation.navigate('CompareSurveys')}
+            />
+          )}
+          <Button label="Survey a spot" icon="plus" isBusy={isStarting} onPress={startSurvey} />
+        </>
+      }
+    >
+      {surveys.length === 0 ? (
+        <EmptyState
+          icon="compass"
+          title="No surveys yet"
+          hint="Survey each spot where the antenna could go, and see what its obstructions cost before you drill. You need no terminal and no internet."
+        />
+      ) : (
+        <FlashList
+          data={sortedSurveys}
+          keyExtractor={(survey) => survey.id}
+          // The latest survey is inserted at the top and must come into view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item: survey }) => (
+            <SkySummaryCard
+              sky={survey}
+              title={survey.name}
+              recordedAt={survey.createdAt}
+              onPress={() => openSurvey(survey)}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

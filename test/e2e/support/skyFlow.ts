@@ -1,0 +1,77 @@
+import { expect, type Page } from '@playwright/test';
+import { expectScreen, getButton, getField, getVisibleText } from './jobFlow';
+
+type SectorInput = Record<'azStartDeg' | 'azEndDeg' | 'elMaxDeg', number | string> & {
+  distanceM?: number | string;
+};
+
+export const EAST_WALL = { azStartDeg: 45, azEndDeg: 135, elMaxDeg: 65 };
+
+/** A row or card, whose name also holds its hint. */
+export function getRow(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name });
+}
+
+export function getSkyChart(page: Page) {
+  return page.getByRole('img', { name: 'Sky chart' });
+}
+
+/** From Sky surveys. */
+export async function startSurvey(page: Page) {
+  await getButton(page, 'Survey a spot').click();
+  await getButton(page, 'Rename spot').waitFor();
+}
+
+export async function fillSector(page: Page, sector: SectorInput) {
+  await getField(page, 'From azimuth').fill(String(sector.azStartDeg));
+  await getField(page, 'To azimuth').fill(String(sector.azEndDeg));
+  await getField(page, 'Top elevation').fill(String(sector.elMaxDeg));
+  await getField(page, 'Distance').fill(String(sector.distanceM ?? ''));
+}
+
+/** On Obstruction scan, Blockage settings or a survey. */
+export async function typeSector(page: Page, sector: SectorInput) {
+  await getButton(page, 'Type a sector').click();
+  await fillSector(page, sector);
+  await getButton(page, 'Add sector').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** On Blockage settings. */
+export async function saveBlockage(page: Page) {
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'Saved on this phone')).toBeVisible();
+}
+
+interface SkyOptions {
+  /** None declares the sky clear. */
+  sectors?: SectorInput[];
+  headingDeg?: number;
+  isTransmissionProhibited?: boolean;
+}
+
+/** From Blockage pre-setup to Blockage settings, with nothing saved yet. */
+export async function surveyJobSky(page: Page, options: SkyOptions = {}) {
+  const { sectors = [], headingDeg, isTransmissionProhibited } = options;
+  if (headingDeg !== undefined) {
+    await getField(page, 'Heading').fill(String(headingDeg));
+  }
+  await getButton(page, 'Continue').click();
+  await expectScreen(page, 'Obstruction scan');
+  for (const sector of sectors) {
+    await typeSector(page, sector);
+  }
+  await getRow(page, sectors.length > 0 ? 'Continue' : 'The sky is clear').click();
+  await expectScreen(page, 'Blockage settings');
+  if (isTransmissionProhibited) {
+    await page.getByRole('switch', { name: 'Transmission prohibited' }).click();
+  }
+}
+
+/** From Blockage pre-setup to Tilt and heading. A clear sky takes 4 taps. */
+export async function completeBlockage(page: Page, options: SkyOptions = {}) {
+  await surveyJobSky(page, options);
+  await saveBlockage(page);
+  await getButton(page, 'Continue').click();
+  await expectScreen(page, 'Tilt and heading');
+}
