@@ -12,6 +12,7 @@ import { LTE_APPEARANCES } from '../readings/lteVerdict';
 import { getServiceAppearance } from '../readings/offlineReasons';
 import { isServiceUnobserved } from '../readings/onlineRule';
 import { formatPosition } from '../sky/skyLabels';
+import { getReportLteVerdict } from './reportOutcome';
 
 const NOT_REPORTED = 'Not reported';
 const NOT_MEASURED = 'Not measured';
@@ -100,7 +101,7 @@ function createHeadingFact({ alignment: { heading }, blockage }: ReportRecords):
 }
 
 export function listPositionFacts(records: ReportRecords): ReportFact[] {
-  const { lteVerdict } = records.alignment;
+  const lteVerdict = getReportLteVerdict(records);
   const terminalPosition = records.snapshot?.reading.position;
   const position = terminalPosition
     ? { ...terminalPosition, source: 'terminal' as const }

@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit';
+import type { LteVerdict } from '../../types/alignment.types';
 import type { CheckResult } from '../../types/commissioning.types';
 import type { Installation } from '../../types/job.types';
 import type { ReportOutcome } from '../../types/report.types';
@@ -8,6 +9,7 @@ import { CHECK_LABELS, VERIFIER_LABELS } from '../commissioning/checkLabels';
 import { formatDateTime } from '../format/dates';
 import { formatCelsius, formatCount } from '../format/units';
 import { isJobCommissioned } from '../jobs/jobStateMachine';
+import { getLteVerdict } from '../readings/lteVerdict';
 import { OFFLINE_REASON_TEXTS } from '../readings/offlineReasons';
 import { isServiceUnobserved } from '../readings/onlineRule';
 import { getTemperatureBand } from '../readings/temperatureBands';
@@ -53,21 +55,25 @@ export function describeOutcome({ job, run, ephemerisUpload }: ReportRecords): s
   return causes.length > 0 ? causes : ['Commissioning was not finished.'];
 }
 
+/** Interference comes and goes, so a detection in either the check or the snapshot counts. */
+export function getReportLteVerdict({ alignment, snapshot }: ReportRecords): LteVerdict {
+  const verdicts = [alignment.lteVerdict, getLteVerdict(snapshot?.reading.lteInterference ?? null)];
+  if (verdicts.includes('detected')) {
+    return 'detected';
+  }
+  return verdicts.includes('clear') ? 'clear' : 'notMeasured';
+}
+
 /** Findings that fail no check but that an operator must see. */
-export function listFindings({
-  alignment,
-  blockage,
-  snapshot,
-  zoneConfirmation,
-}: ReportRecords): string[] {
-  const { temperatureC = null, offlineReason = null, lteInterference } = snapshot?.reading ?? {};
+export function listFindings(records: ReportRecords): string[] {
+  const { blockage, snapshot, zoneConfirmation } = records;
+  const { temperatureC = null, offlineReason = null } = snapshot?.reading ?? {};
   const temperatureBand = getTemperatureBand(temperatureC);
   const findings = [
     offlineReason !== null &&
       !isServiceUnobserved(offlineReason) &&
       `The terminal was offline at the last reading. ${OFFLINE_REASON_TEXTS[offlineReason].cause}`,
-    (alignment.lteVerdict === 'detected' || lteInterference) &&
-      'The terminal detected LTE interference.',
+    getReportLteVerdict(records) === 'detected' && 'The terminal detected LTE interference.',
     (temperatureBand === 'warning' || temperatureBand === 'critical') &&
       `The terminal reported ${formatCelsius(temperatureC)}, which is in the ${temperatureBand} range.`,
     blockage?.transmissionProhibited &&

@@ -1,11 +1,9 @@
 import { chunk } from 'es-toolkit';
-import type { CheckResult, CommissioningRun } from '../../../types/commissioning.types';
 import { signerSchema, type Signer, type TerminalSnapshot } from '../../../types/report.types';
 import type { ReportRecords } from '../../../types/reportContent.types';
 import type { ServiceTest } from '../../../types/serviceTest.types';
 import { createTimeChartDrawing } from '../../charts/timeChart';
-import { CHECK_LABELS, VERIFIER_LABELS } from '../../commissioning/checkLabels';
-import { formatClockTime, formatDateTime } from '../../format/dates';
+import { formatDateTime } from '../../format/dates';
 import { html, renderDrawing, type HtmlValue, type SafeHtml } from '../../print/html';
 import {
   listEphemerisFacts,
@@ -26,10 +24,8 @@ import {
   renderColumns,
   renderFacts,
   renderFigures,
-  renderMark,
   renderSection,
   renderTypedLines,
-  type MarkName,
 } from './blocks';
 
 const SERVICE_CHART_SIZE = { width: 840, height: 240 };
@@ -46,45 +42,11 @@ export function renderInstallation(records: ReportRecords): HtmlValue {
         renderSection('Ephemeris', renderFacts(listEphemerisFacts(records)), 'Source'),
       ])}
       <p class="caption footnote">
-        <b>Terminal:</b> reported by the terminal. <b>Phone:</b> measured, scanned or calculated by
-        the installer’s phone. <b>Keyboard:</b> typed, chosen or confirmed by the installer.
+        Sources. <b>Terminal:</b> reported by it. <b>Phone:</b> measured, scanned or calculated.
+        <b>Keyboard:</b> entered or confirmed by the installer.
       </p>
     </div>`,
   ];
-}
-
-function getCheckVerdict({ status, verifiedBy }: CheckResult): { mark: MarkName; label: string } {
-  if (status === 'passed') {
-    return { mark: verifiedBy === 'terminal' ? 'passed' : 'confirmed', label: 'Passed' };
-  }
-  return status === 'failed'
-    ? { mark: 'failed', label: 'Failed' }
-    : { mark: 'skipped', label: 'No result' };
-}
-
-function renderCheck(check: CheckResult): SafeHtml {
-  const { id, detail, verifiedBy, finishedAt } = check;
-  const { mark, label } = getCheckVerdict(check);
-  return html`<tr>
-    <td class="value">${CHECK_LABELS[id]}</td>
-    <td>${renderMark(mark)}${label}</td>
-    <td>${finishedAt !== null && detail}</td>
-    <td class="source">${verifiedBy && VERIFIER_LABELS[verifiedBy]}</td>
-    <td class="source">${finishedAt !== null && formatClockTime(finishedAt)}</td>
-  </tr>`;
-}
-
-export function renderChecks(run: CommissioningRun | null): SafeHtml {
-  const title = 'Commissioning checks';
-  return run
-    ? renderSection(
-        title,
-        html`<table class="checks">
-          ${run.checks.map(renderCheck)}
-        </table>`,
-        `Started ${formatDateTime(run.startedAt)}`,
-      )
-    : renderSection(title, html`<p class="secondary">No check was run.</p>`);
 }
 
 export function renderReadings(snapshot: TerminalSnapshot | null): SafeHtml {

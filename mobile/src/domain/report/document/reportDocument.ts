@@ -4,8 +4,8 @@ import { PAGE_LAYOUTS } from '../../print/pageLayouts';
 import { renderMasthead, renderPrintDocument } from '../../print/printDocument';
 import { forecastSky } from '../../sky/forecast';
 import { getReportOutcome, OUTCOME_APPEARANCES } from '../reportOutcome';
+import { renderChecks } from './checksSection';
 import {
-  renderChecks,
   renderInstallation,
   renderNotes,
   renderReadings,

@@ -1,4 +1,5 @@
 import type { KeyFigure, ReportContent } from '../../../types/reportContent.types';
+import { VERIFIER_LABELS } from '../../commissioning/checkLabels';
 import { formatDateTime, formatUtcOffset } from '../../format/dates';
 import { formatDecibels, formatPercent, UNKNOWN_VALUE } from '../../format/units';
 import { html, type HtmlValue, type SafeHtml } from '../../print/html';
@@ -14,7 +15,8 @@ import {
 } from '../reportOutcome';
 import { createTimeOnlineFigure } from '../serviceTestDisplay';
 import { summarizeServiceTest } from '../serviceTestSummary';
-import { renderFigures, renderMark, renderTypedLines } from './blocks';
+import { renderFigures, renderMark } from './blocks';
+import { renderCheckOverview } from './checksSection';
 
 function renderReference(label: string, lines: readonly (string | null)[]): HtmlValue {
   const [firstLine, ...otherLines] = lines.filter(Boolean);
@@ -33,11 +35,11 @@ function renderReferences(content: ReportContent): SafeHtml {
   const references = [
     renderReference('Ticket', [report.ticketNo.trim()]),
     renderReference('Terminal', [job.terminalSerial, job.secondSerial]),
+    renderReference('Installer', [installer.name, installer.company, installerEmail]),
     renderReference('Issued', [
       formatDateTime(generatedAt),
       `Times are ${formatUtcOffset(generatedAt)}`,
     ]),
-    renderReference('Installer', [installer.name, installer.company, installerEmail]),
   ];
   return html`<div class="references">${references}</div>`;
 }
@@ -46,21 +48,26 @@ function renderOutcome(content: ReportContent): SafeHtml {
   const outcome = getReportOutcome(content.job);
   const { label, tone } = OUTCOME_APPEARANCES[outcome];
   return html`<div class="outcome unbroken ${tone}">
-    ${renderMark(outcome === 'commissioned' ? 'passed' : 'failed')}
-    <div>
-      <strong>${label}</strong>
-      ${describeOutcome(content).map((sentence) => html`<p>${sentence}</p>`)}
+    <div class="verdict">
+      ${renderMark(outcome === 'commissioned' ? 'passed' : 'failed')}
+      <div>
+        <strong>${label}</strong>
+        ${describeOutcome(content).map((sentence) => html`<p>${sentence}</p>`)}
+      </div>
     </div>
+    ${content.run && renderCheckOverview(content.run)}
   </div>`;
 }
 
-function createServiceFigure({ serviceTest, snapshot }: ReportContent): KeyFigure {
+function createServiceFigure({ serviceTest, snapshot, run }: ReportContent): KeyFigure {
   const summary = serviceTest && summarizeServiceTest(serviceTest);
   if (summary && summary.onlinePct !== null) {
     return createTimeOnlineFigure(summary);
   }
   if (!snapshot || isServiceUnobserved(snapshot.reading.offlineReason)) {
-    return { label: 'Service', value: UNKNOWN_VALUE, note: 'Not reported' };
+    const verifier = run?.checks.find(({ id }) => id === 'service')?.verifiedBy;
+    const note = verifier === 'installer' ? VERIFIER_LABELS.installer : '';
+    return { label: 'Service', value: 'Not reported', note };
   }
   const { label: value } = getServiceAppearance(snapshot.reading.offlineReason);
   return { label: 'Service', value, note: 'Read from the terminal' };
@@ -93,13 +100,7 @@ export function renderSummary(content: ReportContent, forecast: Forecast | null)
   return [
     html`<div class="site">
       <h1 dir="auto">${siteName}</h1>
-      ${renderTypedLines(
-        siteAddress
-          .split('\n')
-          .map((line) => line.trim())
-          .filter(Boolean)
-          .join(', '),
-      )}
+      <p dir="auto">${siteAddress}</p>
     </div>`,
     renderReferences(content),
     renderOutcome(content),
