@@ -1,7 +1,21 @@
+import { GuideGroupScreen } from '../../screens/support/GuideGroupScreen';
 import { GuideScreen } from '../../screens/support/GuideScreen';
+import { RecoveryActionsScreen } from '../../screens/support/RecoveryActionsScreen';
+import { RemedyScreen } from '../../screens/support/RemedyScreen';
+import { SupportScreen } from '../../screens/support/SupportScreen';
+import { SymptomsScreen } from '../../screens/support/SymptomsScreen';
+import { TroubleshootingScreen } from '../../screens/support/TroubleshootingScreen';
 import type { RouteGroup } from '../../types/navigation.types';
 import type { SupportParams } from '../../types/routes/support.types';
 
 export const supportRoutes: RouteGroup<SupportParams> = {
-  screens: { Guide: GuideScreen },
+  screens: {
+    Support: SupportScreen,
+    GuideGroup: GuideGroupScreen,
+    Guide: GuideScreen,
+    Symptoms: SymptomsScreen,
+    Troubleshooting: TroubleshootingScreen,
+    Remedy: RemedyScreen,
+    RecoveryActions: RecoveryActionsScreen,
+  },
 };

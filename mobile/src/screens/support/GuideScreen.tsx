@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { Banner } from '../../components/base/Banner';
 import { Screen } from '../../components/base/Screen';
-import { Checklist } from '../../components/support/Checklist';
+import { IconList } from '../../components/support/IconList';
 import { NumberedRow } from '../../components/support/NumberedRow';
 import { SceneCard } from '../../components/support/SceneCard';
 import { GUIDE_LIST_TITLES, GUIDES } from '../../constants/guides/guides';
@@ -17,9 +17,9 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement {
         <AppText>{summary}</AppText>
       </SceneCard>
       {suitability && (
-        <Checklist title={GUIDE_LIST_TITLES.suitability} icon="check" items={suitability} />
+        <IconList title={GUIDE_LIST_TITLES.suitability} icon="check" items={suitability} />
       )}
-      {tools && <Checklist title={GUIDE_LIST_TITLES.tools} icon="tool" items={tools} />}
+      {tools && <IconList title={GUIDE_LIST_TITLES.tools} icon="tool" items={tools} />}
       {steps.map((step, index) => (
         <SceneCard key={step.title} scene={step.scene}>
           <NumberedRow number={index + 1}>
@@ -31,7 +31,7 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement {
           <AppText>{step.text}</AppText>
         </SceneCard>
       ))}
-      <Checklist title={GUIDE_LIST_TITLES.makerFigures} icon="book" items={makerFigures} />
+      <IconList title={GUIDE_LIST_TITLES.makerFigures} icon="book" items={makerFigures} />
     </Screen>
   );
 }

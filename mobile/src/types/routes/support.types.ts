@@ -1,16 +1,18 @@
 import type { CheckId } from '../commissioning.types';
-import type { GuideId } from '../guide.types';
+import type { GuideGroupId, GuideId } from '../guide.types';
 import type { OfflineReason } from '../reading.types';
+import type { SymptomId } from '../troubleshooting.types';
 
 /** The symptom that the troubleshooting tree opens at. */
-export type TroubleshootingEntry =
-  | { offlineReason: OfflineReason }
-  | { checkId: CheckId }
-  | { topic: 'noWifi' | 'noTerminal' | 'interference' | 'heat' | 'ephemeris' | 'regularDrops' };
+export type TroubleshootingEntry = { offlineReason: OfflineReason } | { checkId: CheckId } | { topic: SymptomId };
 
 export type SupportParams = {
   Support: undefined;
+  GuideGroup: { groupId: GuideGroupId };
   Guide: { guideId: GuideId };
-  /** `jobId` names the installation that recovery actions apply to. */
-  Troubleshooting: (TroubleshootingEntry & { jobId?: string }) | undefined;
+  Symptoms: undefined;
+  /** `jobId` defaults to the installation of the connected terminal. */
+  Troubleshooting: TroubleshootingEntry & { jobId?: string };
+  Remedy: { title: string };
+  RecoveryActions: undefined;
 };

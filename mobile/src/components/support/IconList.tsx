@@ -6,13 +6,13 @@ import { Icon } from '../base/Icon';
 import { Row } from '../base/Layout';
 import { Section } from '../base/ListGroup';
 
-interface ChecklistProps {
+interface IconListProps {
   title: string;
   icon: IconName;
   items: readonly string[];
 }
 
-export function Checklist({ title, icon, items }: ChecklistProps): ReactElement {
+export function IconList({ title, icon, items }: IconListProps): ReactElement {
   return (
     <Section title={title}>
       <Card>

@@ -1,0 +1,59 @@
+import { uniq } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import type { AnsweredQuestion, Question } from '../../types/troubleshooting.types';
+import { AppText } from '../base/AppText';
+import { Button } from '../base/Button';
+import { Card } from '../base/Card';
+import { Row } from '../base/Layout';
+import { ListGroup } from '../base/ListGroup';
+import { ListRow } from '../base/ListRow';
+import { IconList } from './IconList';
+
+export function QuestionCard({ question }: { question: Question }): ReactElement {
+  return (
+    <Card edgeTone="action">
+      <AppText role="heading" aria-live="polite" variant="title">
+        {question.text}
+      </AppText>
+      {question.hint !== undefined && <AppText color="textSecondary">{question.hint}</AppText>}
+    </Card>
+  );
+}
+
+export function AnswerButtons({ onAnswer }: { onAnswer: (isYes: boolean) => void }): ReactElement {
+  return (
+    <Row>
+      <Button label="Yes" isFlexible onPress={() => onAnswer(true)} />
+      <Button label="No" isFlexible onPress={() => onAnswer(false)} />
+    </Row>
+  );
+}
+
+interface AnswerHistoryProps {
+  answeredQuestions: readonly AnsweredQuestion[];
+  /** `answerIndex` counts the user's answers only. */
+  onChangeAnswer: (answerIndex: number) => void;
+}
+
+export function AnswerHistory({ answeredQuestions, onChangeAnswer }: AnswerHistoryProps): ReactElement {
+  const evidenceItems = uniq(answeredQuestions.flatMap(({ evidence }) => evidence ?? []));
+  const userAnswers = answeredQuestions.filter(({ evidence }) => evidence === null);
+  return (
+    <>
+      {evidenceItems.length > 0 && <IconList title="Boresight found" icon="activity" items={evidenceItems} />}
+      {userAnswers.length > 0 && (
+        <ListGroup title="Your answers">
+          {userAnswers.map(({ question, isYes }, answerIndex) => (
+            <ListRow
+              key={question.text}
+              label={isYes ? 'Yes' : 'No'}
+              hint={question.text}
+              accessory={<AppText variant="strong" color="action">Change</AppText>}
+              onPress={() => onChangeAnswer(answerIndex)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}
