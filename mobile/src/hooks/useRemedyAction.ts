@@ -18,7 +18,10 @@ interface RemedyActionState {
   outcome: Outcome | null;
 }
 
-export function useRemedyAction(action: RemedyAction, jobId: string | undefined): RemedyActionState {
+export function useRemedyAction(
+  action: RemedyAction,
+  jobId: string | undefined,
+): RemedyActionState {
   const navigation = useAppNavigation();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
@@ -42,6 +45,8 @@ export function useRemedyAction(action: RemedyAction, jobId: string | undefined)
     }
   }
 
-  const [runAction, isRunning] = useAsyncAction(performAction, (error) => setOutcome({ tone: 'fault', message: getUserMessage(error) }));
+  const [runAction, isRunning] = useAsyncAction(performAction, (error) =>
+    setOutcome({ tone: 'fault', message: getUserMessage(error) }),
+  );
   return { runAction, isRunning, outcome };
 }

@@ -36,9 +36,17 @@ async function collectDiagnostics(job: Installation | undefined): Promise<object
   return {
     formatVersion: 1,
     createdAt: Date.now(),
-    app: { ...getAppVersion(), role: getCurrentRole(), statsIntervalSec: getSettings().statsIntervalSec },
+    app: {
+      ...getAppVersion(),
+      role: getCurrentRole(),
+      statsIntervalSec: getSettings().statsIntervalSec,
+    },
     wifi: await readWifiInfo(),
-    link: { state: linkState, driver: driver && pick(driver, ['kind', 'baseUrl']), errors: linkErrors },
+    link: {
+      state: linkState,
+      driver: driver && pick(driver, ['kind', 'baseUrl']),
+      errors: linkErrors,
+    },
     terminal: identity,
     installation: job ? await describeJob(job) : null,
     latestReading: reading && omit(reading, ['position']),
@@ -54,5 +62,8 @@ export async function shareDiagnostics(job: Installation | undefined): Promise<v
   const { files, system } = getPorts();
   const text = JSON.stringify(await collectDiagnostics(job), replaceEpochTime, 2);
   const fileName = `boresight-diagnostics-${format(Date.now(), 'yyyy-MM-dd-HHmm')}.json`;
-  await system.shareFile(await files.writeCacheFile(fileName, new TextEncoder().encode(text), MIME), MIME);
+  await system.shareFile(
+    await files.writeCacheFile(fileName, new TextEncoder().encode(text), MIME),
+    MIME,
+  );
 }

@@ -26,7 +26,9 @@ type RecoveryHandler = (job: Installation | undefined) => Promise<RecoveryResult
 
 export function requireSupportJob(job: Installation | undefined): Installation {
   if (!job) {
-    throw new UserFacingError('This phone has no installation for this terminal. Start one in Installations.');
+    throw new UserFacingError(
+      'This phone has no installation for this terminal. Start one in Installations.',
+    );
   }
   return job;
 }
@@ -38,7 +40,9 @@ function requireDriver(job: Installation | undefined): TerminalDriver {
 
 const restoreConnection: RecoveryHandler = async () => {
   await reconnectTerminal();
-  return { message: `Connected to ${useTerminalStore.getState().identity?.serial ?? 'the terminal'}.` };
+  return {
+    message: `Connected to ${useTerminalStore.getState().identity?.serial ?? 'the terminal'}.`,
+  };
 };
 
 const resendEphemeris: RecoveryHandler = async (job) => {
@@ -48,7 +52,9 @@ const resendEphemeris: RecoveryHandler = async (job) => {
     throw new UserFacingError(UNSUPPORTED_MESSAGE);
   }
   if (!file) {
-    throw new UserFacingError('Boresight has no ephemeris yet. Choose one in step 3 of an installation.');
+    throw new UserFacingError(
+      'Boresight has no ephemeris yet. Choose one in step 3 of an installation.',
+    );
   }
   if (!(await confirmEphemerisFile())) {
     return {};
@@ -77,9 +83,14 @@ const calibrateNorth: RecoveryHandler = async (job) => {
   // A poll that was already in flight can still report the previous calibration as complete.
   await pollReading();
   const { reading: previousReading } = useTerminalStore.getState();
-  const isComplete = await pollUntil(({ reading }) => reading !== previousReading && reading?.northCalibration === 'complete', CALIBRATION_TIMEOUT_MS);
+  const isComplete = await pollUntil(
+    ({ reading }) => reading !== previousReading && reading?.northCalibration === 'complete',
+    CALIBRATION_TIMEOUT_MS,
+  );
   if (!isComplete) {
-    throw new UserFacingError('The terminal did not report a finished calibration. Check that it has open sky, then try again.');
+    throw new UserFacingError(
+      'The terminal did not report a finished calibration. Check that it has open sky, then try again.',
+    );
   }
   const offsetDeg = useTerminalStore.getState().reading?.northOffsetDeg ?? null;
   return { message: `True north is calibrated. Offset: ${formatDegrees(offsetDeg)}.` };
@@ -111,9 +122,14 @@ const rebootAndWait: RecoveryHandler = async (job) => {
   if (!(await confirmAndRebootTerminal())) {
     return {};
   }
-  const hasRestarted = await pollUntil(({ linkState, reading }) => linkState === 'connected' && reading?.bootId !== previousBootId, REBOOT_TIMEOUT_MS);
+  const hasRestarted = await pollUntil(
+    ({ linkState, reading }) => linkState === 'connected' && reading?.bootId !== previousBootId,
+    REBOOT_TIMEOUT_MS,
+  );
   if (!hasRestarted) {
-    throw new UserFacingError('The terminal has not come back. Join its Wi-Fi again, then reconnect.');
+    throw new UserFacingError(
+      'The terminal has not come back. Join its Wi-Fi again, then reconnect.',
+    );
   }
   return { message: 'The terminal restarted, and answers again.' };
 };

@@ -16,7 +16,9 @@ import { getZoneConfirmation } from './zoneConfirmationStore';
 /** The job with `jobId`, or without one the job of the connected terminal. */
 export function findSupportJob(jobId: string | undefined): Installation | undefined {
   const serial = useTerminalStore.getState().identity?.serial ?? null;
-  return jobId === undefined ? findTerminalJob(listRecords(jobStore), serial) : getRecord(jobStore, jobId);
+  return jobId === undefined
+    ? findTerminalJob(listRecords(jobStore), serial)
+    : getRecord(jobStore, jobId);
 }
 
 async function readJobObservations(job: Installation): Promise<JobObservations> {
@@ -33,7 +35,11 @@ async function readJobObservations(job: Installation): Promise<JobObservations> 
 /** Never rejects: the user is asked about whatever cannot be read. */
 export async function readObservations(jobId: string | undefined): Promise<Observations> {
   const job = findSupportJob(jobId);
-  const [wifi, reading, installation] = await Promise.all([readWifiInfo(), pollReading(), job ? readJobObservations(job).catch(() => null) : null]);
+  const [wifi, reading, installation] = await Promise.all([
+    readWifiInfo(),
+    pollReading(),
+    job ? readJobObservations(job).catch(() => null) : null,
+  ]);
   const { identity } = useTerminalStore.getState();
   return {
     wifi,

@@ -7,7 +7,10 @@ type TerminalState = ReturnType<typeof useTerminalStore.getState>;
 const POLL_TIMEOUT_MS = 4000;
 
 /** Polls each second until `predicate` holds. Resolves to false on timeout or disconnection. */
-export function pollUntil(predicate: (state: TerminalState) => boolean, timeoutMs: number): Promise<boolean> {
+export function pollUntil(
+  predicate: (state: TerminalState) => boolean,
+  timeoutMs: number,
+): Promise<boolean> {
   return new Promise((resolve) => {
     const releaseFastPolling = requestFastPolling();
     const timer = setTimeout(() => settleWait(false), timeoutMs);
@@ -31,7 +34,10 @@ export async function pollReading(): Promise<Reading | null> {
   const before = useTerminalStore.getState();
   if (before.driver) {
     await pollUntil(
-      ({ reading, linkErrors, linkState }) => reading !== before.reading || linkErrors !== before.linkErrors || linkState === 'otherTerminal',
+      ({ reading, linkErrors, linkState }) =>
+        reading !== before.reading ||
+        linkErrors !== before.linkErrors ||
+        linkState === 'otherTerminal',
       POLL_TIMEOUT_MS,
     );
   }

@@ -4,7 +4,14 @@ import type { WizardPage } from './job.types';
 import type { IconName } from './theme.types';
 
 /** Acts on the terminal or the phone, and reports a result. */
-export type RecoveryActionId = 'reconnect' | 'uploadEphemeris' | 'sendZones' | 'calibrateNorth' | 'commission' | 'reboot' | 'shareDiagnostics';
+export type RecoveryActionId =
+  | 'reconnect'
+  | 'uploadEphemeris'
+  | 'sendZones'
+  | 'calibrateNorth'
+  | 'commission'
+  | 'reboot'
+  | 'shareDiagnostics';
 
 /** Empty when there is nothing to report, as after a cancellation. */
 export interface RecoveryResult {
@@ -14,7 +21,9 @@ export interface RecoveryResult {
 }
 
 /** Opens the screen on which the user makes the correction. */
-export type ScreenAction = { label: string } & ({ screen: 'Connect' | 'Logs' | 'Surveys' } | { jobPage: WizardPage });
+export type ScreenAction = { label: string } & (
+  { screen: 'Connect' | 'Logs' | 'Surveys' } | { jobPage: WizardPage }
+);
 
 export type RemedyAction = RecoveryActionId | ScreenAction;
 
@@ -31,9 +40,27 @@ export interface Remedy {
 
 /** The questions that readings and records can answer. */
 export type FindingId =
-  | 'phoneOnWifi' | 'onTerminalWifi' | 'terminalResponds' | 'antennaHealthy' | 'hasPositionFix' | 'ephemerisLoaded' | 'satelliteBlocked' | 'hasSignal'
-  | 'serviceRegistered' | 'sinrSufficient' | 'northCalibrated' | 'antennaLevel' | 'interferenceMeasured' | 'interferenceDetected' | 'temperatureNormal' | 'temperatureCritical'
-  | 'serialMatches' | 'ephemerisAccepted' | 'hasEphemerisFile' | 'zonesConfirmed' | 'zonesReady';
+  | 'phoneOnWifi'
+  | 'onTerminalWifi'
+  | 'terminalResponds'
+  | 'antennaHealthy'
+  | 'hasPositionFix'
+  | 'ephemerisLoaded'
+  | 'satelliteBlocked'
+  | 'hasSignal'
+  | 'serviceRegistered'
+  | 'sinrSufficient'
+  | 'northCalibrated'
+  | 'antennaLevel'
+  | 'interferenceMeasured'
+  | 'interferenceDetected'
+  | 'temperatureNormal'
+  | 'temperatureCritical'
+  | 'serialMatches'
+  | 'ephemerisAccepted'
+  | 'hasEphemerisFile' | 'fileRejected'
+  | 'zonesConfirmed'
+  | 'zonesReady';
 
 export interface Finding {
   isYes: boolean;
@@ -59,8 +86,25 @@ export interface Decision {
 export type TreeNode = Decision | Remedy;
 
 export type SymptomId =
-  | 'noWifi' | 'noTerminal' | 'staleReadings' | 'wrongTerminal' | 'offline' | 'noPositionFix' | 'noSatellite' | 'blocked' | 'noService' | 'serviceUnknown'
-  | 'regularDrops' | 'lowSinr' | 'interference' | 'antennaFault' | 'heat' | 'notLevel' | 'trueNorth' | 'ephemeris' | 'zones';
+  | 'noWifi'
+  | 'noTerminal'
+  | 'staleReadings'
+  | 'wrongTerminal'
+  | 'offline'
+  | 'noPositionFix'
+  | 'noSatellite'
+  | 'blocked'
+  | 'noService'
+  | 'serviceUnknown'
+  | 'regularDrops'
+  | 'lowSinr'
+  | 'interference'
+  | 'antennaFault'
+  | 'heat'
+  | 'notLevel'
+  | 'trueNorth'
+  | 'ephemeris'
+  | 'zones';
 
 export interface Symptom {
   title: string;

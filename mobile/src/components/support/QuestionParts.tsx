@@ -35,12 +35,17 @@ interface AnswerHistoryProps {
   onChangeAnswer: (answerIndex: number) => void;
 }
 
-export function AnswerHistory({ answeredQuestions, onChangeAnswer }: AnswerHistoryProps): ReactElement {
+export function AnswerHistory({
+  answeredQuestions,
+  onChangeAnswer,
+}: AnswerHistoryProps): ReactElement {
   const evidenceItems = uniq(answeredQuestions.flatMap(({ evidence }) => evidence ?? []));
   const userAnswers = answeredQuestions.filter(({ evidence }) => evidence === null);
   return (
     <>
-      {evidenceItems.length > 0 && <IconList title="Boresight found" icon="activity" items={evidenceItems} />}
+      {evidenceItems.length > 0 && (
+        <IconList title="Boresight found" icon="activity" items={evidenceItems} />
+      )}
       {userAnswers.length > 0 && (
         <ListGroup title="Your answers">
           {userAnswers.map(({ question, isYes }, answerIndex) => (
@@ -48,7 +53,11 @@ export function AnswerHistory({ answeredQuestions, onChangeAnswer }: AnswerHisto
               key={question.text}
               label={isYes ? 'Yes' : 'No'}
               hint={question.text}
-              accessory={<AppText variant="strong" color="action">Change</AppText>}
+              accessory={
+                <AppText variant="strong" color="action">
+                  Change
+                </AppText>
+              }
               onPress={() => onChangeAnswer(answerIndex)}
             />
           ))}

@@ -14,7 +14,13 @@ interface ThumbnailCardProps extends CatalogueEntry {
   onPress: () => void;
 }
 
-export function ThumbnailCard({ label, summary, drawing, icon, onPress }: ThumbnailCardProps): ReactElement {
+export function ThumbnailCard({
+  label,
+  summary,
+  drawing,
+  icon,
+  onPress,
+}: ThumbnailCardProps): ReactElement {
   return (
     <Card accessibleName={`${label}. ${summary}`} onPress={onPress} style={styles.card}>
       <View style={styles.thumbnail}>

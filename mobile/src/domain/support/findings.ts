@@ -6,7 +6,7 @@ import type { WifiInfo } from '../../types/ports.types';
 import type { Reading } from '../../types/reading.types';
 import type { TerminalIdentity } from '../../types/terminal.types';
 import type { Finding, Findings } from '../../types/troubleshooting.types';
-import { findSerialMismatch } from '../commissioning/configurationChecks';
+import { findSerialMismatch } from '../commissioning/equipmentChecks';
 import { formatCelsius, formatDecibels, formatDegrees } from '../format/units';
 import { DEFAULT_LEVEL_TARGET, evaluateLevel } from '../readings/levelRule';
 import { MIN_FLAT_PANEL_SINR_DB } from '../readings/onlineRule';
@@ -31,7 +31,11 @@ export interface Observations {
   ephemerisFileName: string | null;
 }
 
-function createFinding(isYes: boolean | null, yesEvidence: string, noEvidence = yesEvidence): Finding | null {
+function createFinding(
+  isYes: boolean | null,
+  yesEvidence: string,
+  noEvidence = yesEvidence,
+): Finding | null {
   return isYes === null ? null : { isYes, evidence: isYes ? yesEvidence : noEvidence };
 }
 
@@ -43,11 +47,17 @@ function compareReported<Value>(value: Value | null, expected: Value): boolean |
 function deriveLinkFindings({ wifi, terminalSsid, terminal }: Observations): Findings {
   const isOnWifi = wifi.isConnected || terminal !== null;
   const isSameSsid = terminalSsid === null ? null : compareReported(wifi.ssid, terminalSsid);
-  const wifiEvidence = isOnWifi ? `The phone is on ${wifi.ssid ?? 'Wi-Fi'}` : 'The phone is not on Wi-Fi';
+  const wifiEvidence = isOnWifi
+    ? `The phone is on ${wifi.ssid ?? 'Wi-Fi'}`
+    : 'The phone is not on Wi-Fi';
   return {
     phoneOnWifi: createFinding(isOnWifi, wifiEvidence),
     onTerminalWifi: createFinding(isOnWifi && isSameSsid, wifiEvidence),
-    terminalResponds: createFinding(terminal !== null, 'The terminal answers', 'No terminal is answering'),
+    terminalResponds: createFinding(
+      terminal !== null,
+      'The terminal answers',
+      'No terminal is answering',
+    ),
   };
 }
 
@@ -56,22 +66,59 @@ function deriveSignalFindings(reading: Reading): Findings {
   // A missing SINR means "no signal" only on a terminal that also reports no service.
   const isSignalUnknown = sinrDb === null && serviceRegistered !== false;
   return {
-    serviceRegistered: createFinding(serviceRegistered, 'Service is registered', 'Service is not registered'),
-    hasSignal: createFinding(isSignalUnknown ? null : sinrDb !== null, 'It receives a satellite', 'It receives no satellite'),
-    sinrSufficient: createFinding(sinrDb === null ? null : sinrDb >= MIN_FLAT_PANEL_SINR_DB, `SINR is ${formatDecibels(sinrDb)}`),
+    serviceRegistered: createFinding(
+      serviceRegistered,
+      'Service is registered',
+      'Service is not registered',
+    ),
+    hasSignal: createFinding(
+      isSignalUnknown ? null : sinrDb !== null,
+      'It receives a satellite',
+      'It receives no satellite',
+    ),
+    sinrSufficient: createFinding(
+      sinrDb === null ? null : sinrDb >= MIN_FLAT_PANEL_SINR_DB,
+      `SINR is ${formatDecibels(sinrDb)}`,
+    ),
     // A clear path to the current satellite says nothing about the rest of the sky.
-    satelliteBlocked: reading.blockageDetected ? createFinding(true, 'The satellite is blocked') : null,
-    interferenceMeasured: createFinding(lteInterference !== null, 'LTE interference was measured', 'LTE interference is not measured'),
-    interferenceDetected: createFinding(lteInterference, 'LTE interference is detected', 'There is no LTE interference'),
+    satelliteBlocked: reading.blockageDetected
+      ? createFinding(true, 'The satellite is blocked')
+      : null,
+    interferenceMeasured: createFinding(
+      lteInterference !== null,
+      'LTE interference was measured',
+      'LTE interference is not measured',
+    ),
+    interferenceDetected: createFinding(
+      lteInterference,
+      'LTE interference is detected',
+      'There is no LTE interference',
+    ),
   };
 }
 
 function deriveStartupFindings(reading: Reading): Findings {
   return {
-    antennaHealthy: createFinding(reading.antennaHealthy, 'The antenna is healthy', 'The antenna reports a fault'),
-    hasPositionFix: createFinding(compareReported(reading.positionFix, '3d'), 'It has a 3D position fix', 'It has no 3D position fix'),
-    ephemerisLoaded: createFinding(reading.ephemerisLoaded, 'The terminal holds an ephemeris', 'The terminal holds no ephemeris'),
-    northCalibrated: createFinding(compareReported(reading.northCalibration, 'complete'), 'True north is calibrated', 'True north is not calibrated yet'),
+    antennaHealthy: createFinding(
+      reading.antennaHealthy,
+      'The antenna is healthy',
+      'The antenna reports a fault',
+    ),
+    hasPositionFix: createFinding(
+      compareReported(reading.positionFix, '3d'),
+      'It has a 3D position fix',
+      'It has no 3D position fix',
+    ),
+    ephemerisLoaded: createFinding(
+      reading.ephemerisLoaded,
+      'The terminal holds an ephemeris',
+      'The terminal holds no ephemeris',
+    ),
+    northCalibrated: createFinding(
+      compareReported(reading.northCalibration, 'complete'),
+      'True north is calibrated',
+      'True north is not calibrated yet',
+    ),
   };
 }
 
@@ -80,30 +127,66 @@ function deriveTemperatureFindings({ temperatureC }: Reading): Findings {
   const evidence = `The antenna is at ${formatCelsius(temperatureC)}`;
   return band === 'unknown'
     ? {}
-    : { temperatureNormal: createFinding(band === 'normal', evidence), temperatureCritical: createFinding(band === 'critical', evidence) };
+    : {
+        temperatureNormal: createFinding(band === 'normal', evidence),
+        temperatureCritical: createFinding(band === 'critical', evidence),
+      };
 }
 
 function deriveLevelFinding({ terminal, installation }: Observations): Finding | null {
   const target = installation?.levelTarget ?? DEFAULT_LEVEL_TARGET;
   const verdict = evaluateLevel(terminal?.reading.antennas ?? [], target);
   const tolerance = formatDegrees(target.toleranceDeg);
-  return createFinding(verdict === 'notReported' ? null : verdict === 'withinTolerance', `Tilt is within ${tolerance} of its target`, `Tilt is more than ${tolerance} off its target`);
+  return createFinding(
+    verdict === 'notReported' ? null : verdict === 'withinTolerance',
+    `Tilt is within ${tolerance} of its target`,
+    `Tilt is more than ${tolerance} off its target`,
+  );
 }
 
-function deriveEphemerisFindings({ terminal, installation, ephemerisFileName }: Observations): Findings {
+function deriveEphemerisFindings({
+  terminal,
+  installation,
+  ephemerisFileName,
+}: Observations): Findings {
   // A terminal can hold an older ephemeris although this job's upload failed.
   const isUploadMissing = installation !== null && installation.ephemerisUpload?.status !== 'done';
   return {
-    ephemerisAccepted: createFinding(isUploadMissing ? false : (terminal?.reading.ephemerisLoaded ?? null), 'The terminal accepted the ephemeris', installation?.ephemerisUpload?.error ?? 'The ephemeris is not loaded'),
-    hasEphemerisFile: createFinding(ephemerisFileName !== null, `${ephemerisFileName} is on this phone`, 'Boresight has no ephemeris file'),
+    ephemerisAccepted: createFinding(
+      isUploadMissing ? false : (terminal?.reading.ephemerisLoaded ?? null),
+      'The terminal accepted the ephemeris',
+      installation?.ephemerisUpload?.error ?? 'The ephemeris is not loaded',
+    ),
+    fileRejected: installation?.ephemerisUpload?.status === 'failed' ? null : createFinding(false, 'No failed upload is on record'),
+    hasEphemerisFile: createFinding(
+      ephemerisFileName !== null,
+      `${ephemerisFileName} is on this phone`,
+      'Boresight has no ephemeris file',
+    ),
   };
 }
 
-function deriveJobFindings({ job, blockage, areZonesConfirmed }: JobObservations, identity: TerminalIdentity | undefined): Findings {
+function deriveJobFindings(
+  { job, blockage, areZonesConfirmed }: JobObservations,
+  identity: TerminalIdentity | undefined,
+): Findings {
   return {
-    serialMatches: identity?.serial ? createFinding(!findSerialMismatch({ job, identity }), `The terminal is ${identity.serial}, and the installation has ${job.terminalSerial ?? 'no serial number'}`) : null,
-    zonesConfirmed: createFinding(areZonesConfirmed, 'The zones are confirmed', 'The zones are not confirmed'),
-    zonesReady: createFinding(blockage !== null && findZoneProblem(blockage) === null, 'The sectors are saved', 'The blockage settings are incomplete'),
+    serialMatches: identity?.serial
+      ? createFinding(
+          !findSerialMismatch({ job, identity }),
+          `The terminal is ${identity.serial}, and the installation has ${job.terminalSerial ?? 'no serial number'}`,
+        )
+      : null,
+    zonesConfirmed: createFinding(
+      areZonesConfirmed,
+      'The zones are confirmed',
+      'The zones are not confirmed',
+    ),
+    zonesReady: createFinding(
+      blockage !== null && findZoneProblem(blockage) === null,
+      'The sectors are saved',
+      'The blockage settings are incomplete',
+    ),
   };
 }
 

@@ -9,7 +9,21 @@ import { listRemedies } from './troubleshootingTree';
 
 const MAX_RESULT_COUNT = 15;
 const MIN_FUZZY_TERM_LENGTH = 5;
-const STOP_WORDS = new Set(['a', 'an', 'and', 'do', 'how', 'i', 'is', 'it', 'my', 'of', 'the', 'to', 'too']);
+const STOP_WORDS = new Set([
+  'a',
+  'an',
+  'and',
+  'do',
+  'how',
+  'i',
+  'is',
+  'it',
+  'my',
+  'of',
+  'the',
+  'to',
+  'too',
+]);
 
 /** Trade and American terms, and the words that the guides use for them. */
 const SYNONYMS = new Map([
@@ -23,7 +37,10 @@ const SYNONYMS = new Map([
   ['boat', 'vessel'],
 ]);
 
-export type SearchTarget = { kind: 'guide'; guideId: GuideId } | { kind: 'symptom'; symptomId: SymptomId } | { kind: 'remedy' };
+export type SearchTarget =
+  | { kind: 'guide'; guideId: GuideId }
+  | { kind: 'symptom'; symptomId: SymptomId }
+  | { kind: 'remedy' };
 
 interface SearchDocument {
   target: SearchTarget;
@@ -40,7 +57,12 @@ export interface SearchResult {
 
 /** Hyphens and apostrophes are removed, so "wifi" matches "Wi-Fi". */
 function tokenizeText(text: string): string[] {
-  return deburr(text).toLowerCase().replace(/[-'’]/g, '').match(/[a-z0-9]+/g) ?? [];
+  return (
+    deburr(text)
+      .toLowerCase()
+      .replace(/[-'’]/g, '')
+      .match(/[a-z0-9]+/g) ?? []
+  );
 }
 
 function listDocuments(): SearchDocument[] {
@@ -50,10 +72,22 @@ function listDocuments(): SearchDocument[] {
   });
   const guides = listKeys(GUIDES).map((guideId): SearchDocument => {
     const { title, summary, suitability = [], tools = [], steps, makerFigures } = GUIDES[guideId];
-    const stepPassages = steps.flatMap((step) => [...step.text.split(/(?<=\.) /), step.warning ?? '', step.title]);
-    return { target: { kind: 'guide', guideId }, title, passages: [summary, ...stepPassages, ...suitability, ...tools, ...makerFigures] };
+    const stepPassages = steps.flatMap((step) => [
+      ...step.text.split(/(?<=\.) /),
+      step.warning ?? '',
+      step.title,
+    ]);
+    return {
+      target: { kind: 'guide', guideId },
+      title,
+      passages: [summary, ...stepPassages, ...suitability, ...tools, ...makerFigures],
+    };
   });
-  const remedies = listRemedies().map(({ title, cause, steps }): SearchDocument => ({ target: { kind: 'remedy' }, title, passages: [cause, ...steps] }));
+  const remedies = listRemedies().map(({ title, cause, steps }): SearchDocument => ({
+    target: { kind: 'remedy' },
+    title,
+    passages: [cause, ...steps],
+  }));
   return [...symptoms, ...guides, ...remedies];
 }
 
@@ -83,5 +117,11 @@ export function searchSupport(query: string): SearchResult[] {
   const index = getSearchIndex();
   const fullMatches = index.search(query, { combineWith: 'AND' });
   const matches = fullMatches.length > 0 ? fullMatches : index.search(query);
-  return matches.slice(0, MAX_RESULT_COUNT).map(({ target, title, passages, terms }) => ({ target, title, excerpt: selectExcerpt(passages, terms) }));
+  return matches
+    .slice(0, MAX_RESULT_COUNT)
+    .map(({ target, title, passages, terms }) => ({
+      target,
+      title,
+      excerpt: selectExcerpt(passages, terms),
+    }));
 }

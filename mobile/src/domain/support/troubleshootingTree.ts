@@ -1,7 +1,18 @@
 import { groupBy, uniq } from 'es-toolkit';
-import { CHECK_SYMPTOMS, OFFLINE_REASON_SYMPTOMS, SYMPTOMS } from '../../constants/troubleshooting/symptoms';
+import {
+  CHECK_SYMPTOMS,
+  OFFLINE_REASON_SYMPTOMS,
+  SYMPTOMS,
+} from '../../constants/troubleshooting/symptoms';
 import type { TroubleshootingEntry } from '../../types/routes/support.types';
-import type { AnsweredQuestion, Decision, Findings, Remedy, SymptomId, TreeNode } from '../../types/troubleshooting.types';
+import type {
+  AnsweredQuestion,
+  Decision,
+  Findings,
+  Remedy,
+  SymptomId,
+  TreeNode,
+} from '../../types/troubleshooting.types';
 import { listKeys } from '../objectKeys';
 
 interface Traversal {
@@ -18,7 +29,9 @@ export function getSymptomId(entry: TroubleshootingEntry): SymptomId {
   if ('topic' in entry) {
     return entry.topic;
   }
-  return 'checkId' in entry ? CHECK_SYMPTOMS[entry.checkId] : OFFLINE_REASON_SYMPTOMS[entry.offlineReason];
+  return 'checkId' in entry
+    ? CHECK_SYMPTOMS[entry.checkId]
+    : OFFLINE_REASON_SYMPTOMS[entry.offlineReason];
 }
 
 export function groupSymptomIds(): [group: string, symptomIds: SymptomId[]][] {
@@ -26,7 +39,11 @@ export function groupSymptomIds(): [group: string, symptomIds: SymptomId[]][] {
 }
 
 /** `userAnswers` apply, in order, to the questions that `findings` leave open. */
-export function traverseTree(root: TreeNode, findings: Findings, userAnswers: readonly boolean[]): Traversal {
+export function traverseTree(
+  root: TreeNode,
+  findings: Findings,
+  userAnswers: readonly boolean[],
+): Traversal {
   const remainingAnswers = [...userAnswers];
   const answeredQuestions: AnsweredQuestion[] = [];
   let node = root;

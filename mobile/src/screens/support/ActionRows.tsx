@@ -9,13 +9,25 @@ import { useAccountStore } from '../../store/accountStore';
 import { SPACE, usePalette } from '../../theme';
 import type { RemedyAction } from '../../types/troubleshooting.types';
 
-export function ActionRow({ action, jobId }: { action: RemedyAction; jobId?: string }): ReactElement {
+export function ActionRow({
+  action,
+  jobId,
+}: {
+  action: RemedyAction;
+  jobId?: string;
+}): ReactElement {
   const palette = usePalette();
   const { label, icon, hint, progress } = getActionText(action);
   const { runAction, isRunning, outcome } = useRemedyAction(action, jobId);
   return (
     <View aria-live="polite">
-      <ListRow label={label} icon={icon} hint={isRunning ? progress : hint} accessory={isRunning ? <ActivityIndicator aria-hidden color={palette.action} /> : undefined} onPress={runAction} />
+      <ListRow
+        label={label}
+        icon={icon}
+        hint={isRunning ? progress : hint}
+        accessory={isRunning ? <ActivityIndicator aria-hidden color={palette.action} /> : undefined}
+        onPress={runAction}
+      />
       {outcome && (
         <View style={styles.outcome}>
           <Banner {...outcome} />
@@ -34,7 +46,12 @@ interface ActionRowsProps {
 }
 
 /** Omits the actions that the user's role may not run. */
-export function ActionRows({ title, actions, jobId, children }: ActionRowsProps): ReactElement | null {
+export function ActionRows({
+  title,
+  actions,
+  jobId,
+  children,
+}: ActionRowsProps): ReactElement | null {
   const canReboot = useAccountStore(({ user }) => user?.role === 'advanced');
   const permittedActions = actions.filter((action) => action !== 'reboot' || canReboot);
   if (permittedActions.length === 0 && !children) {

@@ -9,7 +9,12 @@ export function GuideGroupScreen({ navigation, route }: ScreenProps<'GuideGroup'
   return (
     <Screen title={title}>
       {entries.map(({ guideId, ...entry }) => (
-        <ThumbnailCard key={guideId} {...entry} icon="chevron-right" onPress={() => navigation.navigate('Guide', { guideId })} />
+        <ThumbnailCard
+          key={guideId}
+          {...entry}
+          icon="chevron-right"
+          onPress={() => navigation.navigate('Guide', { guideId })}
+        />
       ))}
     </Screen>
   );

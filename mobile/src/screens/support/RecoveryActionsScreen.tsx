@@ -11,7 +11,11 @@ import { LiveStatusRow } from './LiveStatusRow';
 export function RecoveryActionsScreen(): ReactElement {
   const job = useTerminalStore(() => findSupportJob(undefined));
   return (
-    <Screen title="Recovery actions" subtitle={job && `Installation: ${getJobTitle(job)}`} toolbar={<LiveStatusRow />}>
+    <Screen
+      title="Recovery actions"
+      subtitle={job && `Installation: ${getJobTitle(job)}`}
+      toolbar={<LiveStatusRow />}
+    >
       <ActionRows actions={listKeys(RECOVERY_ACTIONS)} />
     </Screen>
   );

@@ -31,7 +31,14 @@ export function RemedyDetails({ remedy, jobId }: RemedyProps): ReactElement {
         <NumberedSteps steps={steps} />
       </SceneCard>
       <ActionRows title="You can also" actions={actions.slice(1)} jobId={jobId}>
-        {guideId && <ListRow label={GUIDES[guideId].title} hint="Read the guide" icon="book-open" onPress={() => navigation.navigate('Guide', { guideId })} />}
+        {guideId && (
+          <ListRow
+            label={GUIDES[guideId].title}
+            hint="Read the guide"
+            icon="book-open"
+            onPress={() => navigation.navigate('Guide', { guideId })}
+          />
+        )}
       </ActionRows>
     </>
   );

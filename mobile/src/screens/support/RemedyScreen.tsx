@@ -8,7 +8,11 @@ import { RemedyDetails, RemedyMainAction } from './RemedyDetails';
 export function RemedyScreen({ route }: ScreenProps<'Remedy'>): ReactElement {
   const remedy = getRemedy(route.params.title);
   return (
-    <Screen title="What to do" toolbar={<LiveStatusRow />} footer={<RemedyMainAction remedy={remedy} />}>
+    <Screen
+      title="What to do"
+      toolbar={<LiveStatusRow />}
+      footer={<RemedyMainAction remedy={remedy} />}
+    >
       <RemedyDetails remedy={remedy} />
     </Screen>
   );

@@ -12,8 +12,18 @@ function ProblemGroup(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <ListGroup title="Fix a problem">
-      <ListRow label="Troubleshooting" hint="Starts from the live readings" icon="help-circle" onPress={() => navigation.navigate('Symptoms')} />
-      <ListRow label="Recovery actions" hint="Reconnect, resend or recalibrate" icon="refresh-cw" onPress={() => navigation.navigate('RecoveryActions')} />
+      <ListRow
+        label="Troubleshooting"
+        hint="Starts from the live readings"
+        icon="help-circle"
+        onPress={() => navigation.navigate('Symptoms')}
+      />
+      <ListRow
+        label="Recovery actions"
+        hint="Reconnect, resend or recalibrate"
+        icon="refresh-cw"
+        onPress={() => navigation.navigate('RecoveryActions')}
+      />
       <ActionRow action="shareDiagnostics" />
     </ListGroup>
   );
@@ -23,11 +33,29 @@ function GuidesGroup(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <ListGroup title="Guides">
-      <ListRow label={GUIDES.overview.title} hint="The whole job, from survey to report" icon="map" onPress={() => navigation.navigate('Guide', { guideId: 'overview' })} />
-      <ListRow label={GUIDES.safety.title} hint="Six hazards to check on every site" icon="shield" onPress={() => navigation.navigate('Guide', { guideId: 'safety' })} />
+      <ListRow
+        label={GUIDES.overview.title}
+        hint="The whole job, from survey to report"
+        icon="map"
+        onPress={() => navigation.navigate('Guide', { guideId: 'overview' })}
+      />
+      <ListRow
+        label={GUIDES.safety.title}
+        hint="Six hazards to check on every site"
+        icon="shield"
+        onPress={() => navigation.navigate('Guide', { guideId: 'safety' })}
+      />
       {listKeys(GUIDE_GROUPS).map((groupId) => {
         const { title, summary, icon } = GUIDE_GROUPS[groupId];
-        return <ListRow key={groupId} label={title} hint={summary} icon={icon} onPress={() => navigation.navigate('GuideGroup', { groupId })} />;
+        return (
+          <ListRow
+            key={groupId}
+            label={title}
+            hint={summary}
+            icon={icon}
+            onPress={() => navigation.navigate('GuideGroup', { groupId })}
+          />
+        );
       })}
     </ListGroup>
   );

@@ -26,9 +26,20 @@ export function SupportScreen(): ReactElement {
       toolbar={
         <Row gap="x2">
           <Column isFlexible>
-            <TextField label="Search support" isLabelHidden placeholder="Search guides and problems" inputMode="search" autoCorrect={false} maxLength={MAX_QUERY_LENGTH} value={query} onChangeText={updateQuery} />
+            <TextField
+              label="Search support"
+              isLabelHidden
+              placeholder="Search guides and problems"
+              inputMode="search"
+              autoCorrect={false}
+              maxLength={MAX_QUERY_LENGTH}
+              value={query}
+              onChangeText={updateQuery}
+            />
           </Column>
-          {isSearching && <IconButton label="Clear search" icon="x" isOutlined onPress={() => updateQuery('')} />}
+          {isSearching && (
+            <IconButton label="Clear search" icon="x" isOutlined onPress={() => updateQuery('')} />
+          )}
         </Row>
       }
     >

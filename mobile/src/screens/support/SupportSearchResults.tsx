@@ -24,13 +24,28 @@ export function SupportSearchResults({ query }: { query: string }): ReactElement
 
   if (results.length === 0) {
     return (
-      <EmptyState icon="search" title="No match" hint="Try one word, such as ballast, cable or ephemeris." action={{ label: 'Browse the symptoms', variant: 'secondary', onPress: () => navigation.navigate('Symptoms') }} />
+      <EmptyState
+        icon="search"
+        title="No match"
+        hint="Try one word, such as ballast, cable or ephemeris."
+        action={{
+          label: 'Browse the symptoms',
+          variant: 'secondary',
+          onPress: () => navigation.navigate('Symptoms'),
+        }}
+      />
     );
   }
   return (
     <ListGroup title="Results">
       {results.map((result) => (
-        <ListRow key={result.title} label={result.title} hint={result.excerpt ?? 'Find the cause step by step.'} icon={RESULT_ICONS[result.target.kind]} onPress={() => openResult(result)} />
+        <ListRow
+          key={result.title}
+          label={result.title}
+          hint={result.excerpt ?? 'Find the cause step by step.'}
+          icon={RESULT_ICONS[result.target.kind]}
+          onPress={() => openResult(result)}
+        />
       ))}
     </ListGroup>
   );

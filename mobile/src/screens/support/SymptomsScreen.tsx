@@ -14,19 +14,30 @@ import { LiveStatusRow } from './LiveStatusRow';
 
 export function SymptomsScreen({ navigation }: ScreenProps<'Symptoms'>): ReactElement {
   const { reading, staleAge } = useLatestReading();
-  const isOffWifi = useWifiInfo()?.isConnected === false;
+  const [wifiInfo] = useWifiInfo();
+  const isOffWifi = wifiInfo?.isConnected === false;
   const detectedIds = detectSymptoms(staleAge === null ? reading : null, isOffWifi);
 
   function renderRow(topic: SymptomId, tone: Tone): ReactElement {
     const { title, icon } = SYMPTOMS[topic];
-    return <ListRow key={topic} label={title} icon={icon} tone={tone} onPress={() => navigation.navigate('Troubleshooting', { topic })} />;
+    return (
+      <ListRow
+        key={topic}
+        label={title}
+        icon={icon}
+        tone={tone}
+        onPress={() => navigation.navigate('Troubleshooting', { topic })}
+      />
+    );
   }
 
   return (
     <Screen title="Troubleshooting" toolbar={<LiveStatusRow />}>
       <ListGroup title="Seen now">
         {detectedIds.map((symptomId) => renderRow(symptomId, 'caution'))}
-        {detectedIds.length === 0 && <ListRow label="No fault in the readings" icon="check-circle" tone="good" />}
+        {detectedIds.length === 0 && (
+          <ListRow label="No fault in the readings" icon="check-circle" tone="good" />
+        )}
       </ListGroup>
       {groupSymptomIds().map(([group, symptomIds]) => (
         <ListGroup key={group} title={group}>

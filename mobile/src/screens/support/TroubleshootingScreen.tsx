@@ -50,12 +50,27 @@ export function TroubleshootingScreen({ route }: ScreenProps<'Troubleshooting'>)
     <Screen
       title={title}
       scrollRef={scrollRef}
-      headerActions={<IconButton label="Check again" icon="refresh-cw" onPress={restartDiagnosis} />}
+      headerActions={
+        <IconButton label="Check again" icon="refresh-cw" onPress={restartDiagnosis} />
+      }
       toolbar={<LiveStatusRow />}
-      footer={isDecision(node) ? <AnswerButtons onAnswer={(isYes) => updateAnswers([...userAnswers, isYes])} /> : <RemedyMainAction remedy={node} jobId={jobId} />}
+      footer={
+        isDecision(node) ? (
+          <AnswerButtons onAnswer={(isYes) => updateAnswers([...userAnswers, isYes])} />
+        ) : (
+          <RemedyMainAction remedy={node} jobId={jobId} />
+        )
+      }
     >
-      {isDecision(node) ? <QuestionCard question={node.question} /> : <RemedyDetails remedy={node} jobId={jobId} />}
-      <AnswerHistory answeredQuestions={answeredQuestions} onChangeAnswer={(answerIndex) => updateAnswers(userAnswers.slice(0, answerIndex))} />
+      {isDecision(node) ? (
+        <QuestionCard question={node.question} />
+      ) : (
+        <RemedyDetails remedy={node} jobId={jobId} />
+      )}
+      <AnswerHistory
+        answeredQuestions={answeredQuestions}
+        onChangeAnswer={(answerIndex) => updateAnswers(userAnswers.slice(0, answerIndex))}
+      />
     </Screen>
   );
 }

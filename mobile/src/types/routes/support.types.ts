@@ -4,7 +4,8 @@ import type { OfflineReason } from '../reading.types';
 import type { SymptomId } from '../troubleshooting.types';
 
 /** The symptom that the troubleshooting tree opens at. */
-export type TroubleshootingEntry = { offlineReason: OfflineReason } | { checkId: CheckId } | { topic: SymptomId };
+export type TroubleshootingEntry =
+  { offlineReason: OfflineReason } | { checkId: CheckId } | { topic: SymptomId };
 
 export type SupportParams = {
   Support: undefined;
