@@ -58,7 +58,8 @@ export type FindingId =
   | 'temperatureCritical'
   | 'serialMatches'
   | 'ephemerisAccepted'
-  | 'hasEphemerisFile' | 'fileRejected'
+  | 'hasEphemerisFile'
+  | 'fileRejected'
   | 'zonesConfirmed'
   | 'zonesReady';
 

@@ -109,12 +109,24 @@ export const NORTH_BRANCH: Decision = {
 };
 
 const MISSING_EPHEMERIS_BRANCH: Decision = {
-question: QUESTIONS.hasEphemerisFile, yes: {
-question: QUESTIONS.fileRejected, yes: SETUP_REMEDIES.obtainEphemeris, no: SETUP_REMEDIES.uploadAgain}, no: {
-question: QUESTIONS.downloadFailed, yes: SETUP_REMEDIES.downloadElsewhere, no: SETUP_REMEDIES.obtainEphemeris}};
+  question: QUESTIONS.hasEphemerisFile,
+  yes: {
+    question: QUESTIONS.fileRejected,
+    yes: SETUP_REMEDIES.obtainEphemeris,
+    no: SETUP_REMEDIES.uploadAgain,
+  },
+  no: {
+    question: QUESTIONS.downloadFailed,
+    yes: SETUP_REMEDIES.downloadElsewhere,
+    no: SETUP_REMEDIES.obtainEphemeris,
+  },
+};
 
 export const EPHEMERIS_BRANCH: Decision = {
-question: QUESTIONS.ephemerisAccepted, yes: LINK_REMEDIES.noFault, no: MISSING_EPHEMERIS_BRANCH};
+  question: QUESTIONS.ephemerisAccepted,
+  yes: LINK_REMEDIES.noFault,
+  no: MISSING_EPHEMERIS_BRANCH,
+};
 
 export const ZONES_BRANCH: Decision = {
   question: QUESTIONS.zonesConfirmed,
@@ -173,11 +185,26 @@ export const INTERFERENCE_BRANCH: Decision = {
 };
 
 const WEAK_SIGNAL_BRANCH: Decision = {
-question: QUESTIONS.interferenceDetected, yes: INTERFERENCE_SOURCE_BRANCH, no: {
-question: QUESTIONS.satelliteBlocked, yes: OBSTRUCTION_BRANCH, no: {
-question: QUESTIONS.dipsAreBrief, yes: SIGNAL_REMEDIES.normalHandover, no: {
-question: QUESTIONS.antennaCovered, yes: SIGNAL_REMEDIES.uncoverAntenna, no: {
-question: QUESTIONS.antennaLevel, yes: SIGNAL_REMEDIES.analyseLog, no: WRONG_TILT_BRANCH}}}}};
+  question: QUESTIONS.interferenceDetected,
+  yes: INTERFERENCE_SOURCE_BRANCH,
+  no: {
+    question: QUESTIONS.satelliteBlocked,
+    yes: OBSTRUCTION_BRANCH,
+    no: {
+      question: QUESTIONS.dipsAreBrief,
+      yes: SIGNAL_REMEDIES.normalHandover,
+      no: {
+        question: QUESTIONS.antennaCovered,
+        yes: SIGNAL_REMEDIES.uncoverAntenna,
+        no: {
+          question: QUESTIONS.antennaLevel,
+          yes: SIGNAL_REMEDIES.analyseLog,
+          no: WRONG_TILT_BRANCH,
+        },
+      },
+    },
+  },
+};
 
 export const SINR_BRANCH: Decision = {
   question: QUESTIONS.sinrSufficient,
@@ -186,9 +213,18 @@ export const SINR_BRANCH: Decision = {
 };
 
 const POINTING_BRANCH: Decision = {
-question: QUESTIONS.antennaLevel, yes: {
-question: QUESTIONS.northCalibrated, yes: {
-question: QUESTIONS.satelliteBlocked, yes: OBSTRUCTION_BRANCH, no: SIGNAL_REMEDIES.refreshEphemeris}, no: SETUP_REMEDIES.calibrateNorth}, no: WRONG_TILT_BRANCH};
+  question: QUESTIONS.antennaLevel,
+  yes: {
+    question: QUESTIONS.northCalibrated,
+    yes: {
+      question: QUESTIONS.satelliteBlocked,
+      yes: OBSTRUCTION_BRANCH,
+      no: SIGNAL_REMEDIES.refreshEphemeris,
+    },
+    no: SETUP_REMEDIES.calibrateNorth,
+  },
+  no: WRONG_TILT_BRANCH,
+};
 
 /** In the order of the terminal's start-up, since each stage depends on the one before. */
 const STARTUP_BRANCH: Decision = {

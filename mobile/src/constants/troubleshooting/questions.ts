@@ -46,7 +46,8 @@ export const QUESTIONS = {
   downloadFailed: { text: 'Did a download fail?' },
   fileRejected: {
     text: 'Was the file itself refused?',
-    hint: 'Answer No if the connection broke during the upload.', findingId: 'fileRejected',
+    hint: 'Answer No if the connection broke during the upload.',
+    findingId: 'fileRejected',
   },
   satelliteBlocked: {
     text: 'Does anything rise high into the antenna’s sky?',

@@ -86,7 +86,11 @@ export const SETUP_REMEDIES = {
   uploadAgain: {
     title: 'Send the ephemeris to the terminal',
     cause: 'The file is on this phone, but the terminal has not loaded it.',
-    steps: ['Stand close to the connection box.', 'Keep Boresight open until the upload ends.', 'If the terminal refuses the file, get a fresh one from the operator.'],
+    steps: [
+      'Stand close to the connection box.',
+      'Keep Boresight open until the upload ends.',
+      'If the terminal refuses the file, get a fresh one from the operator.',
+    ],
     actions: ['uploadEphemeris', SCREEN_ACTIONS.ephemeris],
     scene: OVERVIEW_SCENES.ephemerisUpload,
   },

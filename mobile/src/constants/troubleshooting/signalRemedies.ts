@@ -6,7 +6,8 @@ import { SCREEN_ACTIONS } from './actions';
 export const SIGNAL_REMEDIES = {
   uncoverAntenna: {
     title: 'Uncover the antenna',
-    cause: 'Snow, ice, leaves or a roof over the antenna weaken both the satellite and the GPS signal.',
+    cause:
+      'Snow, ice, leaves or a roof over the antenna weaken both the satellite and the GPS signal.',
     steps: [
       'Unplug the connection box.',
       'Clear the antenna with a soft brush or cloth. Do not scrape it.',

@@ -11,8 +11,15 @@ function listGuideScenes(guide) {
   return compact([guide, ...guide.steps].map(({ scene }) => scene));
 }
 
-const SCENES = uniq(compact([...Object.values(GUIDES).flatMap(listGuideScenes), ...listRemedies().map(({ scene }) => scene)]));
-const THUMBNAILS = Object.values(GUIDE_GROUPS).flatMap(({ entries }) => entries.map(({ drawing }) => drawing));
+const SCENES = uniq(
+  compact([
+    ...Object.values(GUIDES).flatMap(listGuideScenes),
+    ...listRemedies().map(({ scene }) => scene),
+  ]),
+);
+const THUMBNAILS = Object.values(GUIDE_GROUPS).flatMap(({ entries }) =>
+  entries.map(({ drawing }) => drawing),
+);
 
 // A browser ignores a malformed path, but the native parsers of react-native-svg throw.
 test('no drawing has an empty path or a non-finite coordinate', () => {
@@ -26,7 +33,10 @@ test.each(Object.entries(GUIDES))('guide %s is illustrated', (_guideId, guide) =
 });
 
 test('a callout stays inside the drawing', () => {
-  const parts = [createBox('steel', [0, 0, 0], [10, 10, 10]), createCallout('Label', [0, 0, 0], [900, -900])];
+  const parts = [
+    createBox('steel', [0, 0, 0], [10, 10, 10]),
+    createCallout('Label', [0, 0, 0], [900, -900]),
+  ];
   const { shapes, width } = renderScene({ description: 'A box', parts });
   const label = shapes.findLast(({ kind }) => kind === 'rect');
   expect(label.y).toBeGreaterThan(0);

@@ -1,4 +1,8 @@
-import { buildAntennaStatus, buildIdentity, buildReading } from '../../../../test/support/readingFixtures';
+import {
+  buildAntennaStatus,
+  buildIdentity,
+  buildReading,
+} from '../../../../test/support/readingFixtures';
 import { LINK_REMEDIES } from '../../constants/troubleshooting/linkRemedies';
 import { QUESTIONS } from '../../constants/troubleshooting/questions';
 import { SETUP_REMEDIES } from '../../constants/troubleshooting/setupRemedies';
@@ -47,7 +51,11 @@ describe('deriveFindings', () => {
     ['offline', { ...NO_SIGNAL, ephemerisLoaded: false }, SETUP_REMEDIES.uploadAgain],
     ['offline', { ...NO_SIGNAL, northCalibration: 'notStarted' }, SETUP_REMEDIES.calibrateNorth],
     ['offline', { serviceRegistered: false }, QUESTIONS.activationConfirmed],
-    ['offline', { serviceRegistered: false, sinrDb: -9, blockageDetected: true }, QUESTIONS.mountMovable],
+    [
+      'offline',
+      { serviceRegistered: false, sinrDb: -9, blockageDetected: true },
+      QUESTIONS.mountMovable,
+    ],
     ['ephemeris', { ephemerisLoaded: false }, SETUP_REMEDIES.uploadAgain],
     ['lowSinr', { sinrDb: 0 }, LINK_REMEDIES.noFault],
     ['lowSinr', { sinrDb: -1, lteInterference: true }, QUESTIONS.cableDamaged],
@@ -70,7 +78,9 @@ describe('deriveFindings', () => {
     ['notLevel', { antennas: [] }],
     ['blocked', { blockageDetected: false }],
   ])('%s with reading %j asks its first question', (symptomId, reading) => {
-    expect(getFirstStep(symptomId, buildObservations(reading))).toBe(SYMPTOMS[symptomId].root.question);
+    expect(getFirstStep(symptomId, buildObservations(reading))).toBe(
+      SYMPTOMS[symptomId].root.question,
+    );
   });
 
   test('detects that the phone moved to another network', () => {
@@ -81,17 +91,25 @@ describe('deriveFindings', () => {
 
   test('asks about the network when the phone withholds the SSID', () => {
     const wifi = { isConnected: true, ssid: null, ipAddress: null };
-    expect(getFirstStep('noTerminal', buildObservations({}, { wifi, terminal: null }))).toBe(QUESTIONS.onTerminalWifi);
+    expect(getFirstStep('noTerminal', buildObservations({}, { wifi, terminal: null }))).toBe(
+      QUESTIONS.onTerminalWifi,
+    );
   });
 
   test('compares tilt with the target of the job', () => {
     const installation = buildJobObservations({ levelTarget: { tiltDeg: 10, toleranceDeg: 1 } });
-    expect(getFirstStep('notLevel', buildObservations(PITCHED_ANTENNA, { installation }))).toBe(LINK_REMEDIES.noFault);
+    expect(getFirstStep('notLevel', buildObservations(PITCHED_ANTENNA, { installation }))).toBe(
+      LINK_REMEDIES.noFault,
+    );
   });
 
   test('a failed upload counts although the terminal holds an earlier ephemeris', () => {
-    const installation = buildJobObservations({ ephemerisUpload: { status: 'failed', error: 'Rejected.' } });
-    expect(getFirstStep('ephemeris', buildObservations({}, { installation }))).toBe(QUESTIONS.fileRejected);
+    const installation = buildJobObservations({
+      ephemerisUpload: { status: 'failed', error: 'Rejected.' },
+    });
+    expect(getFirstStep('ephemeris', buildObservations({}, { installation }))).toBe(
+      QUESTIONS.fileRejected,
+    );
   });
 });
 
@@ -101,11 +119,17 @@ describe('detectSymptoms', () => {
   });
 
   test('lists the offline reason before the warnings', () => {
-    const reading = { ...buildReading({ temperatureC: 55, lteInterference: true }), offlineReason: 'notRegistered' };
+    const reading = {
+      ...buildReading({ temperatureC: 55, lteInterference: true }),
+      offlineReason: 'notRegistered',
+    };
     expect(detectSymptoms(reading, false)).toEqual(['noService', 'heat', 'interference']);
   });
 
-  test.each([[true, 'noWifi'], [false, 'noTerminal']])('without a reading and with isOffWifi=%s returns %s', (isOffWifi, expectedId) => {
+  test.each([
+    [true, 'noWifi'],
+    [false, 'noTerminal'],
+  ])('without a reading and with isOffWifi=%s returns %s', (isOffWifi, expectedId) => {
     expect(detectSymptoms(null, isOffWifi)).toEqual([expectedId]);
   });
 });

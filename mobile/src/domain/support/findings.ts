@@ -157,7 +157,10 @@ function deriveEphemerisFindings({
       'The terminal accepted the ephemeris',
       installation?.ephemerisUpload?.error ?? 'The ephemeris is not loaded',
     ),
-    fileRejected: installation?.ephemerisUpload?.status === 'failed' ? null : createFinding(false, 'No failed upload is on record'),
+    fileRejected:
+      installation?.ephemerisUpload?.status === 'failed'
+        ? null
+        : createFinding(false, 'No failed upload is on record'),
     hasEphemerisFile: createFinding(
       ephemerisFileName !== null,
       `${ephemerisFileName} is on this phone`,

@@ -5,7 +5,9 @@ import { searchSupport } from './supportSearch';
 import { listRemedies } from './troubleshootingTree';
 
 function listTopTitles(query) {
-  return searchSupport(query).slice(0, 3).map(({ title }) => title);
+  return searchSupport(query)
+    .slice(0, 3)
+    .map(({ title }) => title);
 }
 
 test.each([
@@ -44,5 +46,10 @@ test.each(['', '  ', '???', 'zzzzzz'])('"%s" has no result', (query) => {
 });
 
 test('any query returns at most 15 results', () => {
-  fc.assert(fc.property(fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })), (query) => searchSupport(query).length <= 15));
+  fc.assert(
+    fc.property(
+      fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })),
+      (query) => searchSupport(query).length <= 15,
+    ),
+  );
 });

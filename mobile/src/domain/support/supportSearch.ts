@@ -55,14 +55,12 @@ export interface SearchResult {
   excerpt: string | undefined;
 }
 
-/** Hyphens and apostrophes are removed, so "wifi" matches "Wi-Fi". */
 function tokenizeText(text: string): string[] {
-  return (
-    deburr(text)
-      .toLowerCase()
-      .replace(/[-'’]/g, '')
-      .match(/[a-z0-9]+/g) ?? []
-  );
+  const normalizedText = deburr(text)
+    .toLowerCase()
+    .replace(/wi[- ]fi/g, 'wifi')
+    .replace(/['’]/g, '');
+  return normalizedText.match(/[a-z0-9]+/g) ?? [];
 }
 
 function listDocuments(): SearchDocument[] {
@@ -117,11 +115,9 @@ export function searchSupport(query: string): SearchResult[] {
   const index = getSearchIndex();
   const fullMatches = index.search(query, { combineWith: 'AND' });
   const matches = fullMatches.length > 0 ? fullMatches : index.search(query);
-  return matches
-    .slice(0, MAX_RESULT_COUNT)
-    .map(({ target, title, passages, terms }) => ({
-      target,
-      title,
-      excerpt: selectExcerpt(passages, terms),
-    }));
+  return matches.slice(0, MAX_RESULT_COUNT).map(({ target, title, passages, terms }) => ({
+    target,
+    title,
+    excerpt: selectExcerpt(passages, terms),
+  }));
 }

@@ -9,7 +9,13 @@ import { SIGNAL_REMEDIES } from '../../constants/troubleshooting/signalRemedies'
 import { SYMPTOMS } from '../../constants/troubleshooting/symptoms';
 import { checkIdSchema } from '../../types/commissioning.types';
 import { offlineReasonSchema } from '../../types/reading.types';
-import { getRemedy, getSymptomId, isDecision, listTreeNodes, traverseTree } from './troubleshootingTree';
+import {
+  getRemedy,
+  getSymptomId,
+  isDecision,
+  listTreeNodes,
+  traverseTree,
+} from './troubleshootingTree';
 
 const REMEDIES = [LINK_REMEDIES, SIGNAL_REMEDIES, SETUP_REMEDIES].flatMap(Object.values);
 const ROOTS = Object.values(SYMPTOMS).map(({ root }) => root);
@@ -17,18 +23,24 @@ const ROOTS = Object.values(SYMPTOMS).map(({ root }) => root);
 /** Every traversal that ends in a remedy when the user answers all questions. */
 function listTraversals(root, answers = []) {
   const traversal = traverseTree(root, {}, answers);
-  return isDecision(traversal.node) ? [true, false].flatMap((isYes) => listTraversals(root, [...answers, isYes])) : [traversal];
+  return isDecision(traversal.node)
+    ? [true, false].flatMap((isYes) => listTraversals(root, [...answers, isYes]))
+    : [traversal];
 }
 
 const TRAVERSALS = ROOTS.flatMap((root) => listTraversals(root));
 
 describe('the tree', () => {
   test('every remedy is reachable', () => {
-    expect(new Set(TRAVERSALS.map(({ node }) => node.title))).toEqual(new Set(REMEDIES.map(({ title }) => title)));
+    expect(new Set(TRAVERSALS.map(({ node }) => node.title))).toEqual(
+      new Set(REMEDIES.map(({ title }) => title)),
+    );
   });
 
   test('every question is reachable', () => {
-    const askedQuestions = TRAVERSALS.flatMap(({ answeredQuestions }) => answeredQuestions.map(({ question }) => question));
+    const askedQuestions = TRAVERSALS.flatMap(({ answeredQuestions }) =>
+      answeredQuestions.map(({ question }) => question),
+    );
     expect(new Set(askedQuestions)).toEqual(new Set(Object.values(QUESTIONS)));
   });
 
@@ -44,12 +56,16 @@ describe('the tree', () => {
   });
 
   test('every remedy has a main action that an installer may run', () => {
-    const invalidRemedies = REMEDIES.filter(({ actions: [action] }) => !action || action === 'reboot');
+    const invalidRemedies = REMEDIES.filter(
+      ({ actions: [action] }) => !action || action === 'reboot',
+    );
     expect(invalidRemedies).toEqual([]);
   });
 
   test('every action belongs to a remedy', () => {
-    expect(new Set(REMEDIES.flatMap(({ actions }) => actions))).toEqual(new Set([...Object.keys(RECOVERY_ACTIONS), ...Object.values(SCREEN_ACTIONS)]));
+    expect(new Set(REMEDIES.flatMap(({ actions }) => actions))).toEqual(
+      new Set([...Object.keys(RECOVERY_ACTIONS), ...Object.values(SCREEN_ACTIONS)]),
+    );
   });
 
   test('a title identifies one remedy', () => {
@@ -69,15 +85,23 @@ describe('the tree', () => {
 
 describe('traverseTree', () => {
   const findingIds = Object.values(QUESTIONS).flatMap(({ findingId }) => findingId ?? []);
-  const findingsArbitrary = fc.dictionary(fc.constantFrom(...findingIds), fc.record({ isYes: fc.boolean(), evidence: fc.constant('evidence') }));
+  const findingsArbitrary = fc.dictionary(
+    fc.constantFrom(...findingIds),
+    fc.record({ isYes: fc.boolean(), evidence: fc.constant('evidence') }),
+  );
 
   test('never asks a question that a finding answers', () => {
     fc.assert(
-      fc.property(fc.constantFrom(...ROOTS), findingsArbitrary, fc.array(fc.boolean(), { maxLength: 3 }), (root, findings, answers) => {
-        const { node } = traverseTree(root, findings, answers);
-        fc.pre(isDecision(node));
-        expect(findings[node.question.findingId]).toBeUndefined();
-      }),
+      fc.property(
+        fc.constantFrom(...ROOTS),
+        findingsArbitrary,
+        fc.array(fc.boolean(), { maxLength: 3 }),
+        (root, findings, answers) => {
+          const { node } = traverseTree(root, findings, answers);
+          fc.pre(isDecision(node));
+          expect(findings[node.question.findingId]).toBeUndefined();
+        },
+      ),
     );
   });
 
