@@ -18,7 +18,7 @@ import { useTerminalStore } from './terminalStore';
 import { pollReading, pollUntil } from './terminalWaits';
 import { getZoneConfirmation, sendZones } from './zoneConfirmationStore';
 
-const CALIBRATION_TIMEOUT_MS = 900_000;
+const CALIBRATION_TIMEOUT_MS = 15 * 60_000;
 const REBOOT_TIMEOUT_MS = 120_000;
 const UNSUPPORTED_MESSAGE = 'This terminal offers that only on its own web page. Do it there.';
 
