@@ -1,6 +1,9 @@
 import { OVERVIEW_SCENES } from '@boresight/mobile/src/constants/drawings/scenes/overviewScenes';
 import { html, type SafeHtml } from '@boresight/mobile/src/domain/print/html';
-import { renderMasthead, renderPrintDocument } from '@boresight/mobile/src/domain/print/printDocument';
+import {
+  renderMasthead,
+  renderPrintDocument,
+} from '@boresight/mobile/src/domain/print/printDocument';
 import type { PageLayout } from '@boresight/mobile/src/types/ports.types';
 import type { Browser } from '@playwright/test';
 import { kebabCase } from 'es-toolkit';
@@ -18,21 +21,42 @@ function renderCover(): SafeHtml {
   return html`<div class="cover">
     ${renderMasthead('Satellite terminals')}
     <h1>Installer’s manual</h1>
-    <p class="subtitle secondary">Prepare, position and commission a terminal, and find the cause when it does not work.</p>
+    <p class="subtitle secondary">
+      Prepare, position and commission a terminal, and find the cause when it does not work.
+    </p>
     ${renderFigure(OVERVIEW_SCENES.satelliteLink)}
-    <p class="secondary">The drawings show typical equipment and are not to scale. Distances, loads and torques depend on the model: take them from its maker’s manual.</p>
+    <p class="secondary">
+      The drawings show typical equipment and are not to scale. Distances, loads and torques depend
+      on the model: take them from its maker’s manual.
+    </p>
   </div>`;
 }
 
 function renderManual(chapters: Chapter[], pageNumbers: number[]): string {
-  const contentsRows = chapters.map(({ title }, index) => html`<a href="#${kebabCase(title)}">${title}<span class="reference">${pageNumbers[index]}</span></a>`);
-  const sections = chapters.map(({ title, body }) => html`<section><h2 id="${kebabCase(title)}">${title}</h2>${body}</section>`);
+  const contentsRows = chapters.map(
+    ({ title }, index) =>
+      html`<a href="#${kebabCase(title)}"
+        >${title}<span class="reference">${pageNumbers[index]}</span></a
+      >`,
+  );
+  const sections = chapters.map(
+    ({ title, body }) =>
+      html`<section>
+        <h2 id="${kebabCase(title)}">${title}</h2>
+        ${body}
+      </section>`,
+  );
   return renderPrintDocument({
     title: TITLE,
     footerText: TITLE,
     layout: LAYOUT,
     styles: MANUAL_STYLES,
-    body: html`${renderCover()}<section class="contents"><h2>Contents</h2>${contentsRows}</section>${sections}`,
+    body: html`${renderCover()}
+      <section class="contents">
+        <h2>Contents</h2>
+        ${contentsRows}
+      </section>
+      ${sections}`,
   });
 }
 

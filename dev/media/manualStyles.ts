@@ -1,5 +1,4 @@
 export const MANUAL_STYLES = `
-  html { font-size: 10pt; }
   a { color: inherit; text-decoration: none; }
   h1 { margin: 44pt 0 8pt; font-size: 30pt; }
   h2 { margin-bottom: 10pt; border-bottom: 1.5pt solid var(--action); font-size: 17pt; }
@@ -10,9 +9,10 @@ export const MANUAL_STYLES = `
   .cover figure { margin: 28pt 0 20pt; }
   .cover .subtitle { font-size: 13pt; }
   .contents a { display: flex; justify-content: space-between; padding: 5.5pt 0; border-bottom: 0.5pt solid var(--divider); font-size: 11pt; }
-  .block { display: flex; align-items: flex-start; gap: 12pt; padding: 8pt 0; break-inside: avoid; }
+  .block { display: flex; align-items: flex-start; gap: 12pt; padding: 6.5pt 0; break-inside: avoid; }
   .block + .block { border-top: 0.5pt solid var(--divider); }
-  .block > * { flex: 1; }
+  .block > div { flex: 1; }
+  .block > figure { width: 46%; }
   .block div > * + * { margin-top: 3pt; }
   .block div > .overline:not(:first-child) { margin-top: 9pt; }
   .reference { color: var(--action); font-weight: 700; white-space: nowrap; }

@@ -12,9 +12,9 @@ import { requestConfirmation } from './dialogStore';
 import { getEphemerisFiles, readEphemerisFile } from './ephemerisFileStore';
 import { confirmEphemerisFile, uploadEphemeris } from './ephemerisStore';
 import { requireJobDriver } from './jobTerminal';
-import { confirmAndRebootTerminal, requireLiveDriver } from './terminalCommands';
+import { confirmAndRebootTerminal } from './terminalCommands';
 import { reconnectTerminal } from './terminalConnection';
-import { useTerminalStore } from './terminalStore';
+import { selectLiveDriver, useTerminalStore } from './terminalStore';
 import { pollReading, pollUntil } from './terminalWaits';
 import { getZoneConfirmation, sendZones } from './zoneConfirmationStore';
 
@@ -35,7 +35,11 @@ export function requireSupportJob(job: Installation | undefined): Installation {
 
 /** With a `job`, the connected terminal must be that job's. */
 function requireDriver(job: Installation | undefined): TerminalDriver {
-  return job ? requireJobDriver(job) : requireLiveDriver();
+  const driver = job ? requireJobDriver(job) : selectLiveDriver(useTerminalStore.getState());
+  if (!driver) {
+    throw new UserFacingError('No terminal is connected. Reconnect, then try again.');
+  }
+  return driver;
 }
 
 const restoreConnection: RecoveryHandler = async () => {

@@ -30,7 +30,7 @@ function createClosingSteps(antenna: Part): GuideStep[] {
     },
     {
       title: 'Level and tighten',
-      text: 'Level with a spirit level, and tighten the bolts crosswise. Step back, switch on, and read pitch and roll on the Alignment page. Switch off again for each correction. If the maker asks for a tilt, enter it there as the target.',
+      text: 'Level with a spirit level, and tighten the bolts crosswise. Step back, switch on, and read pitch and roll on the Tilt and heading page. Switch off again for each correction. If the maker asks for a tilt, enter it there as the target.',
       scene: createLevellingScene(antenna),
     },
   ];

@@ -14,7 +14,7 @@ const DESKTOP_PLACEMENT_STEP: GuideStep = {
 const ANTENNA_CABLE_STEP: GuideStep = {
   title: 'Connect the antenna cable',
   text: 'Check that the plug is dry and its pin is straight, then tighten it on the antenna socket. With two antennas, match each cable to its own socket.',
-  warning: 'This cable carries power. Never connect or remove it with the box switched on.',
+  warning: 'This cable carries power. Unplug the box before you touch it.',
 };
 
 const POWER_ON_STEP: GuideStep = {

@@ -22,7 +22,7 @@ export const OVERVIEW_GUIDE: Guide = {
     },
     {
       title: 'Connect',
-      text: 'Switch the connection box on, join its Wi-Fi and tap Connect on Home. If the phone says that this Wi-Fi has no internet, choose to stay connected.',
+      text: 'Switch the connection box on, join its Wi-Fi and tap Connect terminal on Home. If the phone says that this Wi-Fi has no internet, choose to stay connected.',
       scene: OVERVIEW_SCENES.wifiLink,
     },
     {

@@ -65,7 +65,7 @@ export const SCREEN_ACTIONS = {
   serial: { label: 'Correct the serial number', jobPage: 'Serial' },
   scan: { label: 'Scan for obstructions', jobPage: 'ObstructionScan' },
   blockage: { label: 'Open blockage settings', jobPage: 'BlockageSettings' },
-  alignment: { label: 'Open alignment', jobPage: 'Alignment' },
+  alignment: { label: 'Open tilt and heading', jobPage: 'Alignment' },
   lteCheck: { label: 'Open the LTE check', jobPage: 'LteCheck' },
   ephemeris: { label: 'Choose an ephemeris', jobPage: 'Ephemeris' },
 } satisfies Record<string, ScreenAction>;

@@ -61,7 +61,7 @@ export const SETUP_REMEDIES = {
     title: 'Level the antenna',
     cause: 'The antenna is further from its target tilt than the tolerance allows.',
     steps: [
-      'Read on the Alignment page which side to raise.',
+      'Read on the Tilt and heading page which side to raise.',
       'Unplug the box, adjust the mount, and tighten the bolts crosswise.',
       'Switch on and read it again, since tightening can shift it.',
     ],
@@ -71,7 +71,10 @@ export const SETUP_REMEDIES = {
   setTargetTilt: {
     title: 'Set the maker’s target tilt',
     cause: 'Boresight expects a level antenna until you tell it otherwise.',
-    steps: ['Enter the maker’s tilt and tolerance on the Alignment page.', 'Commission again.'],
+    steps: [
+      'Enter the maker’s tilt and tolerance on the Tilt and heading page.',
+      'Commission again.',
+    ],
     actions: [SCREEN_ACTIONS.alignment, 'commission'],
   },
   calibrateNorth: {

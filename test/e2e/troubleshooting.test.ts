@@ -1,0 +1,145 @@
+import { expect, test } from './support/fixtures';
+import { expectScreen, getButton, getVisibleText, openDockItem } from './support/jobFlow';
+import { connectTerminal, getServiceChip } from './support/terminalFlow';
+
+/** The accessible name of a row continues with its hint. */
+function getRow(page, label) {
+  return page.getByRole('button', { name: new RegExp(`^${label}`) }).first();
+}
+
+function getLiveStatus(page) {
+  return page.getByRole('status', { name: 'Terminal now' });
+}
+
+async function openSupportRow(page, label) {
+  await openDockItem(page, 'Support');
+  await getRow(page, label).click();
+}
+
+async function openSymptom(page, title) {
+  await openSupportRow(page, 'Troubleshooting');
+  await getRow(page, title).click();
+}
+
+async function answerQuestion(page, question, answer) {
+  await expectScreen(page, question);
+  await getButton(page, answer).click();
+}
+
+async function launchConnectedOffline(app, role = 'installer') {
+  await app.launchSignedIn(role);
+  await app.setDevice({ internet: 'offline' });
+  await connectTerminal(app.page);
+}
+
+test('an uncalibrated terminal is diagnosed with no question, and recalibrated', async ({
+  app,
+  page,
+  terminal,
+}) => {
+  terminal.setControls({ northCalibrated: false });
+  await launchConnectedOffline(app);
+  await openSymptom(page, 'True north is not calibrated');
+
+  await expectScreen(page, 'Calibrate true north');
+  await expect(getVisibleText(page, 'It has a 3D position fix')).toBeVisible();
+  await getButton(page, 'Recalibrate north').click();
+
+  await expect(getVisibleText(page, 'True north is calibrated. Offset: −179.0°.')).toBeVisible();
+  expect(terminal.getControls().northCalibrated).toBe(true);
+  await getButton(page, 'Check again').click();
+  await expectScreen(page, 'This is working now');
+});
+
+test('a terminal without power is traced by questions, and reconnected', async ({
+  app,
+  page,
+  terminal,
+}) => {
+  terminal.setControls({ link: 'refused' });
+  await app.launchSignedIn();
+  await app.setDevice({ internet: 'offline', wifi: 'off' });
+  await openSymptom(page, 'No Wi-Fi');
+
+  await answerQuestion(page, 'Is the terminal’s Wi-Fi in the phone’s list?', 'No');
+  await answerQuestion(page, 'Does the connection box show any light?', 'No');
+  await expectScreen(page, 'Restore the power');
+  await getButton(page, 'Reconnect').click();
+  await expect(page.getByRole('alert')).toContainText('Wi-Fi');
+
+  terminal.setControls({ link: 'up' });
+  await app.setDevice({ wifi: 'terminal' });
+  await getButton(page, 'Reconnect').click();
+  await expect(getVisibleText(page, 'Connected to UT12345678.')).toBeVisible();
+  await expect(getLiveStatus(page)).toContainText('Online');
+});
+
+test('an offline reason opens its branch, where an answer can be changed', async ({
+  app,
+  page,
+  terminal,
+}) => {
+  terminal.setControls({ serviceFault: 'notActivated' });
+  await launchConnectedOffline(app);
+  await getServiceChip(page).click();
+  await getRow(page, 'Troubleshoot').click();
+  const question = 'Has the operator confirmed that this terminal is activated?';
+
+  await answerQuestion(page, question, 'Yes');
+  await expectScreen(page, 'Let it register again');
+  await expect(getRow(page, 'Reboot the terminal')).toHaveCount(0);
+  await page.getByRole('button', { name: 'Change' }).click();
+  await answerQuestion(page, question, 'No');
+
+  await expectScreen(page, 'Ask the operator to activate it');
+});
+
+test('the advanced role reboots the terminal and is told when it is back', async ({
+  app,
+  page,
+  terminal,
+}) => {
+  await launchConnectedOffline(app, 'advanced');
+  await openSupportRow(page, 'Recovery actions');
+
+  await getRow(page, 'Reboot the terminal').click();
+  await getButton(page, 'Reboot now').click();
+
+  await expect(getVisibleText(page, 'The terminal restarted')).toBeVisible();
+  expect(terminal.getState().rebootCount).toBe(1);
+});
+
+test('the diagnostics file has readings and link errors, and no credentials', async ({
+  app,
+  page,
+  terminal,
+}) => {
+  terminal.setControls({ password: 'terminal-secret' });
+  const account = await app.launchSignedIn();
+  await getButton(page, 'Connect terminal').click();
+  await getButton(page, 'Connect').click();
+  await page.getByLabel('Terminal password').fill('terminal-secret');
+  await getButton(page, 'Retry').click();
+  await getServiceChip(page).waitFor();
+
+  const file = await app.catchSharedFile(() => openSupportRow(page, 'Share diagnostics'));
+
+  const text = file.bytes.toString();
+  expect(JSON.parse(text)).toMatchObject({
+    app: { version: expect.stringMatching(/^\d+\.\d+\.\d+$/) },
+    terminal: { serial: 'UT12345678', swVersion: '4.2.1' },
+    link: { errors: [{ message: expect.stringContaining('asks for a password') }] },
+    recentReadings: expect.arrayContaining([expect.objectContaining({ sinrDb: 7.2 })]),
+  });
+  const jwtPrefix = 'eyJ';
+  for (const secret of [
+    'terminal-secret',
+    btoa('admin:terminal-secret'),
+    account.password,
+    account.email,
+    jwtPrefix,
+    'latitudeDeg',
+  ]) {
+    expect(text).not.toContain(secret);
+  }
+});
