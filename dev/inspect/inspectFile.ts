@@ -1,7 +1,11 @@
 import { inspectEphemeris } from './inspectEphemeris';
+import { inspectLog } from './inspectLog';
+import { inspectSky } from './inspectSky';
 
 const INSPECTORS = new Map<string, (filePath: string) => Promise<object>>([
   ['ephemeris', inspectEphemeris],
+  ['log', inspectLog],
+  ['sky', inspectSky],
 ]);
 
 async function inspectFile([kind = '', filePath]: string[]): Promise<object> {

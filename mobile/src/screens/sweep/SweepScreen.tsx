@@ -1,0 +1,110 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Banner } from '../../components/base/Banner';
+import { Button } from '../../components/base/Button';
+import { Screen } from '../../components/base/Screen';
+import { usePermission } from '../../hooks/usePermission';
+import { usePositionLookup } from '../../hooks/usePositionLookup';
+import { useRecord } from '../../hooks/useRecords';
+import { useScreenAwake } from '../../hooks/useScreenAwake';
+import { useSensor } from '../../hooks/useSensor';
+import { useSky } from '../../hooks/useSky';
+import { useSkylineTracer } from '../../hooks/useSkylineTracer';
+import { watchCompass } from '../../services/orientation.service';
+import { showErrorDialog } from '../../store/dialogStore';
+import { loadRecords } from '../../store/records/recordSession';
+import { sweepDraftStore } from '../../store/sweepDraftStore';
+import { EMPTY_SWEEP, getSweepId } from '../../store/sweepEdits';
+import type { ScreenProps } from '../../types/navigation.types';
+import { PermissionBanner } from '../common/PermissionBanner';
+import { SightingControls } from './SightingControls';
+import { SweepControls } from './SweepControls';
+import { SweepReadout } from './SweepReadout';
+import { SweepViewfinder } from './SweepViewfinder';
+import { TrueNorthSheet } from './TrueNorthSheet';
+
+export function SweepScreen({ navigation, route }: ScreenProps<'Sweep'>): ReactElement {
+  const target = route.params;
+  const sweepId = getSweepId(target);
+  const sweep = useRecord(sweepDraftStore, sweepId) ?? EMPTY_SWEEP;
+  const sky = useSky(target);
+  const tracer = useSkylineTracer();
+  const hasCamera = usePermission('camera', { shouldRequestOnMount: true }).state === 'granted';
+  // Android shows one permission prompt at a time, so this request follows the camera's.
+  const hasLocation =
+    usePermission('location', { shouldRequestOnMount: hasCamera }).state === 'granted';
+  const compass = useSensor(watchCompass, { isEnabled: hasLocation }).sample;
+  const [isNorthHelpOpen, setIsNorthHelpOpen] = useState(false);
+  const [landmarkBearingDeg, setLandmarkBearingDeg] = useState<number | null>(null);
+  usePositionLookup(target);
+  useScreenAwake();
+
+  useEffect(() => {
+    loadRecords(sweepDraftStore, [sweepId]).catch((error) =>
+      showErrorDialog('Could not resume the sweep', error),
+    );
+  }, [sweepId]);
+
+  if (!hasCamera || tracer.isUnavailable) {
+    return (
+      <Screen
+        title="Sky sweep"
+        footer={<Button label="Type the sectors instead" onPress={navigation.goBack} />}
+      >
+        <PermissionBanner
+          name="camera"
+          message="The sweep needs the camera. You can type each obstruction instead."
+        />
+        {tracer.isUnavailable && (
+          <Banner
+            tone="caution"
+            icon="compass"
+            title="No motion sensors"
+            message="This phone cannot tell where its camera points. You can type each obstruction instead."
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <SweepViewfinder
+      header={
+        <SweepReadout
+          sky={sky}
+          sweep={sweep}
+          aim={tracer.aim}
+          activeStroke={tracer.activeStroke}
+          compass={compass}
+          onClose={navigation.goBack}
+          onOpenNorthHelp={hasLocation ? () => setIsNorthHelpOpen(true) : undefined}
+        />
+      }
+    >
+      {landmarkBearingDeg === null ? (
+        <SweepControls
+          target={target}
+          tracer={tracer}
+          hasStrokes={sweep.strokes.length > 0}
+          onFinish={navigation.goBack}
+        />
+      ) : (
+        <SightingControls
+          target={target}
+          aim={tracer.aim}
+          landmarkBearingDeg={landmarkBearingDeg}
+          onClose={() => setLandmarkBearingDeg(null)}
+        />
+      )}
+      {isNorthHelpOpen && (
+        <TrueNorthSheet
+          target={target}
+          declinationDeg={sky.declinationDeg}
+          sightedOffsetDeg={sweep.sightedOffsetDeg}
+          compass={compass}
+          onStartSighting={setLandmarkBearingDeg}
+          onClose={() => setIsNorthHelpOpen(false)}
+        />
+      )}
+    </SweepViewfinder>
+  );
+}

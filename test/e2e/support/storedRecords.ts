@@ -1,0 +1,12 @@
+import type { Page } from '@playwright/test';
+
+/** The stored values of one kind of record. AsyncStorage is localStorage in a browser. */
+export function readStoredRecords(page: Page, kindName: string) {
+  return page.evaluate(
+    (name) =>
+      Object.entries(localStorage)
+        .filter(([key]) => key.startsWith('record.') && key.split('.')[2] === name)
+        .map(([, text]) => JSON.parse(text).value),
+    kindName,
+  );
+}
