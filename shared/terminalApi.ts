@@ -96,11 +96,11 @@ export type NetworkResponse = z.infer<typeof networkResponseSchema>;
 export const zonesResponseSchema = z.object({ serial: serialSchema, zones: terminalZonesSchema });
 
 export const logListResponseSchema = z.object({
+  serial: serialSchema,
   logs: z.array(
     z.object({ name: z.string().min(1), sizeBytes: z.int().nonnegative(), modifiedAt: z.number() }),
   ),
 });
-export type LogListResponse = z.infer<typeof logListResponseSchema>;
 
 export const logRangeResponseSchema = z.object({ serial: serialSchema, base64: z.string() });
 

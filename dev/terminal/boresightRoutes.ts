@@ -70,7 +70,7 @@ function createReadRoutes(state: TerminalState): Router {
         ...log,
         sizeBytes: bytes.length,
       }));
-      response.json({ logs });
+      response.json({ serial: getSerial(state.controls), logs });
     })
     .get(PATHS.logRange, (request, response) => {
       const { data: query } = logRangeQuerySchema.safeParse(request.query);

@@ -1,5 +1,10 @@
 import { createEphemerisSample } from '../../dev/samples/ephemerisSample';
+import { getTerminalLogs } from '../../dev/terminal/terminalLogs';
 import { setUpStandIn } from '../support/terminalHarness';
+
+jest.mock('../../dev/samples/logSamples', () => ({
+  LOG_SAMPLES: [{ name: 'day 1 & 2.csv', createText: () => '38.5 °C\n'.repeat(70_000) }],
+}));
 
 const { getStandIn, connectWith } = setUpStandIn();
 
@@ -158,4 +163,11 @@ test('an interference test produces a verdict', async () => {
   const { driver } = await connectWith({ interference: 'notMeasured' });
   await driver.startInterferenceTest();
   expect(await driver.getStatus()).toMatchObject({ lteInterference: false });
+});
+
+test('a log range is joined from several requests, and ends with the log', async () => {
+  const { driver } = await connectWith();
+  const [entry] = await driver.logs.listLogs();
+  const bytes = await driver.logs.openLog(entry).readRange(7, 1_000_000);
+  expect(Buffer.compare(bytes, getTerminalLogs()[0].bytes.subarray(7))).toBe(0);
 });

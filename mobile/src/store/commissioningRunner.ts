@@ -15,6 +15,7 @@ import {
 } from './commissioningStore';
 import { requireJob, requireJobDriver } from './jobTerminal';
 import { getRecord } from './records/recordStore';
+import { saveRunSnapshot } from './terminalSnapshotStore';
 import { pollNow, requestFastPolling, subscribeToReadings } from './terminalStore';
 import { sendZones } from './zoneConfirmationStore';
 
@@ -28,6 +29,17 @@ interface RunnerListeners {
   onError(error: unknown): void;
 }
 
+/** What a runner holds in memory. Losing it costs at most one save interval of waiting time. */
+interface RunnerState {
+  installationId: string;
+  runningCheckId: CheckId | null;
+  previousReadingAt: number | null;
+  unsavedObservedMs: number;
+  /** The boot in which this runner started a north calibration. */
+  calibrationBootId: string | null;
+  isProcessing: boolean;
+}
+
 /** The position of the job's own terminal converts a compass survey to true north. */
 async function establishTrueNorth(installationId: string, reading: Reading): Promise<void> {
   const config = getRecord(blockageStore, installationId);
@@ -37,10 +49,92 @@ async function establishTrueNorth(installationId: string, reading: Reading): Pro
   }
 }
 
-function isTransientError(error: unknown): boolean {
-  return (
-    isLinkError(error) || hasErrorCode(error, 'serialMismatch', 'malformedResponse', 'serverError')
-  );
+/** Makes the terminal call that the running check waits for, if it has one. */
+async function sendCheckRequest(state: RunnerState, reading: Reading): Promise<void> {
+  const { installationId, runningCheckId, calibrationBootId } = state;
+  if (runningCheckId === 'zones') {
+    await sendZones(installationId);
+    pollNow();
+  }
+  const needsCalibration =
+    reading.northCalibration === 'notStarted' && reading.bootId !== calibrationBootId;
+  if (runningCheckId === 'trueNorth' && needsCalibration) {
+    await requireJobDriver(requireJob(installationId)).startNorthCalibration?.();
+    state.calibrationBootId = reading.bootId;
+  }
+}
+
+/** A refusal fails the check. After a transient error the next reading repeats the request. */
+async function handleRequestError(
+  installationId: string,
+  checkId: CheckId,
+  error: unknown,
+): Promise<void> {
+  if (
+    isLinkError(error) ||
+    hasErrorCode(error, 'serialMismatch', 'malformedResponse', 'serverError')
+  ) {
+    return;
+  }
+  if (!(error instanceof UserFacingError)) {
+    throw error;
+  }
+  await updateRun(installationId, (run) => failCheck(run, checkId, error.message, Date.now()));
+}
+
+/** Resolves to null when the job has no run in progress. */
+async function processReading(
+  state: RunnerState,
+  reading: Reading,
+): Promise<CommissioningRun | null> {
+  const { installationId } = state;
+  await establishTrueNorth(installationId, reading);
+  if (!getCommissioningRun(installationId)) {
+    await restartCommissioning(installationId);
+  }
+  const observedMs = state.unsavedObservedMs - (state.unsavedObservedMs % WAIT_SAVE_INTERVAL_MS);
+  const run = await applyLiveReading(installationId, observedMs);
+  if (!run) {
+    return null;
+  }
+  const check = getCurrentCheck(run);
+  const checkId = check?.status === 'running' ? check.id : null;
+  state.unsavedObservedMs =
+    checkId === state.runningCheckId ? state.unsavedObservedMs - observedMs : 0;
+  state.runningCheckId = checkId;
+  if (checkId !== null) {
+    await sendCheckRequest(state, reading).catch((error: unknown) =>
+      handleRequestError(installationId, checkId, error),
+    );
+  }
+  return getCommissioningRun(installationId);
+}
+
+async function handleReading(
+  state: RunnerState,
+  reading: Reading,
+  listeners: RunnerListeners,
+): Promise<void> {
+  state.unsavedObservedMs += getObservedMs(state.previousReadingAt, reading.at);
+  state.previousReadingAt = reading.at;
+  if (state.isProcessing) {
+    return;
+  }
+  state.isProcessing = true;
+  try {
+    const run = await processReading(state, reading);
+    if (!run) {
+      return;
+    }
+    if (run.finishedAt !== null) {
+      await saveRunSnapshot(run);
+    }
+    listeners.onProgress(run);
+  } catch (error) {
+    listeners.onError(error);
+  } finally {
+    state.isProcessing = false;
+  }
 }
 
 /**
@@ -51,70 +145,15 @@ export function startCommissioningRunner(
   installationId: string,
   listeners: RunnerListeners,
 ): Unsubscribe {
-  let previousReadingAt: number | null = null;
-  let unsavedObservedMs = 0;
-  let calibratedBootId: string | null = null;
-  let runningCheckId: CheckId | null = null;
-  let isProcessing = false;
-
-  async function startOperation(checkId: CheckId, reading: Reading): Promise<void> {
-    if (checkId === 'zones') {
-      await sendZones(installationId);
-      pollNow();
-    }
-    const needsCalibration =
-      reading.northCalibration === 'notStarted' && reading.bootId !== calibratedBootId;
-    if (checkId === 'trueNorth' && needsCalibration) {
-      await requireJobDriver(requireJob(installationId)).startNorthCalibration?.();
-      calibratedBootId = reading.bootId;
-    }
-  }
-
-  async function processReading(reading: Reading): Promise<CommissioningRun | null> {
-    const observedMs = unsavedObservedMs - (unsavedObservedMs % WAIT_SAVE_INTERVAL_MS);
-    unsavedObservedMs -= observedMs;
-    await establishTrueNorth(installationId, reading);
-    if (!getCommissioningRun(installationId)) {
-      await restartCommissioning(installationId);
-    }
-    const run = await applyLiveReading(installationId, observedMs);
-    const check = run && getCurrentCheck(run);
-    const checkId = check?.status === 'running' ? check.id : null;
-    if (checkId !== runningCheckId) {
-      runningCheckId = checkId;
-      unsavedObservedMs = 0;
-    }
-    if (checkId === null) {
-      return run;
-    }
-    try {
-      await startOperation(checkId, reading);
-    } catch (error) {
-      if (!(error instanceof UserFacingError)) {
-        throw error;
-      }
-      if (!isTransientError(error)) {
-        return updateRun(installationId, (latest) =>
-          failCheck(latest, checkId, error.message, Date.now()),
-        );
-      }
-    }
-    return run;
-  }
-
-  const unsubscribe = subscribeToReadings((reading) => {
-    unsavedObservedMs += getObservedMs(previousReadingAt, reading.at);
-    previousReadingAt = reading.at;
-    if (isProcessing) {
-      return;
-    }
-    isProcessing = true;
-    processReading(reading)
-      .then((run) => run && listeners.onProgress(run), listeners.onError)
-      .finally(() => {
-        isProcessing = false;
-      });
-  });
+  const state: RunnerState = {
+    installationId,
+    runningCheckId: null,
+    previousReadingAt: null,
+    unsavedObservedMs: 0,
+    calibrationBootId: null,
+    isProcessing: false,
+  };
+  const unsubscribe = subscribeToReadings((reading) => handleReading(state, reading, listeners));
   const releaseFastPolling = requestFastPolling();
   return () => {
     unsubscribe();

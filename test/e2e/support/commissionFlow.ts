@@ -1,6 +1,9 @@
+import type { Page } from '@playwright/test';
 import { createEphemerisSample } from '../../../dev/samples/ephemerisSample';
 import type { AppDriver } from './appDriver';
-import { expectScreen, getButton } from './jobFlow';
+import { expectScreen, getButton, openWizardPage, prepareJob } from './jobFlow';
+import { completeBlockage } from './skyFlow';
+import { connectTerminal } from './terminalFlow';
 
 export function createEphemerisFile(text = createEphemerisSample(Date.now()), name = 'ltef.csv') {
   return { name, mimeType: 'text/csv', buffer: Buffer.from(text) };
@@ -22,4 +25,16 @@ export async function completeCommissioning(app: AppDriver) {
   await startCommissioning(app);
   await getButton(app.page, 'Continue to report').click();
   await expectScreen(app.page, 'Installation report');
+}
+
+/** From Home, connects the terminal and takes a new job to the Ephemeris page. */
+export async function openEphemerisPage(page: Page, { serial, ...sky } = {}) {
+  await connectTerminal(page);
+  await prepareJob(page, { serial });
+  await completeBlockage(page, sky);
+  await openWizardPage(page, 'Ephemeris');
+}
+
+export function getPopup(page: Page, title: string) {
+  return page.getByRole('alertdialog', { name: title });
 }

@@ -188,3 +188,14 @@ test('confirmations never override a fault that the terminal reports', () => {
     }),
   );
 });
+
+test('a partial reading does not undo a passed check', () => {
+  const waitingRun = evaluateWith({ reading: { serviceRegistered: false } });
+  expect(getCurrentCheck(evaluateWith({ reading: { antennas: [] } }, waitingRun))).toBeUndefined();
+});
+
+test('a terminal without a serial does not inherit the checks of one with a serial', () => {
+  const waitingRun = evaluateWith({ reading: { serviceRegistered: false } });
+  const { checks } = evaluateWith({ identity: buildIdentity({ serial: null }) }, waitingRun);
+  expect(checks.filter(({ status }) => status === 'passed')).toEqual([]);
+});

@@ -60,6 +60,11 @@ export function getCurrentCheck({
   return checks.find(({ status }) => status !== 'passed');
 }
 
+/** A partial reading undoes no observation. A serial that disappears means another terminal. */
+function staysPassedWhenUnreported({ id, status, verifiedBy }: CheckResult): boolean {
+  return status === 'passed' && (id !== 'terminal' || verifiedBy === 'installer');
+}
+
 function evaluateCheck(
   run: CommissioningRun,
   previous: CheckResult,
@@ -84,8 +89,7 @@ function evaluateCheck(
         : { ...result, status: 'running' };
     }
     case 'unobservable':
-      // One partial reading does not undo an earlier observation.
-      if (previous.status === 'passed') {
+      if (staysPassedWhenUnreported(previous)) {
         return previous;
       }
       return run.installerConfirmedIds.includes(id)

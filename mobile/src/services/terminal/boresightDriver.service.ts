@@ -64,7 +64,7 @@ export function createBoresightDriver(
       setZones: (zones) => client.sendChange('PUT', PATHS.zones, { zones }),
     },
     logs: {
-      listLogs: async () => (await http.requestJson(PATHS.logs, logListResponseSchema)).logs,
+      listLogs: async () => (await client.readResource(PATHS.logs, logListResponseSchema)).logs,
       openLog: (entry) => openLogSource(client, entry),
     },
     uploadEphemeris: (fileName, bytes, onProgress) =>
