@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import express, { type Router } from 'express';
 import { DEV_API_PATHS, getSamplePath, type SampleFile } from '../devApi';
 import { createEphemerisSample } from '../samples/ephemerisSample';
+import { LOG_SAMPLES } from '../samples/logSamples';
 import { PHOTO_SCENES, renderPhotoSample } from '../samples/photoSamples';
 
 type GetBrowser = () => Promise<Browser>;
@@ -24,6 +25,8 @@ const SAMPLES: Sample[] = [
     kind: 'document',
     createContent: () => createEphemerisSample(subDays(Date.now(), 45).getTime()),
   },
+  ...LOG_SAMPLES.map(({ createText, ...log }): Sample => ({
+    ...log, kind: 'document', createContent: () => createText(Date.now()) })),
   ...PHOTO_SCENES.map(({ shapes, ...photo }): Sample => ({
     ...photo,
     kind: 'photo',

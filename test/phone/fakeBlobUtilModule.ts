@@ -25,6 +25,7 @@ async function fetchBlob(options, taskId, method, url, allHeaders, body, callbac
 
 export const fakeBlobUtilModule = {
   fetchBlob: jest.fn(fetchBlob),
+  fetchBlobForm: jest.fn(),
   cancelRequest: jest.fn(),
   addListener: jest.fn(),
   removeListeners: jest.fn(),
