@@ -35,6 +35,7 @@ export function createUpload(caller, bytes = createPdfBytes(), fileName = 'repor
 
 /** Sends no credentials, like a customer's browser. */
 export async function downloadLink(url: string) {
+  expect(new URL(url).host).toBe(process.env.FUNCTIONS_EMULATOR_HOST);
   const response = await fetch(url);
   const bytes = Buffer.from(await response.arrayBuffer());
   return { status: response.status, headers: Object.fromEntries(response.headers), bytes };
