@@ -122,8 +122,9 @@ function handleStatus(status: TerminalStatus): void {
   const reading = createReading(status, antennaType ?? null, Date.now());
   useTerminalStore.setState({ ...applyPollSuccess(state, reading.bootId, reading.at), reading });
   void recordReading(reading);
-  if (state.reading && state.reading.bootId !== reading.bootId) {
-    // A reboot can activate new software.
+  // A reboot can activate new software, and a second antenna can come up late.
+  const { bootId, antennas } = state.reading ?? reading;
+  if (bootId !== reading.bootId || antennas.length !== reading.antennas.length) {
     refreshIdentity();
   }
 }

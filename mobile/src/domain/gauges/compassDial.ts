@@ -3,7 +3,7 @@ import type { Drawing, Shape } from '../../types/drawing.types';
 import type { Tone } from '../../types/theme.types';
 import { getPointAtBearing } from '../angles';
 import { formatBearing } from '../readings/headingGuidance';
-import { drawDialFace, drawDialLabel, drawRadialLine, drawRimLabel, type Dial } from './dial';
+import { createDialDrawing, drawDialFace, drawDialLabel, drawRadialLine, drawRimLabel, type Dial } from './dial';
 
 const COMPASS_POINTS = ['N', 'E', 'S', 'W'];
 
@@ -58,6 +58,5 @@ export function drawCompassDial(
   if (headingDeg !== null) {
     shapes.push(drawArrow(dial, headingDeg, tone));
   }
-  const description = `Compass. Heading: ${formatBearing(headingDeg)}`;
-  return { width: dial.size, height: dial.size, description, shapes };
+  return createDialDrawing(dial, `Compass. Heading: ${formatBearing(headingDeg)}`, shapes);
 }

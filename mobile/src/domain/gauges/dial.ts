@@ -1,4 +1,4 @@
-import type { Point, Shape, ShapeStyle } from '../../types/drawing.types';
+import type { Drawing, Point, Shape, ShapeStyle } from '../../types/drawing.types';
 import type { ColorRole } from '../../types/theme.types';
 import { getPointAtBearing } from '../angles';
 
@@ -69,4 +69,8 @@ export function drawRimLabel(dial: Dial, bearingDeg: number, text: string, fill:
   const rotationDeg = text.length > 1 && bearingDeg % 180 !== 0 ? bearingDeg : 0;
   const transform = `rotate(${rotationDeg} ${position.x} ${position.y})`;
   return drawDialLabel(position, text, { fill, transform });
+}
+
+export function createDialDrawing({ size }: Dial, description: string, shapes: Shape[]): Drawing {
+  return { width: size, height: size, description, shapes };
 }

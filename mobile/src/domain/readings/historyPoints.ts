@@ -36,3 +36,10 @@ export function appendRecentPoint(
   const endIndex = points.findLastIndex(({ at }) => at < point.at) + 1;
   return points.slice(Math.max(endIndex + 1 - MAX_RECENT_POINT_COUNT, 0), endIndex).concat(point);
 }
+
+/** Over the observed points only, and rounded down so that an outage never prints as 100. */
+export function calculateOnlinePct(points: readonly HistoryPoint[]): number | null {
+  const observedCount = points.filter(({ online }) => online !== null).length;
+  const onlineCount = points.filter(({ online }) => online).length;
+  return observedCount === 0 ? null : Math.floor((100 * onlineCount) / observedCount);
+}

@@ -1,4 +1,4 @@
-import { isNotNil } from 'es-toolkit';
+import { isNotNil, maxBy } from 'es-toolkit';
 import type { Attitude, LevelTarget } from '../../types/alignment.types';
 import type { AntennaStatus } from '../../types/reading.types';
 import { calculateTiltDeg } from '../angles';
@@ -32,9 +32,15 @@ export function evaluateLevel(
   antennas: readonly ReportedAngles[],
   target: LevelTarget,
 ): 'withinTolerance' | 'outOfTolerance' | 'notReported' {
-  const reportedAttitudes = antennas.map(getAttitude).filter(isNotNil);
-  if (reportedAttitudes.some((attitude) => !isWithinTolerance(attitude, target))) {
+  const worstAttitude = findWorstAttitude(antennas, target);
+  if (worstAttitude && !isWithinTolerance(worstAttitude, target)) {
     return 'outOfTolerance';
   }
   return listAttitudes(antennas) ? 'withinTolerance' : 'notReported';
+}
+
+/** The reported attitude that is furthest from the target. */
+export function findWorstAttitude(antennas: readonly ReportedAngles[], target: LevelTarget): Attitude | null {
+  const attitudes = antennas.map(getAttitude).filter(isNotNil);
+  return maxBy(attitudes, ({ tiltDeg }) => Math.abs(tiltDeg - target.tiltDeg)) ?? null;
 }

@@ -1,5 +1,11 @@
 import type { TerminalIdentity } from '../../types/terminal.types';
 
+export const NORTH_CALIBRATION_STATES = {
+  notStarted: { label: 'Not calibrated', tone: 'caution' },
+  running: { label: 'Calibrating…', tone: 'action' },
+  complete: { label: 'Calibrated', tone: 'good' },
+} as const;
+
 export function getSerialLabel(identity: Pick<TerminalIdentity, 'serial'>): string {
   return identity.serial ?? 'Serial not reported';
 }

@@ -12,10 +12,13 @@ import { useTerminalStore } from '../../store/terminalStore';
 import type { Installation } from '../../types/job.types';
 import type { ScreenProps } from '../../types/navigation.types';
 import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
+import { UnreadableRecordsBanner } from '../jobs/UnreadableRecordsBanner';
 import { MigrationNotice } from './MigrationNotice';
 import { NoTerminalCard } from './NoTerminalCard';
+import { TerminalDetailLinks } from './TerminalDetailLinks';
 import { TerminalStatusCard } from './TerminalStatusCard';
 import { UploadsRow } from './UploadsRow';
+import { WidgetGrid } from './WidgetGrid';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const identity = useTerminalStore((state) => state.identity);
@@ -34,12 +37,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   return (
     <Screen
       title="Boresight"
-      headerActions={
-        <IconButton label="Settings" icon="settings" onPress={() => navigation.navigate('Settings')} />
-      }
+      headerActions={<>
+{identity && <IconButton label="Edit widgets" icon="sliders" onPress={() => navigation.navigate('EditWidgets')} />}
+        <IconButton label="Settings" icon="settings" onPress={() => navigation.navigate('Settings')} /></>}
       footer={!jobInProgress && <Button {...newJobAction} isBusy={isStarting} />}
     >
       <MigrationNotice />
+<UnreadableRecordsBanner />
       <SessionExpiredBanner />
       {identity ? <TerminalStatusCard identity={identity} /> : <NoTerminalCard />}
       {jobInProgress && (
@@ -47,6 +51,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <JobCard job={jobInProgress} onOpen={() => openJob(jobInProgress)} />
         </Section>
       )}
+{identity && <WidgetGrid />}
+{identity && <TerminalDetailLinks />}
       <ListGroup title="Work">
         {jobInProgress && <ListRow {...newJobAction} />}
         <ListRow

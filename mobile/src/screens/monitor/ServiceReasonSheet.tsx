@@ -2,12 +2,9 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { Banner } from '../../components/base/Banner';
 import { Button } from '../../components/base/Button';
-import { Icon } from '../../components/base/Icon';
-import { ListGroup } from '../../components/base/ListGroup';
-import { ListRow } from '../../components/base/ListRow';
 import { Sheet } from '../../components/base/Sheet';
+import { ServiceStageList } from '../../components/monitor/ServiceStageList';
 import { OFFLINE_REASON_TEXTS } from '../../domain/readings/offlineReasons';
-import { listServiceStages } from '../../domain/readings/serviceStages';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { OfflineReason, Reading } from '../../types/reading.types';
 
@@ -44,11 +41,7 @@ export function ServiceReasonSheet({
     >
       <AppText>{reasonText?.cause ?? 'The terminal reports that its service is registered.'}</AppText>
       {reasonText && <Banner icon="tool" title="Try this next" message={reasonText.nextStep} />}
-      <ListGroup title={staleAge === null ? 'The terminal reports' : `Reported ${staleAge}`}>
-        {listServiceStages(reading).map(({ name, label, tone, icon }) => (
-          <ListRow key={name} label={name} value={label} accessory={<Icon name={icon} color={tone} />} />
-        ))}
-      </ListGroup>
+      <ServiceStageList reading={reading} staleAge={staleAge} />
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import {
   getTerminalMeasurement,
   mergeMeasurements,
 } from '../../domain/readings/alignmentMeasurement';
+import { getMeasuredHeadingDeg } from '../../domain/sky/zones';
 import { useAlignment } from '../../hooks/useAlignment';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFastPolling } from '../../hooks/useFastPolling';
@@ -16,7 +17,8 @@ import { useJob } from '../../hooks/useJob';
 import { useJobReading } from '../../hooks/useJobReading';
 import { usePhoneLevel } from '../../hooks/usePhoneLevel';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
-import { useWizardNavigation } from '../../hooks/useWizardNavigation';
+import { useSaveAndContinue } from '../../hooks/useSaveAndContinue';
+import { useJobBlockage } from '../../hooks/useSky';
 import { saveMeasurement } from '../../store/alignmentStore';
 import { showToast } from '../../store/dialogStore';
 import type { ScreenProps } from '../../types/navigation.types';
@@ -29,7 +31,7 @@ export function AlignmentScreen({ route }: ScreenProps<'Alignment'>): ReactEleme
   const { installationId } = route.params;
   const job = useJob(installationId);
   const { target, measuredAt } = useAlignment(installationId);
-  const { openNextPage } = useWizardNavigation(installationId, 'Alignment');
+  const { draft: blockage } = useJobBlockage(installationId);
   const [isEditingTarget, setIsEditingTarget] = useState(false);
   useFastPolling();
   useScreenAwake();
@@ -39,14 +41,15 @@ export function AlignmentScreen({ route }: ScreenProps<'Alignment'>): ReactEleme
   const phoneLevel = usePhoneLevel(isPhoneUsed);
   const measurement = mergeMeasurements(
     terminalMeasurement,
-    getPhoneMeasurement(phoneLevel.sample, null),
+    getPhoneMeasurement(phoneLevel.sample, blockage.declinationDeg),
   );
+  const hasSameNorth = measurement.heading?.northReference === 'true';
 
   // The phone may be in the installer's hand by now, so Continue saves only the terminal's values.
-  const [saveAndContinue, isSaving] = useAsyncAction(async () => {
+  const continueAction = useSaveAndContinue(installationId, 'Alignment', async () => {
     await saveMeasurement(installationId, terminalMeasurement);
-    openNextPage();
-  }, 'Could not save the alignment');
+    return true;
+  });
   const [savePhoneReading] = useAsyncAction(async () => {
     await saveMeasurement(installationId, measurement);
     showToast('Reading saved for the report');
@@ -56,7 +59,7 @@ export function AlignmentScreen({ route }: ScreenProps<'Alignment'>): ReactEleme
     <WizardScreen
       installationId={installationId}
       page="Alignment"
-      action={{ onPress: saveAndContinue, isBusy: isSaving }}
+      action={continueAction}
     >
       {isPhoneUsed && phoneLevel.isUnavailable && (
         <Banner
@@ -77,7 +80,7 @@ export function AlignmentScreen({ route }: ScreenProps<'Alignment'>): ReactEleme
           }}
         />
       )}
-      <AlignmentGauges {...measurement} target={target} targetHeadingDeg={null} />
+      <AlignmentGauges {...measurement} target={target} targetHeadingDeg={hasSameNorth ? getMeasuredHeadingDeg(blockage) : null} />
       <ListGroup footnote={measuredAt === null ? undefined : `Reading saved ${formatDateTime(measuredAt)}`}>
         <ListRow
           label="Target tilt"

@@ -11,12 +11,11 @@ import { NumberedSteps } from '../../components/monitor/NumberedSteps';
 import { formatDateTime } from '../../domain/format/dates';
 import { getLteVerdict, LTE_APPEARANCES } from '../../domain/readings/lteVerdict';
 import { useAlignment } from '../../hooks/useAlignment';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFastPolling } from '../../hooks/useFastPolling';
 import { useInterferenceTest } from '../../hooks/useInterferenceTest';
 import { useJob } from '../../hooks/useJob';
 import { useJobReading } from '../../hooks/useJobReading';
-import { useWizardNavigation } from '../../hooks/useWizardNavigation';
+import { useSaveAndContinue } from '../../hooks/useSaveAndContinue';
 import { saveLteVerdict } from '../../store/alignmentStore';
 import type { LteVerdict } from '../../types/alignment.types';
 import type { ScreenProps } from '../../types/navigation.types';
@@ -50,7 +49,6 @@ export function LteCheckScreen({ route }: ScreenProps<'LteCheck'>): ReactElement
   const job = useJob(installationId);
   const reading = useJobReading(job);
   const { lteVerdict: savedVerdict, lteCheckedAt } = useAlignment(installationId);
-  const { openNextPage } = useWizardNavigation(installationId, 'LteCheck');
   const { startTest, isTesting } = useInterferenceTest(reading);
   useFastPolling();
 
@@ -65,16 +63,16 @@ export function LteCheckScreen({ route }: ScreenProps<'LteCheck'>): ReactElement
     saveLteVerdict(installationId, liveVerdict).catch(noop);
   }, [installationId, liveVerdict]);
 
-  const [saveAndContinue, isSaving] = useAsyncAction(async () => {
+  const continueAction = useSaveAndContinue(installationId, 'LteCheck', async () => {
     await saveLteVerdict(installationId, liveVerdict);
-    openNextPage();
-  }, 'Could not save the result');
+    return true;
+  });
 
   return (
     <WizardScreen
       installationId={installationId}
       page="LteCheck"
-      action={{ onPress: saveAndContinue, isBusy: isSaving }}
+      action={continueAction}
     >
       <Card edgeTone={tone}>
         <Column gap="x2" aria-live="polite" style={styles.verdict}>

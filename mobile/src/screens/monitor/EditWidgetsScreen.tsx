@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/base/Button';
+import { Screen } from '../../components/base/Screen';
+import { WidgetEditor } from '../../components/widgets/WidgetEditor';
+import { useWidgetPrefs } from '../../hooks/useWidgetPrefs';
+import { playTickHaptic } from '../../services/haptics.service';
+import { showErrorDialog } from '../../store/dialogStore';
+import { moveWidget, toggleWidget } from '../../store/widgetStore';
+import type { ScreenProps } from '../../types/navigation.types';
+
+export function EditWidgetsScreen({ navigation }: ScreenProps<'EditWidgets'>): ReactElement {
+  const prefs = useWidgetPrefs();
+  // A failed save remounts the editor, which then shows the saved order again.
+  const [failureCount, setFailureCount] = useState(0);
+
+  function handleSaveError(error: unknown): void {
+    setFailureCount((count) => count + 1);
+    showErrorDialog('Could not save the layout', error);
+  }
+
+  return (
+    <Screen
+      title="Edit widgets"
+      subtitle="Switch on or off, and drag to reorder"
+      footer={<Button label="Done" onPress={navigation.goBack} />}
+    >
+      <WidgetEditor
+        key={failureCount}
+        prefs={prefs}
+        onToggle={(widgetId) => toggleWidget(widgetId).catch(handleSaveError)}
+        onMove={(widgetId, toIndex) => moveWidget(widgetId, toIndex).catch(handleSaveError)}
+        onDragStep={playTickHaptic}
+      />
+    </Screen>
+  );
+}

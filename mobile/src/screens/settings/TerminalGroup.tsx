@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { ListGroup } from '../../components/base/ListGroup';
+import { ListRow } from '../../components/base/ListRow';
+import { getSerialLabel } from '../../domain/readings/terminalLabels';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { confirmAndRebootTerminal } from '../../store/terminalCommands';
+import { disconnectTerminal } from '../../store/terminalConnection';
+import { useTerminalStore } from '../../store/terminalStore';
+
+export function TerminalGroup({ isAdvanced }: { isAdvanced: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const driver = useTerminalStore((state) => state.driver);
+  const identity = useTerminalStore((state) => state.identity);
+  const isConnected = useTerminalStore(({ linkState }) => linkState === 'connected');
+  const [reboot] = useAsyncAction(confirmAndRebootTerminal, 'The reboot is not confirmed');
+  const [disconnect] = useAsyncAction(disconnectTerminal, 'Could not forget the terminal');
+  const isReadOnly = driver !== null && !driver.rebootTerminal;
+  const commandProps = {
+    isDisabled: !isConnected,
+    hint: isConnected ? undefined : 'Needs a connected terminal',
+  };
+
+  return (
+    <ListGroup title="Terminal">
+      <ListRow
+        icon="radio"
+        label={identity ? 'Change terminal' : 'Connect terminal'}
+        hint={identity ? getSerialLabel(identity) : undefined}
+        onPress={() => navigation.navigate('Connect')}
+      />
+      {isAdvanced && !isReadOnly && (
+        <ListRow {...commandProps} icon="wifi" label="Connection box Wi-Fi" onPress={() => navigation.navigate('WifiSettings')} />
+      )}
+      {isAdvanced && !isReadOnly && (
+        <ListRow {...commandProps} icon="power" tone="fault" label="Reboot" onPress={reboot} />
+      )}
+      {identity && (
+        <ListRow icon="x-circle" tone="neutral" label="Disconnect" hint="Forgets its password" accessory={null} onPress={disconnect} />
+      )}
+    </ListGroup>
+  );
+}
