@@ -1,12 +1,11 @@
 import { expect, test } from './support/fixtures';
-import { connectTerminal, getServiceChip } from './support/terminalFlow';
+import { connectTerminal, getServiceChip, submitConnectForm } from './support/terminalFlow';
 
-async function submitConnectForm(page) {
-  await page.getByRole('button', { name: 'Connect terminal' }).click();
-  await page.getByRole('button', { name: 'Connect', exact: true }).click();
-}
-
-test('check 2: a Wi-Fi without a terminal shows the IP and SSID, with Retry', async ({ app, page, terminal }) => {
+test('check 2: a Wi-Fi without a terminal shows the IP and SSID, with Retry', async ({
+  app,
+  page,
+  terminal,
+}) => {
   await app.setDevice({ wifi: 'other' });
   await app.launchSignedIn();
   await submitConnectForm(page);
@@ -46,7 +45,11 @@ test('reconnects after a restart with the saved password', async ({ app, page, t
   await expect(getServiceChip(page)).toHaveAccessibleName('Online');
 });
 
-test('says so when a OneWeb terminal reports no serial and no service state', async ({ app, page, terminal }) => {
+test('says so when a OneWeb terminal reports no serial and no service state', async ({
+  app,
+  page,
+  terminal,
+}) => {
   terminal.setControls({ mode: 'hughes' });
   await app.launchSignedIn();
   await connectTerminal(page);

@@ -10,7 +10,7 @@ const OUTAGE_TIMEOUTS_MS: Record<ExpectedOutage['linkState'], number> = {
   rejoining: 300_000,
 };
 
-function requireLiveDriver(): TerminalDriver {
+export function requireLiveDriver(): TerminalDriver {
   const state = useTerminalStore.getState();
   const driver = selectLiveDriver(state);
   if (!driver) {

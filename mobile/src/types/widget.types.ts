@@ -20,7 +20,9 @@ export const WIDGET_IDS = [
 export type WidgetId = (typeof WIDGET_IDS)[number];
 
 /** The array's order is the display order. A newer version may have saved ids unknown here. */
-export const savedWidgetPrefsSchema = z.array(z.object({ widget: z.string(), visible: z.boolean() }));
+export const savedWidgetPrefsSchema = z.array(
+  z.object({ widget: z.string(), visible: z.boolean() }),
+);
 export type SavedWidgetPrefs = z.infer<typeof savedWidgetPrefsSchema>;
 
 export interface WidgetPref {

@@ -15,7 +15,12 @@ export function ServiceStageList({ reading, staleAge }: ServiceStageListProps): 
   return (
     <ListGroup title={isLive ? 'The terminal reports' : `Reported ${staleAge}`}>
       {listServiceStages(reading).map(({ name, label, tone, icon }) => (
-        <ListRow key={name} label={name} value={label} accessory={<Icon name={icon} color={isLive ? tone : 'neutral'} />} />
+        <ListRow
+          key={name}
+          label={name}
+          value={label}
+          accessory={<Icon name={icon} color={isLive ? tone : 'neutral'} />}
+        />
       ))}
     </ListGroup>
   );

@@ -1,7 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { WIDGETS } from '../../constants/widgets';
 import { moveItem } from '../../domain/widgets/widgetLayout';
@@ -25,7 +31,14 @@ interface DraggableRowProps {
   children: ReactNode;
 }
 
-export function DraggableRow({ widgetId, order, height, onDragStep, onDrop, children }: DraggableRowProps): ReactElement {
+export function DraggableRow({
+  widgetId,
+  order,
+  height,
+  onDragStep,
+  onDrop,
+  children,
+}: DraggableRowProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const rowPitch = height + ROW_GAP;

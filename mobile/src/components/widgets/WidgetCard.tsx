@@ -27,10 +27,16 @@ export function WidgetCard({ widgetId, summary, onPress }: WidgetCardProps): Rea
     <Card
       accessibleName={`${label}: ${value}, ${caption}`}
       onPress={onPress}
-      style={[styles.card, isAlert && { borderColor: palette[tone], backgroundColor: palette[`${tone}Tint`] }]}
+      style={[
+        styles.card,
+        isAlert && { borderColor: palette[tone], backgroundColor: palette[`${tone}Tint`] },
+      ]}
     >
       <Row gap="x1" style={styles.header}>
-        <IconTile name={isAlert ? TONE_ICONS[tone] : icon} tone={tone === 'good' ? 'action' : tone} />
+        <IconTile
+          name={isAlert ? TONE_ICONS[tone] : icon}
+          tone={tone === 'good' ? 'action' : tone}
+        />
         <View style={{ width: (SMALL_DIAL.size * picture.width) / picture.height }}>
           <DrawingView drawing={picture} />
         </View>
@@ -41,7 +47,11 @@ export function WidgetCard({ widgetId, summary, onPress }: WidgetCardProps): Rea
       <AppText variant="reading" color={valueColor}>
         {value}
       </AppText>
-      <AppText variant="caption" color={tone === 'action' ? 'textSecondary' : tone} style={isAlert && styles.alert}>
+      <AppText
+        variant="caption"
+        color={tone === 'action' ? 'textSecondary' : tone}
+        style={isAlert && styles.alert}
+      >
         {caption}
       </AppText>
     </Card>

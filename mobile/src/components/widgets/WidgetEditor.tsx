@@ -15,7 +15,12 @@ interface WidgetEditorProps {
   onDragStep: () => void;
 }
 
-export function WidgetEditor({ prefs, onToggle, onMove, onDragStep }: WidgetEditorProps): ReactElement {
+export function WidgetEditor({
+  prefs,
+  onToggle,
+  onMove,
+  onDragStep,
+}: WidgetEditorProps): ReactElement {
   const order = useSharedValue(prefs.map(({ widget }) => widget));
   // All rows take the tallest one's height, so large text keeps the drag's arithmetic valid.
   const [rowHeight, setRowHeight] = useState(MIN_ROW_HEIGHT);

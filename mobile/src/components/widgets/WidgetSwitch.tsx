@@ -21,7 +21,12 @@ interface WidgetSwitchProps {
   onHeightChange: (height: number) => void;
 }
 
-export function WidgetSwitch({ pref, onToggle, onMoveBy, onHeightChange }: WidgetSwitchProps): ReactElement {
+export function WidgetSwitch({
+  pref,
+  onToggle,
+  onMoveBy,
+  onHeightChange,
+}: WidgetSwitchProps): ReactElement {
   const { label, icon } = WIDGETS[pref.widget];
   return (
     <Touchable
@@ -29,13 +34,19 @@ export function WidgetSwitch({ pref, onToggle, onMoveBy, onHeightChange }: Widge
       aria-label={label}
       aria-checked={pref.visible}
       accessibilityActions={MOVE_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => onMoveBy(nativeEvent.actionName === 'moveUp' ? -1 : 1)}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onMoveBy(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+      }
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
       onPress={onToggle}
       style={styles.row}
     >
       <IconTile name={icon} tone={pref.visible ? 'action' : 'neutral'} />
-      <AppText variant="strong" color={pref.visible ? 'text' : 'textSecondary'} style={styles.label}>
+      <AppText
+        variant="strong"
+        color={pref.visible ? 'text' : 'textSecondary'}
+        style={styles.label}
+      >
         {label}
       </AppText>
       <SwitchIndicator isOn={pref.visible} />

@@ -3,7 +3,15 @@ import type { Drawing, Shape } from '../../types/drawing.types';
 import { getPointAtBearing, RADIANS_PER_DEGREE } from '../angles';
 import { formatDegrees } from '../format/units';
 import { getLevelAppearance, listLevelCorrections } from '../readings/levelGuidance';
-import { createDialDrawing, drawArc, drawDialFace, drawDisc, drawRadialLine, drawRimLabel, type Dial } from './dial';
+import {
+  createDialDrawing,
+  drawArc,
+  drawDialFace,
+  drawDisc,
+  drawRadialLine,
+  drawRimLabel,
+  type Dial,
+} from './dial';
 
 const BUBBLE_RADIUS_RATIO = 0.18;
 /** The rim lies this many tolerances beyond the target. */
@@ -60,17 +68,21 @@ function drawSides(attitude: Attitude | null, target: LevelTarget, dial: Dial): 
 }
 
 /** The antenna from above, with its front at the top. */
-export function drawBubbleLevel(attitude: Attitude | null, target: LevelTarget, dial: Dial): Drawing {
+export function drawBubbleLevel(
+  attitude: Attitude | null,
+  target: LevelTarget,
+  dial: Dial,
+): Drawing {
   const { center, radius, isLarge } = dial;
   const crosshair = [0, 90].map((bearingDeg) =>
     drawRadialLine(center, [-radius, radius], bearingDeg, { stroke: 'outline', strokeWidth: 0.75 }),
   );
   const description = `Bubble level. Tilt: ${formatDegrees(attitude?.tiltDeg ?? null)}`;
   return createDialDrawing(dial, description, [
-      drawDialFace(dial),
-      ...drawTargetZone(target, dial),
-      ...crosshair,
-      ...(isLarge ? drawSides(attitude, target, dial) : []),
-      ...(attitude ? [drawBubble(attitude, target, dial)] : []),
-]);
+    drawDialFace(dial),
+    ...drawTargetZone(target, dial),
+    ...crosshair,
+    ...(isLarge ? drawSides(attitude, target, dial) : []),
+    ...(attitude ? [drawBubble(attitude, target, dial)] : []),
+  ]);
 }

@@ -3,7 +3,14 @@ import type { Drawing, Shape } from '../../types/drawing.types';
 import type { Tone } from '../../types/theme.types';
 import { getPointAtBearing } from '../angles';
 import { formatBearing } from '../readings/headingGuidance';
-import { createDialDrawing, drawDialFace, drawDialLabel, drawRadialLine, drawRimLabel, type Dial } from './dial';
+import {
+  createDialDrawing,
+  drawDialFace,
+  drawDialLabel,
+  drawRadialLine,
+  drawRimLabel,
+  type Dial,
+} from './dial';
 
 const COMPASS_POINTS = ['N', 'E', 'S', 'W'];
 

@@ -20,7 +20,9 @@ export function drawElevationGauge(elevationDeg: number | null, dial: Dial): Dra
     shapes.push(
       drawArc(origin, radius * 0.36, [bearingDeg, 90], { stroke: 'action', strokeWidth: 1.25 }),
       drawRadialLine(origin, [0, radius], bearingDeg, { stroke: 'action', strokeWidth: 2.5 }),
-      drawDisc(getPointAtBearing(origin, radius, bearingDeg), dial.isLarge ? 9 : 5, { fill: 'action' }),
+      drawDisc(getPointAtBearing(origin, radius, bearingDeg), dial.isLarge ? 9 : 5, {
+        fill: 'action',
+      }),
     );
   }
   return createDialDrawing(dial, `Satellite elevation: ${formatDegrees(elevationDeg)}`, shapes);

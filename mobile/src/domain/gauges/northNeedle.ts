@@ -1,7 +1,15 @@
 import type { Drawing, Shape } from '../../types/drawing.types';
 import { getPointAtBearing } from '../angles';
 import { formatDegrees } from '../format/units';
-import { createDialDrawing, drawDialFace, drawDialLabel, drawDisc, drawRadialLine, drawRimLabel, type Dial } from './dial';
+import {
+  createDialDrawing,
+  drawDialFace,
+  drawDialLabel,
+  drawDisc,
+  drawRadialLine,
+  drawRimLabel,
+  type Dial,
+} from './dial';
 
 function drawNeedle({ center, radius }: Dial, bearingDeg: number): Shape[] {
   const { x, y } = center;

@@ -25,7 +25,11 @@ export function drawSinrTrend(valuesDb: readonly (number | null)[]): Drawing {
     if (sinrDb === null) {
       return [track];
     }
-    const height = clamp(((sinrDb - min) / (max - min)) * TRACK_HEIGHT, MIN_BAR_HEIGHT, TRACK_HEIGHT);
+    const height = clamp(
+      ((sinrDb - min) / (max - min)) * TRACK_HEIGHT,
+      MIN_BAR_HEIGHT,
+      TRACK_HEIGHT,
+    );
     return [track, drawBar(index, height, sinrDb < MIN_FLAT_PANEL_SINR_DB ? 'fault' : 'action')];
   });
   return { ...SIZE, description: 'Trend of the latest SINR readings', shapes };

@@ -18,7 +18,9 @@ export function drawStageRing(stageTones: readonly Tone[], dial: Dial): Drawing 
       { stroke: tone === 'neutral' ? 'divider' : tone, strokeWidth },
     ),
   );
-  const label = dial.isLarge ? `${passedCount} of ${reportedCount} good` : `${passedCount}/${reportedCount}`;
+  const label = dial.isLarge
+    ? `${passedCount} of ${reportedCount} good`
+    : `${passedCount}/${reportedCount}`;
   return createDialDrawing(dial, `${passedCount} of ${reportedCount} reported stages are good`, [
     ...segments,
     drawDialLabel(dial.center, label, { fill: 'text' }),

@@ -40,7 +40,10 @@ export function evaluateLevel(
 }
 
 /** The reported attitude that is furthest from the target. */
-export function findWorstAttitude(antennas: readonly ReportedAngles[], target: LevelTarget): Attitude | null {
+export function findWorstAttitude(
+  antennas: readonly ReportedAngles[],
+  target: LevelTarget,
+): Attitude | null {
   const attitudes = antennas.map(getAttitude).filter(isNotNil);
   return maxBy(attitudes, ({ tiltDeg }) => Math.abs(tiltDeg - target.tiltDeg)) ?? null;
 }

@@ -1,9 +1,17 @@
 import { intersection, union } from 'es-toolkit';
-import { WIDGET_IDS, type SavedWidgetPrefs, type WidgetId, type WidgetPref } from '../../types/widget.types';
+import {
+  WIDGET_IDS,
+  type SavedWidgetPrefs,
+  type WidgetId,
+  type WidgetPref,
+} from '../../types/widget.types';
 
 /** Drops unknown widgets. A widget that `savedPrefs` lacks is appended, switched on. */
 export function resolveWidgetPrefs(savedPrefs: SavedWidgetPrefs = []): WidgetPref[] {
-  const savedIds = intersection(savedPrefs.map(({ widget }) => widget), WIDGET_IDS) as WidgetId[];
+  const savedIds = intersection(
+    savedPrefs.map(({ widget }) => widget),
+    WIDGET_IDS,
+  ) as WidgetId[];
   return union(savedIds, WIDGET_IDS).map((widget) => ({
     widget,
     visible: savedPrefs.find((pref) => pref.widget === widget)?.visible ?? true,

@@ -1,6 +1,12 @@
 import type { Tone } from '../../types/theme.types';
 import type { WidgetId, WidgetInputs, WidgetSummary } from '../../types/widget.types';
-import { formatCelsius, formatDecibels, formatDegrees, formatPercent, UNKNOWN_VALUE } from '../format/units';
+import {
+  formatCelsius,
+  formatDecibels,
+  formatDegrees,
+  formatPercent,
+  UNKNOWN_VALUE,
+} from '../format/units';
 import { drawBubbleLevel } from '../gauges/bubbleLevel';
 import { drawCompassDial } from '../gauges/compassDial';
 import { drawDisc, type Dial } from '../gauges/dial';
@@ -26,11 +32,17 @@ interface CaptionState {
   tone: Tone;
 }
 
-type Summarize = (inputs: WidgetInputs, dial: Dial) => Pick<WidgetSummary, 'value' | 'picture'> & { state: CaptionState };
+type Summarize = (
+  inputs: WidgetInputs,
+  dial: Dial,
+) => Pick<WidgetSummary, 'value' | 'picture'> & { state: CaptionState };
 
 const NOT_REPORTED: CaptionState = { label: 'Not reported', tone: 'neutral' };
 
-const UNCHECKED_SKY: ChartSky = { sectors: [], uncheckedRanges: [{ azStartDeg: 0, azEndDeg: 360 }] };
+const UNCHECKED_SKY: ChartSky = {
+  sectors: [],
+  uncheckedRanges: [{ azStartDeg: 0, azEndDeg: 360 }],
+};
 
 function getSinrState(sinrDb: number | null): CaptionState {
   if (sinrDb === null) {
@@ -98,7 +110,10 @@ const SUMMARIZERS: Record<WidgetId, Summarize> = {
   }),
   angle: ({ reading: { azimuthDeg, elevationDeg } }, dial) => ({
     value: formatDegrees(elevationDeg),
-    state: azimuthDeg === null ? NOT_REPORTED : { label: `Azimuth ${formatBearing(azimuthDeg, 0)}`, tone: 'action' },
+    state:
+      azimuthDeg === null
+        ? NOT_REPORTED
+        : { label: `Azimuth ${formatBearing(azimuthDeg, 0)}`, tone: 'action' },
     picture: drawElevationGauge(elevationDeg, dial),
   }),
   heading: ({ reading: { yawDeg } }, dial) => ({

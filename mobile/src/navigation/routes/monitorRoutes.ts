@@ -3,7 +3,11 @@ import { EditWidgetsScreen } from '../../screens/monitor/EditWidgetsScreen';
 import { HomeScreen } from '../../screens/monitor/HomeScreen';
 import { LinkStrip } from '../../screens/monitor/LinkStrip';
 import { MonitorLifecycle } from '../../screens/monitor/MonitorLifecycle';
-import { AntennaDetailScreen, EquipmentInformationScreen, PositioningDetailScreen } from '../../screens/monitor/TerminalDetailScreens';
+import {
+  AntennaDetailScreen,
+  EquipmentInformationScreen,
+  PositioningDetailScreen,
+} from '../../screens/monitor/TerminalDetailScreens';
 import { WidgetDetailScreen } from '../../screens/monitor/WidgetDetailScreen';
 import { AlignmentScreen } from '../../screens/position/AlignmentScreen';
 import { LteCheckScreen } from '../../screens/position/LteCheckScreen';

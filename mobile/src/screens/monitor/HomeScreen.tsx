@@ -37,13 +37,26 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   return (
     <Screen
       title="Boresight"
-      headerActions={<>
-{identity && <IconButton label="Edit widgets" icon="sliders" onPress={() => navigation.navigate('EditWidgets')} />}
-        <IconButton label="Settings" icon="settings" onPress={() => navigation.navigate('Settings')} /></>}
+      headerActions={
+        <>
+          {identity && (
+            <IconButton
+              label="Edit widgets"
+              icon="sliders"
+              onPress={() => navigation.navigate('EditWidgets')}
+            />
+          )}
+          <IconButton
+            label="Settings"
+            icon="settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
       footer={!jobInProgress && <Button {...newJobAction} isBusy={isStarting} />}
     >
       <MigrationNotice />
-<UnreadableRecordsBanner />
+      <UnreadableRecordsBanner />
       <SessionExpiredBanner />
       {identity ? <TerminalStatusCard identity={identity} /> : <NoTerminalCard />}
       {jobInProgress && (
@@ -51,8 +64,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <JobCard job={jobInProgress} onOpen={() => openJob(jobInProgress)} />
         </Section>
       )}
-{identity && <WidgetGrid />}
-{identity && <TerminalDetailLinks />}
+      {identity && <WidgetGrid />}
+      {identity && <TerminalDetailLinks />}
       <ListGroup title="Work">
         {jobInProgress && <ListRow {...newJobAction} />}
         <ListRow

@@ -39,7 +39,9 @@ export function ServiceReasonSheet({
         )
       }
     >
-      <AppText>{reasonText?.cause ?? 'The terminal reports that its service is registered.'}</AppText>
+      <AppText>
+        {reasonText?.cause ?? 'The terminal reports that its service is registered.'}
+      </AppText>
       {reasonText && <Banner icon="tool" title="Try this next" message={reasonText.nextStep} />}
       <ServiceStageList reading={reading} staleAge={staleAge} />
     </Sheet>

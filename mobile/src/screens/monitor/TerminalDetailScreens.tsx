@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/base/Screen';
 import { SkeletonCards } from '../../components/base/SkeletonCards';
-import { listAntennaGroups, listEquipmentGroups, listPositioningGroups } from '../../domain/readings/valueGroups';
+import {
+  listAntennaGroups,
+  listEquipmentGroups,
+  listPositioningGroups,
+} from '../../domain/readings/valueGroups';
 import { useLatestReading } from '../../hooks/useLatestReading';
 import { useTerminalStore } from '../../store/terminalStore';
 import type { ValueGroup } from '../../types/widget.types';
@@ -19,7 +23,10 @@ function ValueGroupsScreen({ title, groups, staleAge }: ValueGroupsScreenProps):
   const hasTerminal = useTerminalStore(({ identity }) => identity !== null);
   const placeholder = hasTerminal ? <SkeletonCards /> : <NoTerminalCard />;
   return (
-    <Screen title={title} subtitle={staleAge ? `Last reading ${staleAge}` : 'Tap a value to copy it'}>
+    <Screen
+      title={title}
+      subtitle={staleAge ? `Last reading ${staleAge}` : 'Tap a value to copy it'}
+    >
       {groups?.map((group) => <CopyableValues key={group.title} {...group} />) ?? placeholder}
     </Screen>
   );

@@ -39,10 +39,20 @@ function NextStepButton({ widgetId, inputs, summary }: NextStepButtonProps): Rea
     );
   }
   if (widgetId === 'service' && offlineReason) {
-    return <Button label="Troubleshoot" onPress={() => navigation.navigate('Troubleshooting', { offlineReason })} />;
+    return (
+      <Button
+        label="Troubleshoot"
+        onPress={() => navigation.navigate('Troubleshooting', { offlineReason })}
+      />
+    );
   }
   if (widgetId === 'temperature' && (summary.tone === 'caution' || summary.tone === 'fault')) {
-    return <Button label="Troubleshoot" onPress={() => navigation.navigate('Troubleshooting', { topic: 'heat' })} />;
+    return (
+      <Button
+        label="Troubleshoot"
+        onPress={() => navigation.navigate('Troubleshooting', { topic: 'heat' })}
+      />
+    );
   }
   return null;
 }

@@ -23,7 +23,9 @@ export function WidgetHistory({ widgetId }: { widgetId: WidgetId }): ReactElemen
         {chart ? (
           <TimeChart spec={chart} />
         ) : (
-          <AppText color="textSecondary">The chart starts when the terminal reports this value.</AppText>
+          <AppText color="textSecondary">
+            The chart starts when the terminal reports this value.
+          </AppText>
         )}
       </Card>
     </Section>

@@ -56,11 +56,7 @@ export function AlignmentScreen({ route }: ScreenProps<'Alignment'>): ReactEleme
   }, 'Could not save the reading');
 
   return (
-    <WizardScreen
-      installationId={installationId}
-      page="Alignment"
-      action={continueAction}
-    >
+    <WizardScreen installationId={installationId} page="Alignment" action={continueAction}>
       {isPhoneUsed && phoneLevel.isUnavailable && (
         <Banner
           tone="caution"
@@ -80,8 +76,14 @@ export function AlignmentScreen({ route }: ScreenProps<'Alignment'>): ReactEleme
           }}
         />
       )}
-      <AlignmentGauges {...measurement} target={target} targetHeadingDeg={hasSameNorth ? getMeasuredHeadingDeg(blockage) : null} />
-      <ListGroup footnote={measuredAt === null ? undefined : `Reading saved ${formatDateTime(measuredAt)}`}>
+      <AlignmentGauges
+        {...measurement}
+        target={target}
+        targetHeadingDeg={hasSameNorth ? getMeasuredHeadingDeg(blockage) : null}
+      />
+      <ListGroup
+        footnote={measuredAt === null ? undefined : `Reading saved ${formatDateTime(measuredAt)}`}
+      >
         <ListRow
           label="Target tilt"
           value={`${formatDegrees(target.tiltDeg)} ± ${formatDegrees(target.toleranceDeg)}`}
@@ -90,7 +92,10 @@ export function AlignmentScreen({ route }: ScreenProps<'Alignment'>): ReactEleme
       </ListGroup>
       <JobTerminalRow job={job} />
       {isEditingTarget && (
-        <LevelTargetSheet installationId={installationId} onClose={() => setIsEditingTarget(false)} />
+        <LevelTargetSheet
+          installationId={installationId}
+          onClose={() => setIsEditingTarget(false)}
+        />
       )}
     </WizardScreen>
   );

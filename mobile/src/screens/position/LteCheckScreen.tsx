@@ -69,11 +69,7 @@ export function LteCheckScreen({ route }: ScreenProps<'LteCheck'>): ReactElement
   });
 
   return (
-    <WizardScreen
-      installationId={installationId}
-      page="LteCheck"
-      action={continueAction}
-    >
+    <WizardScreen installationId={installationId} page="LteCheck" action={continueAction}>
       <Card edgeTone={tone}>
         <Column gap="x2" aria-live="polite" style={styles.verdict}>
           <IconTile name={icon} tone={tone} size={64} />
@@ -100,7 +96,10 @@ export function LteCheckScreen({ route }: ScreenProps<'LteCheck'>): ReactElement
         )}
       </Card>
       {verdict === 'detected' && (
-        <Section title="Try in this order" footnote="General practice. The maker’s manual comes first.">
+        <Section
+          title="Try in this order"
+          footnote="General practice. The maker’s manual comes first."
+        >
           <Card>
             <NumberedSteps steps={REMEDIES} />
           </Card>

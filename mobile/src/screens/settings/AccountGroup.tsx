@@ -10,7 +10,8 @@ import { requestConfirmation } from '../../store/dialogStore';
 import { UploadsRow } from '../monitor/UploadsRow';
 
 async function confirmAndSignOut(pendingCount: number): Promise<void> {
-  const uploadNote = pendingCount > 0 ? ` ${formatCount(pendingCount, 'upload')} will wait until then.` : '';
+  const uploadNote =
+    pendingCount > 0 ? ` ${formatCount(pendingCount, 'upload')} will wait until then.` : '';
   const isConfirmed = await requestConfirmation({
     title: 'Sign out?',
     message: `Your work stays on this phone. Signing in again needs the internet.${uploadNote}`,
@@ -25,15 +26,31 @@ export function AccountGroup({ isAdvanced }: { isAdvanced: boolean }): ReactElem
   const navigation = useAppNavigation();
   const email = useAccountStore(({ user }) => user?.email);
   const { pendingCount } = useUnsentCounts();
-  const [requestSignOut] = useAsyncAction(() => confirmAndSignOut(pendingCount), 'Could not sign out');
+  const [requestSignOut] = useAsyncAction(
+    () => confirmAndSignOut(pendingCount),
+    'Could not sign out',
+  );
   return (
     <ListGroup title="Account">
-      <ListRow icon="user" label="Profile" hint={email} onPress={() => navigation.navigate('Profile')} />
+      <ListRow
+        icon="user"
+        label="Profile"
+        hint={email}
+        onPress={() => navigation.navigate('Profile')}
+      />
       <ListRow icon="award" label="Warranties" onPress={() => navigation.navigate('Warranties')} />
       <UploadsRow />
-      {isAdvanced && <ListRow icon="users" label="Roles" onPress={() => navigation.navigate('Roles')} />}
+      {isAdvanced && (
+        <ListRow icon="users" label="Roles" onPress={() => navigation.navigate('Roles')} />
+      )}
       <ListRow icon="hard-drive" label="Storage" onPress={() => navigation.navigate('Storage')} />
-      <ListRow icon="log-out" tone="fault" label="Sign out" accessory={null} onPress={requestSignOut} />
+      <ListRow
+        icon="log-out"
+        tone="fault"
+        label="Sign out"
+        accessory={null}
+        onPress={requestSignOut}
+      />
     </ListGroup>
   );
 }

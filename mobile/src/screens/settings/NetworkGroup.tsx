@@ -13,7 +13,9 @@ function getPlaceholder(driver: TerminalDriver | null): string {
   if (!driver) {
     return 'Connect a terminal to see its network.';
   }
-  return driver.getNetworkSettings ? 'Reading…' : 'This terminal shows its network on its own page.';
+  return driver.getNetworkSettings
+    ? 'Reading…'
+    : 'This terminal shows its network on its own page.';
 }
 
 export function NetworkGroup(): ReactElement {
@@ -25,7 +27,13 @@ export function NetworkGroup(): ReactElement {
   return (
     <ListGroup title={TITLE}>
       {result ? (
-        <ListRow icon="refresh-cw" tone="caution" label="Read again" hint={result.errorMessage} onPress={loadSettings} />
+        <ListRow
+          icon="refresh-cw"
+          tone="caution"
+          label="Read again"
+          hint={result.errorMessage}
+          onPress={loadSettings}
+        />
       ) : (
         <ListRow label={getPlaceholder(driver)} />
       )}

@@ -16,10 +16,17 @@ export function PpAntennas({ identity }: { identity: TerminalIdentity }): ReactE
   const columnCount = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE ? 1 : 2;
   const activeIndex = staleAge ? -1 : reading?.antennas.findIndex(({ carriesLink }) => carriesLink);
   return (
-    <Section title="Antennas (read-only)" footnote={staleAge ? `Last reading ${staleAge}` : undefined}>
+    <Section
+      title="Antennas (read-only)"
+      footnote={staleAge ? `Last reading ${staleAge}` : undefined}
+    >
       <Grid columnCount={columnCount}>
         {listPpGroups(identity, reading).map(({ title, values }, index) => (
-          <Card key={title} edgeTone={index === activeIndex ? 'good' : undefined} style={styles.card}>
+          <Card
+            key={title}
+            edgeTone={index === activeIndex ? 'good' : undefined}
+            style={styles.card}
+          >
             <AppText role="heading" variant="heading">
               {title}
             </AppText>

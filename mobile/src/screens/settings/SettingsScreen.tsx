@@ -31,7 +31,9 @@ const THEME_OPTIONS = [
 ] as const;
 
 function saveSettings(changes: Partial<Settings>): void {
-  updateSettings(changes).catch((error: unknown) => showErrorDialog('Could not save the setting', error));
+  updateSettings(changes).catch((error: unknown) =>
+    showErrorDialog('Could not save the setting', error),
+  );
 }
 
 function GeneralSettings(): ReactElement {
@@ -39,7 +41,10 @@ function GeneralSettings(): ReactElement {
   const isAdvanced = useAccountStore(({ user }) => user?.role === 'advanced');
   return (
     <>
-      <Section title="Statistics collection time" footnote="How often the terminal is read and recorded.">
+      <Section
+        title="Statistics collection time"
+        footnote="How often the terminal is read and recorded."
+      >
         <SegmentedControl
           label="Statistics collection time"
           options={INTERVAL_OPTIONS}
@@ -48,7 +53,12 @@ function GeneralSettings(): ReactElement {
         />
       </Section>
       <Section title="Theme">
-        <SegmentedControl label="Theme" options={THEME_OPTIONS} value={settings.theme} onChange={(theme) => saveSettings({ theme })} />
+        <SegmentedControl
+          label="Theme"
+          options={THEME_OPTIONS}
+          value={settings.theme}
+          onChange={(theme) => saveSettings({ theme })}
+        />
       </Section>
       <TerminalGroup isAdvanced={isAdvanced} />
       <NetworkGroup />
@@ -63,7 +73,16 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen
       title="Settings"
-      toolbar={ppIdentity && <SegmentedControl label="Settings tab" options={TAB_OPTIONS} value={tab} onChange={setTab} />}
+      toolbar={
+        ppIdentity && (
+          <SegmentedControl
+            label="Settings tab"
+            options={TAB_OPTIONS}
+            value={tab}
+            onChange={setTab}
+          />
+        )
+      }
     >
       {ppIdentity && tab === 'pp' ? <PpAntennas identity={ppIdentity} /> : <GeneralSettings />}
     </Screen>

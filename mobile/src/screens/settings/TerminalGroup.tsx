@@ -30,13 +30,25 @@ export function TerminalGroup({ isAdvanced }: { isAdvanced: boolean }): ReactEle
         onPress={() => navigation.navigate('Connect')}
       />
       {isAdvanced && !isReadOnly && (
-        <ListRow {...commandProps} icon="wifi" label="Connection box Wi-Fi" onPress={() => navigation.navigate('WifiSettings')} />
+        <ListRow
+          {...commandProps}
+          icon="wifi"
+          label="Connection box Wi-Fi"
+          onPress={() => navigation.navigate('WifiSettings')}
+        />
       )}
       {isAdvanced && !isReadOnly && (
         <ListRow {...commandProps} icon="power" tone="fault" label="Reboot" onPress={reboot} />
       )}
       {identity && (
-        <ListRow icon="x-circle" tone="neutral" label="Disconnect" hint="Forgets its password" accessory={null} onPress={disconnect} />
+        <ListRow
+          icon="x-circle"
+          tone="neutral"
+          label="Disconnect"
+          hint="Forgets its password"
+          accessory={null}
+          onPress={disconnect}
+        />
       )}
     </ListGroup>
   );

@@ -61,7 +61,10 @@ export function WifiSettingsScreen({ navigation }: ScreenProps<'WifiSettings'>):
   const [network] = useNetworkSettings(useTerminalStore(({ driver }) => driver));
   const currentSsid = network?.settings?.wifiSsid ?? '';
   const [sentSettings, setSentSettings] = useState<SentSettings | null>(null);
-  const { control, handleSubmit, reset, formState } = useSchemaForm(wifiSettingsSchema, { ssid: '', passphrase: '' });
+  const { control, handleSubmit, reset, formState } = useSchemaForm(wifiSettingsSchema, {
+    ssid: '',
+    passphrase: '',
+  });
   useDiscardGuard(formState.isDirty && !sentSettings);
 
   useEffect(() => {
@@ -91,7 +94,10 @@ export function WifiSettingsScreen({ navigation }: ScreenProps<'WifiSettings'>):
     );
   }
   return (
-    <Screen title={TITLE} footer={<Button label="Change Wi-Fi" isBusy={isSending} onPress={submitSettings} />}>
+    <Screen
+      title={TITLE}
+      footer={<Button label="Change Wi-Fi" isBusy={isSending} onPress={submitSettings} />}
+    >
       <FormField {...FIELD_PROPS} control={control} name="ssid" label="Network name (SSID)" />
       <FormField
         {...FIELD_PROPS}
