@@ -12,7 +12,7 @@ export const CLOUD_LIMITS = {
   reportsPerUser: 1000,
   warrantiesPerUser: 20_000,
   linkLifetimeDays: 90,
-  /** An upload that receives no request for this long is abandoned. */
+  /** An upload that receives no part for this long is abandoned. */
   uploadLifetimeDays: 7,
 } as const;
 

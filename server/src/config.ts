@@ -3,7 +3,7 @@ import { projectID } from 'firebase-functions/params';
 /** Sign-up is open, so scaling is capped to bound the cost. */
 export const DEFAULT_RUNTIME_OPTIONS = { maxInstances: 10 } as const;
 
-/** For functions that hold a whole PDF in memory. */
+/** For functions that hold PDF bytes in memory. */
 export const PDF_RUNTIME_OPTIONS = {
   ...DEFAULT_RUNTIME_OPTIONS,
   memory: '1GiB',

@@ -1,17 +1,12 @@
 import { createMemoryMediaStore } from './memoryMediaStore';
+import { createMemoryRecordBackends } from './memoryRecordBackends';
 
 /** The ports that records and media are stored through. */
 export function createMemoryStoragePorts() {
-  const textsByName = new Map<string, string>();
   const cachedBytesByUri = new Map<string, Uint8Array>();
   return {
     mediaStore: createMemoryMediaStore(),
-    recordFiles: {
-      listNames: async () => [...textsByName.keys()],
-      readText: async (name) => textsByName.get(name) ?? null,
-      writeText: async (name, text) => void textsByName.set(name, text),
-      deleteFile: async (name) => void textsByName.delete(name),
-    },
+    recordFiles: createMemoryRecordBackends().fileStore,
     files: {
       async readBytes(uri) {
         return cachedBytesByUri.get(uri) ?? Promise.reject(new Error(`ENOENT: ${uri}`));

@@ -8,6 +8,7 @@ import {
 import { replaceWithTombstone } from '../reports/report.service';
 
 const WARRANTY_BATCH_SIZE = 200;
+const REPORT_BATCH_SIZE = 10;
 
 /** Moves the customers' warranties to a collection that does not identify the installer. */
 async function retainWarranties(userId: string): Promise<void> {
@@ -32,12 +33,17 @@ async function retainWarranties(userId: string): Promise<void> {
   }
 }
 
+async function deleteReports(userId: string): Promise<void> {
+  const query = getReportCollection(userId).limit(REPORT_BATCH_SIZE);
+  for (let page = await query.get(); !page.empty; page = await query.get()) {
+    await Promise.all(page.docs.map(({ ref }) => replaceWithTombstone(ref)));
+    await Promise.all(page.docs.map(({ ref }) => ref.delete()));
+  }
+}
+
 /** Idempotent, and safe to repeat after an interruption. */
 export async function purgeAccountData(userId: string): Promise<void> {
-  for (const report of await getReportCollection(userId).listDocuments()) {
-    await replaceWithTombstone(report);
-    await report.delete();
-  }
+  await deleteReports(userId);
   await retainWarranties(userId);
   await getUserReference(userId).delete();
 }

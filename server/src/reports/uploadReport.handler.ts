@@ -2,6 +2,7 @@ import { AggregateField, type Transaction } from 'firebase-admin/firestore';
 import { CLOUD_LIMITS, getReportPartRange, type ReportFile } from '../../../shared/cloudApi';
 import { defineCallable } from '../callable/defineCallable';
 import { createRefusal } from '../callable/refusal';
+import { PDF_RUNTIME_OPTIONS } from '../config';
 import { getPartCollection, getReportCollection, type ReportReference } from '../database';
 import { assertReportQuota } from '../quota/quota';
 import { getExpiryTime, requireActiveReport } from './report.service';
@@ -63,4 +64,5 @@ export const uploadReportPart = defineCallable(
     });
     return { partIndex };
   },
+  PDF_RUNTIME_OPTIONS,
 );

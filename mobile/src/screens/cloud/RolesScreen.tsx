@@ -36,8 +36,8 @@ function RoleForm(): ReactElement {
     form.reset();
     setNotice({
       tone: 'good',
-      title: `${email} is now: ${ROLE_DESCRIPTIONS[role].label}`,
-      message: 'It applies the next time they open the app with internet.',
+      title: 'Role changed',
+      message: `${email} has the role ${ROLE_DESCRIPTIONS[role].label} from the next time they open the app with internet.`,
     });
   }
 
