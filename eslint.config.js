@@ -8,6 +8,12 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 // Each layer may import only the layers after it.
 const LAYERS = ['navigation', 'screens', 'hooks', 'store', 'services', 'domain'];
 
+// A browser and Node have these, so only a phone would crash.
+const PROPERTIES_MISSING_ON_PHONES = ['toSorted', 'throwIfAborted'].map((property) => ({
+  property,
+  message: 'Hermes or React Native does not implement it.',
+}));
+
 const getSourcePath = (directory) => `./mobile/src/${directory}`;
 
 const layerZones = [
@@ -60,6 +66,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_PHONES],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'crypto', 'Buffer'],
     },
   },
@@ -73,6 +80,7 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
+        ...PROPERTIES_MISSING_ON_PHONES,
         { object: 'Date', property: 'now', message: 'Pass the current time as a parameter.' },
         { object: 'Math', property: 'random', message: 'Pass randomness as a parameter.' },
       ],
