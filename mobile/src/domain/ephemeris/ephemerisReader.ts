@@ -2,10 +2,13 @@ import { MAX_EPHEMERIS_BYTES } from '@boresight/shared/terminalApi';
 import type { EphemerisSummary } from '../../types/ephemeris.types';
 import { UserFacingError } from '../errors';
 import { summarizeLtefRows } from './ltefFormat';
-import { createCutOffError, normalizeLtefLines } from './ltefNormalization';
+import { createCutOffError, findLtefDelimiter, normalizeLtefLines } from './ltefNormalization';
+
+/** Decoding is slow on a phone, so the format is recognized from the start of the file. */
+const HEAD_BYTES = 16 * 1024;
 
 const WEB_PAGE_PATTERN = /<(!doctype html|html|head|body|meta|script|title)\b/i;
-const WEB_PAGE_SEARCH_LENGTH = 2000;
+const LINE_BREAK_PATTERN = /\r\n?|\n/;
 const PARTIAL_FIRST_ROW_PATTERN = /^\d+(,-?\d*){0,16}$/;
 
 interface Ephemeris {
@@ -41,26 +44,33 @@ function parseLtefRows(rows: readonly string[], hasFinalLineBreak: boolean): Eph
   return summary && { summary, bytes: new TextEncoder().encode(`${rows.join('\n')}\n`) };
 }
 
+function readLtef(bytes: Uint8Array, delimiter: string): Ephemeris | null {
+  const text = new TextDecoder().decode(bytes);
+  const content = text.trimEnd();
+  const lines = content.split(LINE_BREAK_PATTERN);
+  const hasFinalLineBreak = content.length < text.length;
+  return (
+    parseLtefRows(lines, hasFinalLineBreak) ??
+    parseLtefRows(normalizeLtefLines(lines, delimiter), hasFinalLineBreak)
+  );
+}
+
 /** Throws a `UserFacingError` for a file that no terminal could use. */
 export function readEphemeris(bytes: Uint8Array): Ephemeris {
   assertEphemerisSize(bytes.length);
-  const text = new TextDecoder().decode(bytes);
-  const content = text.trimEnd();
-  if (content === '') {
+  const head = new TextDecoder().decode(bytes.subarray(0, HEAD_BYTES)).trim();
+  if (head === '') {
     throw new UserFacingError('This file is empty. Get the file again.');
   }
-  if (WEB_PAGE_PATTERN.test(content.trimStart().slice(0, WEB_PAGE_SEARCH_LENGTH))) {
+  if (WEB_PAGE_PATTERN.test(head)) {
     throw new UserFacingError(
       'This is a web page, perhaps a sign-in page, and not an ephemeris. Get the file itself.',
     );
   }
-  const lines = content.split(/\r\n?|\n/);
-  const hasFinalLineBreak = content.length < text.length;
-  const ephemeris =
-    parseLtefRows(lines, hasFinalLineBreak) ??
-    parseLtefRows(normalizeLtefLines(lines), hasFinalLineBreak);
-  if (!ephemeris && PARTIAL_FIRST_ROW_PATTERN.test(content)) {
+  const delimiter = findLtefDelimiter(head.split(LINE_BREAK_PATTERN));
+  if (!delimiter && PARTIAL_FIRST_ROW_PATTERN.test(head)) {
     throw createCutOffError(1);
   }
+  const ephemeris = delimiter ? readLtef(bytes, delimiter) : null;
   return ephemeris ?? { summary: { format: 'unknown' }, bytes };
 }

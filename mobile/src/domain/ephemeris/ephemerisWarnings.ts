@@ -1,6 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { EphemerisSummary } from '../../types/ephemeris.types';
-import { formatDate } from '../format/dates';
 import { formatCount } from '../format/units';
 
 /** Intellian's manual gives a 30-day update cycle. */
@@ -15,12 +14,11 @@ export function getEphemerisWarnings(summary: EphemerisSummary, nowMs: number): 
   }
   const warnings: string[] = [];
   const ageDays = (nowMs - summary.issuedAt) / millisecondsInDay;
-  const issueDate = formatDate(summary.issuedAt);
   if (ageDays > MAX_AGE_DAYS) {
-    warnings.push(`It is over ${MAX_AGE_DAYS} days old: it was issued on ${issueDate}.`);
+    warnings.push(`It is over ${MAX_AGE_DAYS} days old.`);
   }
   if (ageDays < -1) {
-    warnings.push(`It is dated ${issueDate}, which is in the future. Check this phone’s date.`);
+    warnings.push('It is dated in the future. Check this phone’s date.');
   }
   if (summary.satelliteCount < MIN_SATELLITE_COUNT) {
     const count = formatCount(summary.satelliteCount, 'satellite');

@@ -35,12 +35,15 @@ function hasGpsTime(cells: string[]): boolean {
   return /^(\D?\d){10}([.,]0+)?$|E\+0?9$/i.test(cells[2] ?? '');
 }
 
-function findDelimiter(lines: readonly string[]): string | undefined {
+function isLtefRow(cells: string[]): boolean {
+  return countNumericCells(cells) === LTEF_COLUMN_COUNT && hasGpsTime(cells);
+}
+
+/** Undefined when `lines` do not start like an ltef.csv. */
+export function findLtefDelimiter(lines: readonly string[]): string | undefined {
   const firstLines = lines.slice(0, DETECTION_LINE_COUNT);
   return DELIMITERS.find((delimiter) =>
-    firstLines
-      .map((line) => splitCells(line, delimiter))
-      .some((cells) => countNumericCells(cells) === LTEF_COLUMN_COUNT && hasGpsTime(cells)),
+    firstLines.some((line) => isLtefRow(splitCells(line, delimiter))),
   );
 }
 
@@ -77,15 +80,8 @@ function normalizeRow({ lineNumber, cells }: Line): string {
   return row;
 }
 
-/**
- * Restores the rows of an ltef.csv that a spreadsheet or an editor has saved.
- * Returns no rows for any other format, and throws for a damaged ltef.csv.
- */
-export function normalizeLtefLines(lines: readonly string[]): string[] {
-  const delimiter = findDelimiter(lines);
-  if (!delimiter) {
-    return [];
-  }
+/** Restores the rows of an ltef.csv that a spreadsheet has saved. Throws for a damaged row. */
+export function normalizeLtefLines(lines: readonly string[], delimiter: string): string[] {
   const nonEmptyLines = lines
     .map((line, index) => ({ lineNumber: index + 1, cells: splitCells(line, delimiter) }))
     .filter(({ cells }) => cells.length > 0);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
 import { ProgressBar } from '../../components/base/ProgressBar';
@@ -37,27 +37,28 @@ export function CheckActions({
   waitedMs,
   onOpenPage,
   onTroubleshoot,
-}: CheckActionsProps): ReactElement | null {
+}: CheckActionsProps): ReactNode {
   const timeoutMs = CHECK_TIMEOUTS_MS[check.id];
   const page = CORRECTION_PAGES[check.id];
+  const correctionButton = page && (
+    <Button
+      label={WIZARD_PAGES[page].title}
+      variant="secondary"
+      icon={WIZARD_PAGES[page].icon}
+      onPress={() => onOpenPage(page)}
+    />
+  );
   const troubleshootButton = (
     <Button label="Troubleshoot" variant="secondary" icon="life-buoy" onPress={onTroubleshoot} />
   );
 
   if (check.status === 'needsConfirmation') {
-    return check.id === 'level' ? null : <TerminalPageButton />;
+    return check.id === 'level' ? correctionButton : <TerminalPageButton />;
   }
   if (check.status === 'failed') {
     return (
       <>
-        {page && (
-          <Button
-            label={WIZARD_PAGES[page].title}
-            variant="secondary"
-            icon={WIZARD_PAGES[page].icon}
-            onPress={() => onOpenPage(page)}
-          />
-        )}
+        {correctionButton}
         {troubleshootButton}
       </>
     );

@@ -160,6 +160,9 @@ export function CommissioningScreen({ route }: ScreenProps<'Commissioning'>): Re
         <ManualZoneValues config={config} />
       )}
       <CheckList checks={checks} />
+      {phase !== 'passed' && (
+        <Button label="Report a failed visit" variant="plain" onPress={() => openPage('Report')} />
+      )}
       {phase === 'passed' && (
         <Button label="Commission again" variant="plain" onPress={confirmAndRestart} />
       )}

@@ -96,3 +96,12 @@ test('arbitrary Boresight field values give a valid status', async () => {
     }),
   );
 });
+
+test.each([200, 403, 503])(
+  'an unusable antennainfo with status %i ends the probe',
+  async (status) => {
+    const fetch = jest.fn(async () => new Response('{"status":"go', { status }));
+    await expect(detectTerminal({ address: '127.0.0.1', fetch })).rejects.toThrow();
+    expect(fetch).toHaveBeenCalledTimes(1);
+  },
+);

@@ -2,7 +2,6 @@ import { ONEWEB_API_PATHS } from '@boresight/shared/oneWebApi';
 import type { Role } from '@boresight/shared/role';
 import { identityResponseSchema, TERMINAL_API_PATHS } from '@boresight/shared/terminalApi';
 import { flattenObject, isNotNil, omit } from 'es-toolkit';
-import type { z } from 'zod';
 import type { TerminalDriver, TerminalIdentity } from '../../types/terminal.types';
 import { createBoresightDriver, toTerminalIdentity } from './boresightDriver.service';
 import {
@@ -11,7 +10,7 @@ import {
   type TerminalHttpClient,
 } from './httpClient.service';
 import { createOneWebDriver, fetchOneWebResponses } from './oneWebDriver.service';
-import { antennaInfoSchema } from './oneWebResponses';
+import { antennaInfoSchema, type OneWebResponses } from './oneWebResponses';
 import { toOneWebIdentity } from './oneWebStatus';
 import { hasErrorCode, TerminalError } from './terminalError';
 
@@ -25,16 +24,12 @@ export interface TerminalConnection {
   identity: TerminalIdentity;
 }
 
-/** Resolves to null when the device responds but does not know `path`. */
-async function probePath<Output>(
-  http: TerminalHttpClient,
-  path: string,
-  schema: z.ZodType<Output>,
-): Promise<Output | null> {
+/** Resolves to null when the device does not know the path. */
+async function fetchAntennaInfo(http: TerminalHttpClient): Promise<OneWebResponses['antennaInfo']> {
   try {
-    return await http.requestJson(path, schema);
+    return await http.requestJson(ONEWEB_API_PATHS.antennaInfo, antennaInfoSchema);
   } catch (error) {
-    if (hasErrorCode(error, 'notFound', 'rejected', 'malformedResponse')) {
+    if (hasErrorCode(error, 'notFound')) {
       return null;
     }
     throw error;
@@ -47,22 +42,27 @@ async function hasOneWebFields(http: TerminalHttpClient): Promise<boolean> {
   return Object.values(omit(fields, ['antennaInfo.status'])).some(isNotNil);
 }
 
-/** Finds out what answers at `options.address`, and returns the driver for it. */
-export async function detectTerminal(options: ConnectOptions): Promise<TerminalConnection> {
+async function createConnection(options: ConnectOptions): Promise<TerminalConnection> {
   const http = createHttpClient(options);
   // This path goes first, because an unlisted GET can reboot a OneWeb terminal.
-  const antennaInfo = await probePath(http, ONEWEB_API_PATHS.antennaInfo, antennaInfoSchema);
-  if (antennaInfo && (await hasOneWebFields(http))) {
-    return { driver: createOneWebDriver(http), identity: toOneWebIdentity(antennaInfo) };
+  const antennaInfo = await fetchAntennaInfo(http);
+  if (!antennaInfo) {
+    const response = await http.requestJson(TERMINAL_API_PATHS.identity, identityResponseSchema);
+    const driver = createBoresightDriver(http, response, options.getRole);
+    return { driver, identity: toTerminalIdentity(response) };
   }
-  const response = antennaInfo
-    ? null
-    : await probePath(http, TERMINAL_API_PATHS.identity, identityResponseSchema);
-  if (!response) {
+  if (!(await hasOneWebFields(http))) {
     throw new TerminalError('notTerminal');
   }
-  return {
-    driver: createBoresightDriver(http, response, options.getRole),
-    identity: toTerminalIdentity(response),
-  };
+  return { driver: createOneWebDriver(http), identity: toOneWebIdentity(antennaInfo) };
+}
+
+/** Finds out what answers at `options.address`, and returns the driver for it. */
+export async function detectTerminal(options: ConnectOptions): Promise<TerminalConnection> {
+  try {
+    return await createConnection(options);
+  } catch (error) {
+    const isOtherDevice = hasErrorCode(error, 'notFound', 'rejected', 'malformedResponse');
+    throw isOtherDevice ? new TerminalError('notTerminal') : error;
+  }
 }
