@@ -8,7 +8,7 @@ import {
   type ProfileFields,
 } from '@boresight/shared/cloudApi';
 import { withTimeout } from 'es-toolkit';
-import { doc, getDoc, setDoc, type DocumentReference } from 'firebase/firestore/lite';
+import { doc, getDoc, setDoc, setLogLevel, type DocumentReference } from 'firebase/firestore/lite';
 import { FunctionsError, httpsCallable } from 'firebase/functions';
 import { UserFacingError } from '../domain/errors';
 import { RefusalError } from '../domain/outbox/refusalError';
@@ -21,6 +21,9 @@ const LONG_CALLS: readonly CloudCallName[] = ['uploadReportPart', 'shareReport',
 const SIGNED_OUT_MESSAGE = 'Your sign-in has expired. Sign in again, then retry.';
 const NO_REPLY_MESSAGE =
   'The server did not answer. This needs the internet: try mobile data or another Wi-Fi.';
+
+// Firestore logs each offline request as an error. Offline is normal here, and the call rejects too.
+setLogLevel('silent');
 
 function translateError(error: unknown): UserFacingError {
   const details = error instanceof FunctionsError ? error.details : undefined;
