@@ -23,7 +23,7 @@ test('the level says which side to raise, and follows the terminal live', async 
 }) => {
   terminal.setControls({ pitchDeg: 5, rollDeg: 3 });
   await openPageWithTerminal(page, 'Tilt and heading');
-  await expect(getVisibleText(page, 'Raise the back 5.0° and the right 3.0°')).toBeVisible();
+  await expect(getVisibleText(page, 'Raise the back 5.0° Raise the right 3.0°')).toBeVisible();
 
   terminal.setControls({ pitchDeg: 0.5, rollDeg: 0 });
 

@@ -5,11 +5,6 @@ import type { TerminalDriver, WifiSettings } from '../types/terminal.types';
 import { requestConfirmation } from './dialogStore';
 import { pollNow, selectLiveDriver, useTerminalStore } from './terminalStore';
 
-const OUTAGE_TIMEOUTS_MS: Record<ExpectedOutage['linkState'], number> = {
-  rebooting: 90_000,
-  rejoining: 300_000,
-};
-
 export function requireLiveDriver(): TerminalDriver {
   const state = useTerminalStore.getState();
   const driver = selectLiveDriver(state);
@@ -29,8 +24,7 @@ async function sendDisruptiveCommand(
   sendCommand: () => Promise<void>,
 ): Promise<boolean> {
   const bootId = useTerminalStore.getState().reading?.bootId ?? null;
-  const endsAt = Date.now() + OUTAGE_TIMEOUTS_MS[linkState];
-  useTerminalStore.setState({ expectedOutage: { linkState, bootId, endsAt } });
+  useTerminalStore.setState({ expectedOutage: { linkState, bootId, requestedAt: Date.now() } });
   try {
     await sendCommand();
     return true;

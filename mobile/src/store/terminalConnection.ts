@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import { isOtherSerial } from '../domain/readings/terminalMatching';
+import { isOtherNetwork, isOtherSerial } from '../domain/readings/terminalMatching';
 import {
   isAppInForeground,
   watchForeground,
@@ -57,8 +57,7 @@ export function getLastTerminal(): TerminalRecord | undefined {
 /** The saved password is withheld on a Wi-Fi network that is known to be another one. */
 export async function buildSavedRequest(terminal: TerminalRecord): Promise<ConnectRequest> {
   const { ssid } = await readWifiInfo();
-  const isOtherNetwork = ssid !== null && terminal.ssid !== null && ssid !== terminal.ssid;
-  const credentials = isOtherNetwork
+  const credentials = isOtherNetwork(ssid, terminal.ssid)
     ? NO_CREDENTIALS
     : await readTerminalCredentials(terminal.userId);
   return { ...credentials, address: terminal.ipAddress };
@@ -81,7 +80,7 @@ async function adoptTerminal(probe: ProbeResult): Promise<void> {
   const writes = [saveTerminalRecord(record), updateSettings({ lastTerminalId: record.id })];
   stopSearch();
   void openReadingHistory(record);
-  startMonitoring(probe);
+  startMonitoring(probe, probe.ssid);
   await Promise.allSettled(writes);
 }
 

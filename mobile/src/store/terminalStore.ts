@@ -8,11 +8,12 @@ import {
 } from '../domain/readings/linkStateMachine';
 import { createReading } from '../domain/readings/onlineRule';
 import { getPollDelayMs } from '../domain/readings/pollSchedule';
-import { findTerminalJob, isOtherSerial } from '../domain/readings/terminalMatching';
+import { findTerminalJob, isOtherTerminal } from '../domain/readings/terminalMatching';
 import { isAppInForeground } from '../services/appEvents.service';
 import { createPoller, type Poller } from '../services/poller.service';
 import type { TerminalConnection } from '../services/terminal/detect.service';
 import { hasErrorCode } from '../services/terminal/terminalError';
+import { readWifiInfo } from '../services/wifiInfo.service';
 import type { Link, LinkError } from '../types/link.types';
 import type { Unsubscribe } from '../types/ports.types';
 import type { Reading, TerminalStatus } from '../types/reading.types';
@@ -29,10 +30,20 @@ interface TerminalState extends Link {
   driver: TerminalDriver | null;
   identity: TerminalIdentity | null;
   reading: Reading | null;
+  /** The phone's Wi-Fi at the time of connection. */
+  ssid: string | null;
+  /** True when polling has failed or paused since the last reading. */
+  wasInterrupted: boolean;
   /** In the `otherTerminal` state, the serial that responds, if it reports one. */
   otherSerial: string | null;
   /** Failed polls and connection attempts, oldest first. */
   linkErrors: readonly LinkError[];
+}
+
+interface PollResult {
+  status: TerminalStatus;
+  /** Read only when `status` has no serial to identify the terminal. */
+  ssid: string | null;
 }
 
 export const useTerminalStore = create<TerminalState>(() => ({
@@ -42,6 +53,8 @@ export const useTerminalStore = create<TerminalState>(() => ({
   driver: null,
   identity: null,
   reading: null,
+  ssid: null,
+  wasInterrupted: false,
   otherSerial: null,
   linkErrors: [],
 }));
@@ -76,7 +89,7 @@ export function pollNow(): void {
 /** Failures from before the pause do not count towards a loss. `pollNow` resumes. */
 export function pausePolling(): void {
   poller?.stopPolling();
-  useTerminalStore.setState({ failureCount: 0 });
+  useTerminalStore.setState({ failureCount: 0, wasInterrupted: true });
 }
 
 /** Polls each second until every caller has released its request. */
@@ -109,10 +122,16 @@ function reportOtherTerminal(otherSerial: string | null): void {
   useTerminalStore.setState({ linkState: 'otherTerminal', failureCount: 0, otherSerial });
 }
 
-function handleStatus(status: TerminalStatus): void {
+async function fetchPollResult(driver: TerminalDriver): Promise<PollResult> {
+  const status = await driver.getStatus();
+  return { status, ssid: status.terminalSerial === null ? (await readWifiInfo()).ssid : null };
+}
+
+function handlePollResult({ status, ssid }: PollResult): void {
   const state = useTerminalStore.getState();
   const serial = state.identity?.serial ?? null;
-  if (isOtherSerial(status.terminalSerial, serial)) {
+  const observed = { serial: status.terminalSerial, ssid };
+  if (isOtherTerminal(observed, { serial, ssid: state.ssid }, state.wasInterrupted)) {
     reportOtherTerminal(status.terminalSerial);
     return;
   }
@@ -120,7 +139,8 @@ function handleStatus(status: TerminalStatus): void {
     state.identity?.antennaType ??
     findTerminalJob(listRecords(jobStore), serial)?.antenna?.antennaType;
   const reading = createReading(status, antennaType ?? null, Date.now());
-  useTerminalStore.setState({ ...applyPollSuccess(state, reading.bootId, reading.at), reading });
+  const link = applyPollSuccess(state, reading.bootId, reading.at);
+  useTerminalStore.setState({ ...link, reading, wasInterrupted: false });
   void recordReading(reading);
   // A reboot can activate new software, and a second antenna can come up late.
   const { bootId, antennas } = state.reading ?? reading;
@@ -130,13 +150,14 @@ function handleStatus(status: TerminalStatus): void {
 }
 
 function handlePollError(error: unknown): void {
-  if (hasErrorCode(error, 'notFound')) {
+  const state = useTerminalStore.getState();
+  if (hasErrorCode(error, 'notFound') && !state.expectedOutage) {
     // The device that responded does not know this driver's status path.
     reportOtherTerminal(null);
     return;
   }
   recordLinkError(error);
-  useTerminalStore.setState((state) => applyPollFailure(state, Date.now()));
+  useTerminalStore.setState({ ...applyPollFailure(state, Date.now()), wasInterrupted: true });
 }
 
 function getNextPollDelayMs(): number {
@@ -150,15 +171,25 @@ function getNextPollDelayMs(): number {
   });
 }
 
-export function startMonitoring({ driver, identity }: TerminalConnection): void {
+export function startMonitoring(
+  { driver, identity }: TerminalConnection,
+  ssid: string | null = null,
+): void {
   poller?.stopPolling();
   poller = createPoller({
-    fetchResult: () => driver.getStatus(),
-    onResult: handleStatus,
+    fetchResult: () => fetchPollResult(driver),
+    onResult: handlePollResult,
     onError: handlePollError,
     getDelayMs: getNextPollDelayMs,
   });
-  useTerminalStore.setState({ ...CONNECTED_LINK, driver, identity, reading: null });
+  useTerminalStore.setState({
+    ...CONNECTED_LINK,
+    driver,
+    identity,
+    ssid,
+    reading: null,
+    wasInterrupted: false,
+  });
   pollNow();
 }
 

@@ -8,12 +8,12 @@ import { terminalIdentitySchema } from './terminal.types';
 export type LinkState =
   'disconnected' | 'searching' | 'connected' | 'lost' | 'rebooting' | 'rejoining' | 'otherTerminal';
 
-/** An outage that the user requested. Failed polls before `endsAt` are not a loss. */
+/** An outage that the user requested. Its failed polls are not a loss. */
 export interface ExpectedOutage {
   linkState: 'rebooting' | 'rejoining';
   /** The boot during which the outage was requested. */
   bootId: string | null;
-  endsAt: number;
+  requestedAt: number;
 }
 
 export interface Link {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { formatDegrees } from '../../domain/format/units';
 import { drawBubbleLevel } from '../../domain/gauges/bubbleLevel';
 import { LARGE_DIAL } from '../../domain/gauges/dial';
-import { describeLevelCorrections, getLevelAppearance } from '../../domain/readings/levelGuidance';
+import { getLevelAppearance, listLevelCorrections } from '../../domain/readings/levelGuidance';
 import type { Attitude, LevelTarget } from '../../types/alignment.types';
 import { GaugeCard } from './GaugeCard';
 
@@ -15,7 +15,10 @@ interface LevelCardProps {
 
 export function LevelCard({ title, sourceLabel, attitude, target }: LevelCardProps): ReactElement {
   const appearance = getLevelAppearance(attitude, target);
-  const label = describeLevelCorrections(attitude, target) ?? appearance.label;
+  const instructions = listLevelCorrections(attitude, target).map(
+    ({ sideToRaise, angleDeg }) => `Raise the ${sideToRaise} ${formatDegrees(angleDeg)}`,
+  );
+  const label = instructions.join('\n') || appearance.label;
   return (
     <GaugeCard
       title={title}

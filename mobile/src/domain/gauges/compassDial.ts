@@ -59,7 +59,7 @@ export function drawCompassDial(
 ): Drawing {
   const shapes = [drawDialFace(dial), ...drawScale(dial)];
   if (targetDeg !== null) {
-    const style = { stroke: 'good', strokeWidth: 4, strokeDasharray: '9 4' } as const;
+    const style = { stroke: 'good', strokeWidth: 4, strokeDasharray: '5 8' } as const;
     shapes.push(drawRadialLine(dial.center, [dial.radius + 3, 0], targetDeg, style));
   }
   if (headingDeg !== null) {

@@ -28,7 +28,7 @@ export function drawNorthNeedle(northOffsetDeg: number | null, dial: Dial): Draw
   const { center, radius } = dial;
   return createDialDrawing(dial, `North offset: ${formatDegrees(northOffsetDeg)}`, [
     drawDialFace(dial),
-    drawRadialLine(center, [radius - 3, radius + 1], 0, { stroke: 'text', strokeWidth: 8 }),
+    drawRadialLine(center, [radius - 5, radius], 0, { stroke: 'outline', strokeWidth: 2 }),
     ...(dial.isLarge ? [drawRimLabel(dial, 0, 'Front', 'textSecondary')] : []),
     ...(northOffsetDeg === null ? [] : drawNeedle(dial, -northOffsetDeg)),
     drawDisc(center, radius * 0.07, { fill: 'card', stroke: 'outline' }),

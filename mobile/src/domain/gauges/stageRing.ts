@@ -2,7 +2,7 @@ import type { Drawing } from '../../types/drawing.types';
 import type { Tone } from '../../types/theme.types';
 import { createDialDrawing, drawArc, drawDialLabel, type Dial } from './dial';
 
-const SEGMENT_GAP_DEG = 4;
+const SEGMENT_GAP_DEG = 10;
 
 /** One segment for each stage. The count leaves out neutral stages, which are not reported. */
 export function drawStageRing(stageTones: readonly Tone[], dial: Dial): Drawing {

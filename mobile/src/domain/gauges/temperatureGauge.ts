@@ -14,7 +14,7 @@ import {
 
 const SCALE_RANGE_C = { min: 0, max: 90 };
 const SCALE_SWEEP_DEG = 270;
-const BAND_GAP_DEG = 3;
+const BAND_GAP_DEG = 8;
 
 const BANDS = [
   { startC: SCALE_RANGE_C.min, endC: WARNING_RANGE_C.min, stroke: 'good' },

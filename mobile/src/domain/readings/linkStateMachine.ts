@@ -1,6 +1,15 @@
-import type { Link } from '../../types/link.types';
+import type { ExpectedOutage, Link } from '../../types/link.types';
 
 export const LOSS_FAILURE_COUNT = 3;
+
+/** An expected outage that lasts longer is a loss. */
+const OUTAGE_TIMEOUTS_MS: Record<ExpectedOutage['linkState'], number> = {
+  rebooting: 90_000,
+  rejoining: 300_000,
+};
+
+/** How long a terminal may go on responding after it accepts a reboot or new Wi-Fi settings. */
+const OUTAGE_START_TIMEOUT_MS = 30_000;
 
 export const CONNECTED_LINK: Link = {
   linkState: 'connected',
@@ -9,22 +18,21 @@ export const CONNECTED_LINK: Link = {
 };
 
 export function applyPollFailure(link: Link, nowMs: number): Link {
-  const { linkState, expectedOutage } = link;
+  const { linkState, expectedOutage: outage } = link;
   const failureCount = link.failureCount + 1;
-  if (expectedOutage && nowMs < expectedOutage.endsAt) {
-    return { linkState: expectedOutage.linkState, failureCount, expectedOutage };
+  if (outage && nowMs - outage.requestedAt < OUTAGE_TIMEOUTS_MS[outage.linkState]) {
+    return { linkState: outage.linkState, failureCount, expectedOutage: outage };
   }
   const isLost = failureCount >= LOSS_FAILURE_COUNT;
   return { linkState: isLost ? 'lost' : linkState, failureCount, expectedOutage: null };
 }
 
-/** A terminal can still respond for a moment after it accepts a reboot or new Wi-Fi settings. */
 export function applyPollSuccess(link: Link, bootId: string | null, nowMs: number): Link {
-  const { linkState, expectedOutage } = link;
+  const { linkState, expectedOutage: outage } = link;
   const isOutagePending =
-    expectedOutage !== null &&
-    nowMs < expectedOutage.endsAt &&
-    bootId === expectedOutage.bootId &&
+    outage !== null &&
+    nowMs - outage.requestedAt < OUTAGE_START_TIMEOUT_MS &&
+    bootId === outage.bootId &&
     (linkState === 'connected' || linkState === 'rebooting');
-  return isOutagePending ? { linkState, failureCount: 0, expectedOutage } : CONNECTED_LINK;
+  return isOutagePending ? { linkState, failureCount: 0, expectedOutage: outage } : CONNECTED_LINK;
 }

@@ -1,5 +1,6 @@
 import type { AntennaType } from '@boresight/shared/equipment';
 import type { OfflineReason, Reading, TerminalStatus } from '../../types/reading.types';
+import { clearImpossibleValues } from './valueLimits';
 
 const STALE_INTERVAL_COUNT = 3;
 export const MIN_FLAT_PANEL_SINR_DB = 0;
@@ -37,10 +38,11 @@ function diagnoseStatus(
 }
 
 export function createReading(
-  status: TerminalStatus,
+  reportedStatus: TerminalStatus,
   antennaType: AntennaType | null,
   receivedAt: number,
 ): Reading {
+  const status = clearImpossibleValues(reportedStatus);
   const offlineReason = diagnoseStatus(status, antennaType);
   return { ...status, at: receivedAt, online: offlineReason === null, offlineReason };
 }

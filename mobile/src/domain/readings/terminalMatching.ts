@@ -12,6 +12,30 @@ export function isOtherSerial(
   return reportedSerial !== null && reportedSerial !== expectedSerial;
 }
 
+/** An SSID that the phone does not reveal contradicts nothing. */
+export function isOtherNetwork(ssid: string | null, expectedSsid: string | null): boolean {
+  return ssid !== null && expectedSsid !== null && ssid !== expectedSsid;
+}
+
+type Fingerprint = Pick<TerminalRecord, 'serial' | 'ssid'>;
+
+/**
+ * Whether a poll was answered by another terminal. One failed path can omit the serial, so its
+ * absence counts only after an interruption, during which the phone may have changed networks.
+ */
+export function isOtherTerminal(
+  observed: Fingerprint,
+  expected: Fingerprint,
+  wasInterrupted: boolean,
+): boolean {
+  if (observed.serial !== null) {
+    return observed.serial !== expected.serial;
+  }
+  return (
+    isOtherNetwork(observed.ssid, expected.ssid) || (expected.serial !== null && wasInterrupted)
+  );
+}
+
 /** A terminal that reports no serial is taken to belong to the job in progress. */
 export function findTerminalJob(
   jobs: readonly Installation[],

@@ -1,18 +1,14 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { Icon } from '../../components/base/Icon';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
 import { UNKNOWN_VALUE } from '../../domain/format/units';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { showToast } from '../../store/dialogStore';
+import { copyText } from '../../store/clipboard';
 import type { ValueGroup } from '../../types/widget.types';
 
 export function CopyableValues({ title, values }: ValueGroup): ReactElement {
-  const [copyValue] = useAsyncAction(async (label: string, value: string) => {
-    await setStringAsync(value);
-    showToast(`${label} copied`);
-  }, 'Could not copy');
+  const [copyValue] = useAsyncAction(copyText, 'Could not copy');
   return (
     <ListGroup title={title}>
       {values.map(({ label, value }) =>

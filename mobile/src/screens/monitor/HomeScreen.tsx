@@ -5,11 +5,10 @@ import { ListRow } from '../../components/base/ListRow';
 import { Screen } from '../../components/base/Screen';
 import { JobCard } from '../../components/jobs/JobCard';
 import { findJobInProgress } from '../../domain/jobs/jobQueries';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useJobLauncher } from '../../hooks/useJobLauncher';
 import { useRecordList } from '../../hooks/useRecords';
-import { createJob, jobStore } from '../../store/jobStore';
+import { jobStore } from '../../store/jobStore';
 import { useTerminalStore } from '../../store/terminalStore';
-import type { Installation } from '../../types/job.types';
 import type { ScreenProps } from '../../types/navigation.types';
 import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
 import { UnreadableRecordsBanner } from '../jobs/UnreadableRecordsBanner';
@@ -24,14 +23,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const identity = useTerminalStore((state) => state.identity);
   const jobs = useRecordList(jobStore);
   const jobInProgress = useMemo(() => findJobInProgress(jobs), [jobs]);
-
-  function openJob(job: Installation): void {
-    navigation.navigate(job.currentPage, { installationId: job.id });
-  }
-  const [startJob, isStarting] = useAsyncAction(
-    async () => openJob(await createJob()),
-    'Could not start an installation',
-  );
+  const { openJob, startJob, isStarting } = useJobLauncher();
   const newJobAction = { label: 'New installation', icon: 'plus', onPress: startJob } as const;
 
   return (

@@ -7,6 +7,7 @@ import { ServiceStageList } from '../../components/monitor/ServiceStageList';
 import { OFFLINE_REASON_TEXTS } from '../../domain/readings/offlineReasons';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { OfflineReason, Reading } from '../../types/reading.types';
+import { TerminalPageButton } from '../commission/TerminalPageButton';
 
 interface ServiceReasonSheetProps {
   reading: Reading;
@@ -43,6 +44,7 @@ export function ServiceReasonSheet({
         {reasonText?.cause ?? 'The terminal reports that its service is registered.'}
       </AppText>
       {reasonText && <Banner icon="tool" title="Try this next" message={reasonText.nextStep} />}
+      {offlineReason === 'serviceNotReported' && <TerminalPageButton />}
       <ServiceStageList reading={reading} staleAge={staleAge} />
     </Sheet>
   );

@@ -18,7 +18,7 @@ export function WidgetHistory({ widgetId }: { widgetId: WidgetId }): ReactElemen
   );
   const interval = formatDuration(statsIntervalSec * 1000);
   return (
-    <Section title="History" footnote={`One reading every ${interval}. Older ones are under Logs.`}>
+    <Section title="History" footnote={`One reading every ${interval}.`}>
       <Card>
         {chart ? (
           <TimeChart spec={chart} />

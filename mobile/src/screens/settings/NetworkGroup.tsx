@@ -1,26 +1,30 @@
 import type { ReactElement } from 'react';
-import { ListGroup } from '../../components/base/ListGroup';
+import { AppText } from '../../components/base/AppText';
+import { Card } from '../../components/base/Card';
+import { ListGroup, Section } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
 import { listNetworkValues } from '../../domain/readings/valueGroups';
 import { useNetworkSettings } from '../../hooks/useNetworkSettings';
 import { selectLiveDriver, useTerminalStore } from '../../store/terminalStore';
-import type { TerminalDriver } from '../../types/terminal.types';
+import { TerminalPageButton } from '../commission/TerminalPageButton';
 import { CopyableValues } from '../monitor/CopyableValues';
 
 const TITLE = 'Network (read-only)';
 
-function getPlaceholder(driver: TerminalDriver | null): string {
-  if (!driver) {
-    return 'Connect a terminal to see its network.';
-  }
-  return driver.getNetworkSettings
-    ? 'Reading…'
-    : 'This terminal shows its network on its own page.';
-}
-
-export function NetworkGroup(): ReactElement {
+export function NetworkGroup({ isAdvanced }: { isAdvanced: boolean }): ReactElement {
   const driver = useTerminalStore(selectLiveDriver);
   const [result, loadSettings] = useNetworkSettings(driver);
+  if (driver && !driver.getNetworkSettings) {
+    return (
+      <Section title={TITLE}>
+        <Card>
+          <AppText>This terminal does not report its network settings.</AppText>
+          {isAdvanced && <AppText>Change its Wi-Fi, or reboot it, on its own page.</AppText>}
+          {isAdvanced && <TerminalPageButton />}
+        </Card>
+      </Section>
+    );
+  }
   if (result?.settings) {
     return <CopyableValues title={TITLE} values={listNetworkValues(result.settings)} />;
   }
@@ -35,7 +39,7 @@ export function NetworkGroup(): ReactElement {
           onPress={loadSettings}
         />
       ) : (
-        <ListRow label={getPlaceholder(driver)} />
+        <ListRow label={driver ? 'Reading…' : 'Connect a terminal to see its network.'} />
       )}
     </ListGroup>
   );

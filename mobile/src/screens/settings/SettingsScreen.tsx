@@ -61,7 +61,7 @@ function GeneralSettings(): ReactElement {
         />
       </Section>
       <TerminalGroup isAdvanced={isAdvanced} />
-      <NetworkGroup />
+      <NetworkGroup isAdvanced={isAdvanced} />
       <AccountGroup isAdvanced={isAdvanced} />
     </>
   );
