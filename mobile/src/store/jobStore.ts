@@ -1,12 +1,13 @@
 import { WIZARD_PAGES } from '../constants/wizard';
 import { createDraftJob } from '../domain/jobs/draftJob';
+import { findLatestJob } from '../domain/jobs/jobQueries';
 import { applyJobEvent, isJobCommissioned, type JobEvent } from '../domain/jobs/jobStateMachine';
 import { createId } from '../services/crypto.service';
 import { installationSchema, type Installation, type WizardPage } from '../types/job.types';
 import { requestConfirmation } from './dialogStore';
 import { getRecordSession, loadRecords } from './records/recordSession';
-import { createRecordStore, listRecordStores } from './records/recordStore';
-import { runTransaction, saveRecord, type Transaction } from './records/transaction';
+import { createRecordStore, listRecords, listRecordStores } from './records/recordStore';
+import { runTransaction, type Transaction } from './records/transaction';
 
 /** `state` and `setupRevision` change only through events. */
 export type JobChanges = Partial<Omit<Installation, 'id' | 'userId' | 'state' | 'setupRevision'>>;
@@ -18,14 +19,16 @@ export const jobStore = createRecordStore({
   scope: 'account',
 });
 
-export async function createJob(): Promise<Installation> {
+export function createJob(): Promise<Installation> {
   const job = createDraftJob({
     id: createId(),
     userId: getRecordSession().userId,
     nowMs: Date.now(),
   });
-  await saveRecord(jobStore, job.id, job);
-  return job;
+  return runTransaction((transaction) => {
+    transaction.putRecord(jobStore, job.id, job);
+    return stageJobUpdate(transaction, job.id, {});
+  });
 }
 
 /** Loads the job's record from every `job` store. The navigator calls it for each job screen. */
@@ -50,7 +53,9 @@ export function stageJobUpdate(
   if (!job) {
     throw new Error(`No job has installationId ${installationId}`);
   }
-  const updatedJob = events.reduce(applyJobEvent, { ...job, ...changes, updatedAt: Date.now() });
+  const editSequence = (findLatestJob(listRecords(jobStore))?.editSequence ?? 0) + 1;
+  const editedJob = { ...job, ...changes, editSequence, updatedAt: Date.now() };
+  const updatedJob = events.reduce(applyJobEvent, editedJob);
   transaction.putRecord(jobStore, installationId, updatedJob);
   return updatedJob;
 }

@@ -65,6 +65,8 @@ export const installationSchema = z.object({
   ticketNo: z.string(),
   /** Increments when the serial, antenna or zones change. Results of older revisions are void. */
   setupRevision: z.number().int(),
+  /** Orders jobs by their last edit. Unlike `updatedAt`, it survives a change of the clock. */
+  editSequence: z.number().int(),
   createdAt: z.number(),
   updatedAt: z.number(),
 });

@@ -23,6 +23,7 @@ export function createDraftJob({ id, userId, nowMs }: DraftJobOptions): Installa
     siteName: '',
     ticketNo: '',
     setupRevision: 0,
+    editSequence: 0,
     createdAt: nowMs,
     updatedAt: nowMs,
   };

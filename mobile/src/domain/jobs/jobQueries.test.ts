@@ -2,9 +2,9 @@ import { buildJob } from '../../../../test/support/jobFixtures';
 import { findJobInProgress, searchJobs } from './jobQueries';
 
 const JOBS = [
-  buildJob({ id: 'depot', siteName: 'Łódź depot', ticketNo: 'T-100', updatedAt: 1 }),
-  buildJob({ id: 'quay', siteName: 'North quay', state: 'reported', updatedAt: 3 }),
-  buildJob({ id: 'farm', siteName: 'North farm', terminalSerial: 'XY99990000', updatedAt: 2 }),
+  buildJob({ id: 'depot', siteName: 'Łódź depot', ticketNo: 'T-100', editSequence: 1 }),
+  buildJob({ id: 'quay', siteName: 'North quay', state: 'reported', editSequence: 3 }),
+  buildJob({ id: 'farm', siteName: 'North farm', terminalSerial: 'XY99990000', editSequence: 2 }),
 ];
 
 test.each([

@@ -9,9 +9,9 @@ export function getJobTitle(job: Installation): string {
 /** The most recently edited job that matches. */
 export function findLatestJob(
   jobs: readonly Installation[],
-  isMatch: (job: Installation) => boolean,
+  isMatch: (job: Installation) => boolean = () => true,
 ): Installation | undefined {
-  return maxBy(jobs.filter(isMatch), (job) => job.updatedAt);
+  return maxBy(jobs.filter(isMatch), (job) => job.editSequence);
 }
 
 export function findJobInProgress(jobs: readonly Installation[]): Installation | undefined {
@@ -41,5 +41,5 @@ export function searchJobs(jobs: readonly Installation[], query: string): Instal
   const terms = normalizeSearchText(query).match(/\S+/g);
   return jobs
     .filter((job) => terms === null || matchesAllTerms(job, terms))
-    .sort((first, second) => second.updatedAt - first.updatedAt);
+    .sort((first, second) => second.editSequence - first.editSequence);
 }
