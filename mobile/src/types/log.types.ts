@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ByteSource } from './ports.types';
 
 const logChannelSchema = z.enum([
   'sinrDb',
@@ -36,29 +37,52 @@ const readIssueSchema = z.object({
 });
 export type ReadIssue = z.infer<typeof readIssueSchema>;
 
-const readSummarySchema = z.object({
-  /** The file's headings from which each present channel was read. */
-  headings: z.partialRecord(logChannelSchema, z.string()),
-  issues: z.array(readIssueSchema),
-});
-export type ReadSummary = z.infer<typeof readSummarySchema>;
+/** For each present channel, the heading that it was read from. */
+const logHeadingsSchema = z.partialRecord(logChannelSchema, z.string());
+export type LogHeadings = z.infer<typeof logHeadingsSchema>;
 
-/** Has at least one row, and its times ascend. */
-export interface ParsedLog extends ReadSummary {
+export interface ParsedLog {
+  /** Has at least one row, and its times ascend. */
   table: LogTable;
+  headings: LogHeadings;
+  issues: ReadIssue[];
 }
 
-/** An imported log. Its rows are in the media store, under `partKeys`. */
-export const logFileSchema = readSummarySchema.extend({
+const sourceFileSchema = z.object({
+  name: z.string(),
+  issues: z.array(readIssueSchema),
+  /** Why this file was left out of the timeline. */
+  refusal: z.string().nullable(),
+});
+export type SourceFile = z.infer<typeof sourceFileSchema>;
+
+/** One import: the joined timeline of its files. The rows are in the media store. */
+export const logFileSchema = z.object({
   id: z.string(),
   name: z.string(),
-  /** Null for a picked file. */
+  /** Null for picked files. */
   terminalSerial: z.string().nullable(),
-  sizeBytes: z.number(),
   importedAt: z.number(),
   rowCount: z.number(),
   startMs: z.number(),
   endMs: z.number(),
+  headings: logHeadingsSchema,
+  sourceFiles: z.array(sourceFileSchema),
+  /** Rows that were dropped because two files both held them. */
+  overlapRowCount: z.number(),
   partKeys: z.array(z.string()),
 });
 export type LogFile = z.infer<typeof logFileSchema>;
+
+/** A picked file, or one of the terminal's logs. */
+export interface LogInput {
+  name: string;
+  openSource(): Promise<ByteSource>;
+}
+
+/** An imported log, or the readings that the app collected from one terminal. */
+export interface LogSource {
+  kind: 'file' | 'readings';
+  /** The id of the log's record, or of the terminal's. */
+  id: string;
+}

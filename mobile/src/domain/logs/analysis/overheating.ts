@@ -5,8 +5,8 @@ import { getDurationMs } from '../../charts/timeRange';
 import { formatCelsius } from '../../format/units';
 import type { IncrementalTask } from '../../incrementalTask';
 import { getTemperatureBand, WARNING_TEMPERATURE_RANGE_C } from '../../readings/temperatureBands';
+import { formatTotalDuration } from '../logLabels';
 import { findEpisodes } from './episodes';
-import { formatTotalDuration } from './signalFindings';
 
 /** A temperature that hovers around the limit is one occurrence. */
 const MAX_PAUSE_MS = 10 * 60_000;

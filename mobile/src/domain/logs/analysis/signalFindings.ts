@@ -1,20 +1,11 @@
 import { max } from 'd3-array';
-import { sumBy } from 'es-toolkit';
 import type { TimeRange } from '../../../types/chart.types';
 import type { Finding, SuspectedSector } from '../../../types/logAnalysis.types';
 import { getDurationMs } from '../../charts/timeRange';
-import { formatDuration } from '../../format/dates';
 import { formatCount } from '../../format/units';
 import { isFullCircle } from '../../sky/azimuthRanges';
-import { formatMinutes, formatRangeDirection, formatSector } from '../../sky/skyLabels';
-
-export function formatLogDuration(durationMs: number): string {
-  return durationMs < 60_000 ? formatDuration(durationMs) : formatMinutes(durationMs / 60_000);
-}
-
-export function formatTotalDuration(ranges: readonly TimeRange[]): string {
-  return formatLogDuration(sumBy(ranges, getDurationMs));
-}
+import { formatRangeDirection, formatSector } from '../../sky/skyLabels';
+import { formatLogDuration, formatTotalDuration } from '../logLabels';
 
 function describeOutages(outages: readonly TimeRange[]): string {
   const longest = formatLogDuration(max(outages, getDurationMs) ?? 0);

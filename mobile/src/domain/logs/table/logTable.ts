@@ -7,7 +7,7 @@ const FLOAT32_DECIMAL_DIGITS = 6;
 
 /** Undoes single-precision rounding, so that a stored 3.69 prints as 3.69. */
 export function restoreDecimal(value: number): number {
-  return Number(value.toPrecision(FLOAT32_DECIMAL_DIGITS));
+  return Number.isInteger(value) ? value : Number(value.toPrecision(FLOAT32_DECIMAL_DIGITS));
 }
 
 /** The present channels, in the order of `LOG_CHANNELS`. */
@@ -54,6 +54,9 @@ export function* selectRows(table: LogTable, rowIndices: Uint32Array): Increment
 
 /** A channel that one of `tables` lacks is a gap in that table's rows. */
 export function* concatenateTables(tables: readonly LogTable[]): IncrementalTask<LogTable> {
+  if (tables.length === 1 && tables[0]) {
+    return tables[0];
+  }
   const rowCount = sumBy(tables, (table) => table.timesMs.length);
   const { timesMs, channels }: LogTable = { timesMs: new Float64Array(rowCount), channels: {} };
   let offset = 0;

@@ -1,4 +1,4 @@
-import { LOG_CHANNELS, type LogTable, type ReadSummary } from '../../../types/log.types';
+import { LOG_CHANNELS, type LogHeadings, type LogTable } from '../../../types/log.types';
 import { listChannels } from './logTable';
 
 // A stored table is its times, then each present channel in the order of LOG_CHANNELS.
@@ -19,7 +19,7 @@ export function encodeTable(table: LogTable): Uint8Array {
 }
 
 /** Returns null unless `bytes` holds whole rows of the channels that `headings` names. */
-export function decodeTable(bytes: Uint8Array, headings: ReadSummary['headings']): LogTable | null {
+export function decodeTable(bytes: Uint8Array, headings: LogHeadings): LogTable | null {
   const storedChannels = LOG_CHANNELS.filter((channel) => headings[channel] !== undefined);
   const rowCount = bytes.length / getRowBytes(storedChannels.length);
   if (!Number.isInteger(rowCount)) {

@@ -1,0 +1,48 @@
+import { compact, sumBy } from 'es-toolkit';
+import type { TimeRange } from '../../types/chart.types';
+import type { LogFile } from '../../types/log.types';
+import type { TerminalIdentity } from '../../types/terminal.types';
+import { getDurationMs } from '../charts/timeRange';
+import { formatDuration } from '../format/dates';
+import { formatCount } from '../format/units';
+import { formatMinutes } from '../sky/skyLabels';
+import { countSkippedRows, describeIssue } from './reader/readIssues';
+
+export function formatLogDuration(durationMs: number): string {
+  return durationMs < 60_000 ? formatDuration(durationMs) : formatMinutes(durationMs / 60_000);
+}
+
+export function formatTotalDuration(ranges: readonly TimeRange[]): string {
+  return formatLogDuration(sumBy(ranges, getDurationMs));
+}
+
+export function createLogName([firstName = '', ...otherNames]: readonly string[]): string {
+  return otherNames.length > 0 ? `${firstName} and ${otherNames.length} more` : firstName;
+}
+
+export function getReadingsTitle({ serial, model }: TerminalIdentity): string {
+  return `Readings of ${serial ?? model ?? 'a terminal'}`;
+}
+
+/** What the import left out, in a few words. Empty when it read everything. */
+export function summarizeOmissions({ sourceFiles, overlapRowCount }: LogFile): string {
+  const issues = sourceFiles.flatMap((file) => file.issues);
+  const fileCount = sourceFiles.filter(({ refusal }) => refusal !== null).length;
+  const rowCount = countSkippedRows(issues) + overlapRowCount;
+  const valueCount = sumBy(issues, ({ count }) => count) - countSkippedRows(issues);
+  return compact([
+    fileCount > 0 && `${formatCount(fileCount, 'file')} left out`,
+    rowCount > 0 && `${formatCount(rowCount, 'row')} skipped`,
+    valueCount > 0 && `${formatCount(valueCount, 'value')} left out`,
+  ]).join(', ');
+}
+
+/** Each omission with its cause. */
+export function listOmissions({ sourceFiles, overlapRowCount }: LogFile): string[] {
+  const fileOmissions = sourceFiles.flatMap(({ name, issues, refusal }) => {
+    const prefix = sourceFiles.length > 1 ? `${name}: ` : '';
+    return compact([refusal, ...issues.map(describeIssue)]).map((text) => prefix + text);
+  });
+  const overlap = `${formatCount(overlapRowCount, 'row')} skipped: held by more than one file.`;
+  return overlapRowCount > 0 ? [...fileOmissions, overlap] : fileOmissions;
+}

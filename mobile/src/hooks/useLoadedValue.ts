@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+
+type LoadState<Value> =
+  | { status: 'loading' }
+  | { status: 'ready'; value: Value }
+  | { status: 'failed'; error: unknown; retry: () => void };
+
+type Loader<Value> = (signal: AbortSignal) => Promise<Value>;
+
+/** Runs `loadValue` whenever its identity changes. Its signal aborts when the result is obsolete. */
+export function useLoadedValue<Value>(loadValue: Loader<Value>): LoadState<Value> {
+  const [result, setResult] = useState<{ loader: Loader<Value>; state: LoadState<Value> }>();
+  const isSettled = result?.loader === loadValue;
+
+  useEffect(() => {
+    if (isSettled) {
+      return undefined;
+    }
+    const controller = new AbortController();
+    function settle(state: LoadState<Value>): void {
+      if (!controller.signal.aborted) {
+        setResult({ loader: loadValue, state });
+      }
+    }
+    loadValue(controller.signal).then(
+      (value) => settle({ status: 'ready', value }),
+      (error: unknown) => settle({ status: 'failed', error, retry: () => setResult(undefined) }),
+    );
+    return () => controller.abort();
+  }, [loadValue, isSettled]);
+
+  return isSettled ? result.state : { status: 'loading' };
+}

@@ -1,0 +1,40 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../components/base/EmptyState';
+import { FindingCard } from '../../components/logs/FindingCard';
+import { formatTotalDuration } from '../../domain/logs/logLabels';
+import type { Finding, LogAnalysis } from '../../types/logAnalysis.types';
+
+/** Claims only what the log has the columns to show. */
+function describeChecks({ series, range }: LogAnalysis): string {
+  return compact([
+    `This log covers ${formatTotalDuration([range])}.`,
+    series.sinrDb && 'It shows no outage.',
+    series.temperatureC && 'The temperature stayed normal.',
+    (series.tiltDeg ?? series.yawDeg) && 'The mount shows no lasting shift.',
+  ]).join(' ');
+}
+
+interface FindingsTabProps {
+  analysis: LogAnalysis;
+  onShowOnCharts: (finding: Finding) => void;
+  onShowOnSky: () => void;
+}
+
+export function FindingsTab({
+  analysis,
+  onShowOnCharts,
+  onShowOnSky,
+}: FindingsTabProps): ReactNode {
+  if (analysis.findings.length === 0) {
+    return <EmptyState icon="check-circle" title="No findings" hint={describeChecks(analysis)} />;
+  }
+  return analysis.findings.map((finding, index) => (
+    <FindingCard
+      key={index}
+      finding={finding}
+      onShowOnCharts={() => onShowOnCharts(finding)}
+      onShowOnSky={onShowOnSky}
+    />
+  ));
+}

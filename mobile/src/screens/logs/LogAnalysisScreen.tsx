@@ -1,0 +1,50 @@
+import { useCallback, type ReactElement } from 'react';
+import { EmptyState } from '../../components/base/EmptyState';
+import { Screen } from '../../components/base/Screen';
+import { SkeletonCards } from '../../components/base/SkeletonCards';
+import { getUserMessage } from '../../domain/errors';
+import { analyzeLog } from '../../domain/logs/analysis/logAnalysis';
+import { getReadingsTitle } from '../../domain/logs/logLabels';
+import { useLoadedValue } from '../../hooks/useLoadedValue';
+import { useRecord } from '../../hooks/useRecords';
+import { createTaskRunner } from '../../services/taskRunner.service';
+import { loadLogTable, logStore } from '../../store/logStore';
+import { terminalRecordStore } from '../../store/terminalRecordStore';
+import type { LogSource } from '../../types/log.types';
+import type { LogAnalysis } from '../../types/logAnalysis.types';
+import type { ScreenProps } from '../../types/navigation.types';
+import { LogAnalysisView } from './LogAnalysisView';
+
+async function loadAnalysis(source: LogSource, signal: AbortSignal): Promise<LogAnalysis> {
+  const runner = createTaskRunner(signal);
+  return runner.runTask(analyzeLog(await loadLogTable(source, runner)));
+}
+
+export function LogAnalysisScreen({ route }: ScreenProps<'LogAnalysis'>): ReactElement {
+  const { kind, id } = route.params;
+  const log = useRecord(logStore, id);
+  const terminal = useRecord(terminalRecordStore, id);
+  const analysis = useLoadedValue(
+    useCallback((signal: AbortSignal) => loadAnalysis({ kind, id }, signal), [kind, id]),
+  );
+  const name = terminal ? getReadingsTitle(terminal) : log?.name;
+
+  if (analysis.status === 'ready') {
+    const serial = log?.terminalSerial ?? terminal?.serial ?? null;
+    return <LogAnalysisView analysis={analysis.value} name={name} log={log} serial={serial} />;
+  }
+  return (
+    <Screen title="Log analysis" subtitle={name}>
+      {analysis.status === 'loading' ? (
+        <SkeletonCards />
+      ) : (
+        <EmptyState
+          icon="alert-triangle"
+          title="Could not open this log"
+          hint={getUserMessage(analysis.error)}
+          action={{ label: 'Retry', onPress: analysis.retry }}
+        />
+      )}
+    </Screen>
+  );
+}

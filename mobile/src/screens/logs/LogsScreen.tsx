@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import { orderBy } from 'es-toolkit';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/base/AppText';
+import { EmptyState } from '../../components/base/EmptyState';
+import { ListGroup } from '../../components/base/ListGroup';
+import { ListRow } from '../../components/base/ListRow';
+import { Screen } from '../../components/base/Screen';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useLogImport } from '../../hooks/useLogImport';
+import { useRecordList } from '../../hooks/useRecords';
+import { pickLogInputs } from '../../services/logs/logFiles.service';
+import { logStore } from '../../store/logStore';
+import { terminalRecordStore } from '../../store/terminalRecordStore';
+import { selectLiveDriver, useTerminalStore } from '../../store/terminalStore';
+import { SPACE } from '../../theme';
+import type { ScreenProps } from '../../types/navigation.types';
+import { ImportFooter } from './ImportFooter';
+import { ImportedLogCard, ReadingsCard } from './LogListCards';
+
+export function LogsScreen({ navigation }: ScreenProps<'Logs'>): ReactElement {
+  const logs = useRecordList(logStore);
+  const terminals = useRecordList(terminalRecordStore);
+  const isConnected = useTerminalStore(selectLiveDriver) !== null;
+  const items = useMemo(
+    () =>
+      orderBy(
+        [...logs, ...terminals.filter(({ savedPointCount }) => savedPointCount > 0)],
+        [(item) => ('importedAt' in item ? item.importedAt : item.lastSeen)],
+        ['desc'],
+      ),
+    [logs, terminals],
+  );
+  const startImport = useLogImport();
+  const [pickFiles, isPicking] = useAsyncAction(
+    async () => startImport(await pickLogInputs(), null),
+    'Could not open the files',
+  );
+
+  return (
+    <Screen
+      title="Logs"
+      isScrollable={false}
+      footer={
+        <ImportFooter
+          label="Import log files"
+          icon="folder"
+          isBusy={isPicking}
+          onPress={pickFiles}
+        />
+      }
+    >
+      <FlashList
+        data={items}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) =>
+          'importedAt' in item ? <ImportedLogCard log={item} /> : <ReadingsCard terminal={item} />
+        }
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ListGroup>
+              <ListRow
+                icon="download"
+                label="Logs on the terminal"
+                hint={isConnected ? 'Download them over its Wi-Fi' : 'No terminal connected'}
+                onPress={() => navigation.navigate('TerminalLogs')}
+              />
+            </ListGroup>
+            {items.length > 0 && (
+              <AppText role="heading" variant="overline" color="action" style={styles.heading}>
+                On this phone
+              </AppText>
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <EmptyState
+              icon="activity"
+              title="No logs yet"
+              hint="Open one from the terminal or from a file. Boresight charts it, and looks for outages, overheating and obstructions."
+            />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.x4, paddingVertical: SPACE.x2 },
+  heading: { paddingHorizontal: SPACE.x1 },
+  empty: { paddingTop: 64 },
+});
