@@ -6,17 +6,19 @@ import { SPACE } from '../../theme';
 interface DeliveryListProps<Item> {
   items: readonly Item[];
   renderCard: (item: Item) => ReactElement;
+  header: ReactElement;
 }
 
 export function DeliveryList<Item extends { id: string }>({
   items,
   renderCard,
+  header,
 }: DeliveryListProps<Item>): ReactElement {
   return (
     <FlashList
       data={items}
       keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
       // A new item is inserted at the top and must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
@@ -25,5 +27,5 @@ export function DeliveryList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  item: { paddingTop: SPACE.x1, paddingBottom: SPACE.x2 },
+  item: { paddingTop: SPACE.x2, paddingBottom: SPACE.x1 },
 });

@@ -98,7 +98,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         control={form.control}
         name="password"
         label="Password"
-        hint={`Confirms that you are ${email}. Needs the internet.`}
+        hint="Confirms that it is you. Needs the internet."
         secureTextEntry
         autoCapitalize="none"
         autoCorrect={false}

@@ -69,14 +69,17 @@ export function UploadsScreen(): ReactElement {
       title="Uploads"
       subtitle={`${unsentEntries.length} unsent · ${formatCount(openLinks.length, 'open link')}`}
       isScrollable={false}
-      toolbar={<SessionExpiredBanner />}
       footer={
         unsentEntries.some(({ status }) => status === 'pending') && (
           <Button label="Send now" icon="upload-cloud" onPress={retryPendingItems} />
         )
       }
     >
-      <DeliveryList items={shownEntries} renderCard={(entry) => renderEntry(entry, nowMs)} />
+      <DeliveryList
+        header={<SessionExpiredBanner />}
+        items={shownEntries}
+        renderCard={(entry) => renderEntry(entry, nowMs)}
+      />
     </Screen>
   );
 }

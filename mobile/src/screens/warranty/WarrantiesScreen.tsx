@@ -18,7 +18,6 @@ export function WarrantiesScreen({ navigation }: ScreenProps<'Warranties'>): Rea
     <Screen
       title="Warranties"
       isScrollable={isEmpty}
-      toolbar={<SessionExpiredBanner />}
       footer={
         <Button
           label="Register a warranty"
@@ -35,6 +34,7 @@ export function WarrantiesScreen({ navigation }: ScreenProps<'Warranties'>): Rea
         />
       ) : (
         <DeliveryList
+          header={<SessionExpiredBanner />}
           items={warranties}
           renderCard={(warranty) => <WarrantyCard warranty={warranty} />}
         />

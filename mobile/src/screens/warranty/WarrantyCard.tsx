@@ -17,7 +17,7 @@ import type { DeliveryStatus, Warranty } from '../../types/outbox.types';
 async function confirmAndDiscard({ id, serial }: Warranty): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: 'Discard this warranty?',
-    message: `This phone stops trying to register ${serial}, and forgets what you entered.`,
+    message: `This phone forgets the warranty for ${serial}. A version that already reached the server stays registered.`,
     confirmLabel: 'Discard warranty',
     isDestructive: true,
   });
