@@ -1,5 +1,4 @@
 import { isEqual, union } from 'es-toolkit';
-import { useStore } from 'zustand';
 import {
   addObservedTime,
   createRun,
@@ -13,8 +12,9 @@ import {
 } from '../types/commissioning.types';
 import { getAlignment } from './alignmentStore';
 import { blockageStore } from './blockageStore';
+import { createCurrentRecordSelectors } from './currentJobRecord';
 import { getEphemerisUpload } from './ephemerisStore';
-import { jobStore, loadJobRecords, stageJobUpdate } from './jobStore';
+import { loadJobRecords, stageJobUpdate } from './jobStore';
 import { requireJob } from './jobTerminal';
 import { createRecordStore, getRecord } from './records/recordStore';
 import { runTransaction } from './records/transaction';
@@ -32,17 +32,11 @@ const commissioningStore = createRecordStore({
   scope: 'job',
 });
 
-/** Null once the serial, antenna or zones have changed. The job's records must be loaded. */
-export function getCommissioningRun(installationId: string): CommissioningRun | null {
-  const run = getRecord(commissioningStore, installationId);
-  const job = getRecord(jobStore, installationId);
-  return run && run.setupRevision === job?.setupRevision ? run : null;
-}
-
-export function useCommissioningRun(installationId: string): CommissioningRun | null {
-  useStore(jobStore, () => getCommissioningRun(installationId));
-  return useStore(commissioningStore, () => getCommissioningRun(installationId));
-}
+/** Null once the serial, antenna or zones have changed. */
+export const [getCommissioningRun, useCommissioningRun] = createCurrentRecordSelectors(
+  commissioningStore,
+  (run, job) => run.setupRevision === job.setupRevision,
+);
 
 /**
  * Saves the next run and the job state that follows from it in one transaction.

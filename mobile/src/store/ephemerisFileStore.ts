@@ -6,7 +6,7 @@ import { readEphemeris } from '../domain/ephemeris/ephemerisReader';
 import { computeSha256Hex } from '../services/crypto.service';
 import { downloadEphemerisBytes } from '../services/ephemerisDownload.service';
 import { pickEphemerisDocument } from '../services/ephemerisPicker.service';
-import { getPorts } from '../services/ports.service';
+import { shareBytesAsFile } from '../services/fileSharing.service';
 import { UserFacingError } from '../domain/errors';
 import { ephemerisFileSchema, type EphemerisFile } from '../types/ephemeris.types';
 import { createMediaKey, deleteMedia, readMedia, saveMedia } from './mediaQueueStore';
@@ -91,10 +91,6 @@ export async function readEphemerisFile({ mediaKey }: EphemerisFile): Promise<Ui
 
 /** The share sheet can save the file where a browser can upload it from. */
 export async function shareEphemerisFile(file: EphemerisFile): Promise<void> {
-  const { files, system } = getPorts();
-  const cacheName = file.fileName.replace(/[^\w.-]/g, '_');
-  await system.shareFile(
-    await files.writeCacheFile(cacheName, await readEphemerisFile(file), MIME),
-    MIME,
-  );
+  const fileName = file.fileName.replace(/[^\w.-]/g, '_');
+  await shareBytesAsFile(fileName, await readEphemerisFile(file), MIME);
 }

@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import { create, useStore } from 'zustand';
+import { create } from 'zustand';
 import { getEphemerisWarnings } from '../domain/ephemeris/ephemerisWarnings';
 import { getUserMessage, UserFacingError } from '../domain/errors';
 import { createId } from '../services/crypto.service';
@@ -10,9 +10,10 @@ import {
   type EphemerisUpload,
 } from '../types/ephemeris.types';
 import type { Installation } from '../types/job.types';
+import { createCurrentRecordSelectors } from './currentJobRecord';
 import { requestConfirmation } from './dialogStore';
 import { getEphemerisFiles, readEphemerisFile } from './ephemerisFileStore';
-import { jobStore, loadJobRecords, stageJobUpdate } from './jobStore';
+import { loadJobRecords, stageJobUpdate } from './jobStore';
 import { requireJob, requireJobDriver } from './jobTerminal';
 import { createRecordStore, getRecord } from './records/recordStore';
 import { runTransaction } from './records/transaction';
@@ -32,17 +33,11 @@ export const useUploadProgressStore = create<{ fraction: number | null }>(() => 
 // A terminal holds the parts of one upload at a time.
 const enqueueUpload = createTaskQueue();
 
-/** Null once the job has another serial. The job's records must be loaded. */
-export function getEphemerisUpload(installationId: string): EphemerisUpload | null {
-  const upload = getRecord(ephemerisUploadStore, installationId);
-  const job = getRecord(jobStore, installationId);
-  return upload && upload.terminalSerial === job?.terminalSerial ? upload : null;
-}
-
-export function useEphemerisUpload(installationId: string): EphemerisUpload | null {
-  useStore(jobStore, () => getEphemerisUpload(installationId));
-  return useStore(ephemerisUploadStore, () => getEphemerisUpload(installationId));
-}
+/** Null once the job has another serial. */
+export const [getEphemerisUpload, useEphemerisUpload] = createCurrentRecordSelectors(
+  ephemerisUploadStore,
+  (upload, job) => upload.terminalSerial === job.terminalSerial,
+);
 
 /**
  * `file` is null when the installer loaded one by hand. A terminal keeps its ephemeris until it

@@ -1,5 +1,4 @@
 import type { TerminalZones } from '@boresight/shared/sector';
-import { useStore } from 'zustand';
 import {
   areZonesEqual,
   MISSING_BLOCKAGE_MESSAGE,
@@ -13,7 +12,8 @@ import {
 } from '../types/commissioning.types';
 import type { Installation } from '../types/job.types';
 import { blockageStore } from './blockageStore';
-import { jobStore, loadJobRecords, stageJobUpdate } from './jobStore';
+import { createCurrentRecordSelectors } from './currentJobRecord';
+import { loadJobRecords, stageJobUpdate } from './jobStore';
 import { requireJob, requireJobDriver } from './jobTerminal';
 import { createRecordStore, getRecord } from './records/recordStore';
 import { deleteRecord, runTransaction } from './records/transaction';
@@ -25,17 +25,11 @@ export const zoneConfirmationStore = createRecordStore({
   scope: 'job',
 });
 
-/** Null while the job's zones are saved on this phone only. The job's records must be loaded. */
-export function getZoneConfirmation(installationId: string): ZoneConfirmation | null {
-  const confirmation = getRecord(zoneConfirmationStore, installationId);
-  const job = getRecord(jobStore, installationId);
-  return confirmation && confirmation.setupRevision === job?.setupRevision ? confirmation : null;
-}
-
-export function useZoneConfirmation(installationId: string): ZoneConfirmation | null {
-  useStore(jobStore, () => getZoneConfirmation(installationId));
-  return useStore(zoneConfirmationStore, () => getZoneConfirmation(installationId));
-}
+/** Null while the job's zones are saved on this phone only. */
+export const [getZoneConfirmation, useZoneConfirmation] = createCurrentRecordSelectors(
+  zoneConfirmationStore,
+  (confirmation, job) => confirmation.setupRevision === job.setupRevision,
+);
 
 function getSavedZones(installationId: string, maxCount?: number): TerminalZones {
   const config = getRecord(blockageStore, installationId);

@@ -17,7 +17,7 @@ export type CheckId = z.infer<typeof checkIdSchema>;
 export const verifierSchema = z.enum(['terminal', 'installer']);
 export type Verifier = z.infer<typeof verifierSchema>;
 
-export const checkResultSchema = z.object({
+const checkResultSchema = z.object({
   id: checkIdSchema,
   status: z.enum(['pending', 'running', 'needsConfirmation', 'passed', 'failed']),
   /** `installer` when the terminal cannot report the check. Null until the check ends. */

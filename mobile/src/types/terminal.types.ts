@@ -37,7 +37,7 @@ export interface TerminalLogEntry {
   modifiedAt: number;
 }
 
-export interface ZoneCalls {
+interface ZoneCalls {
   maxCount: number;
   getZones(): Promise<TerminalZones>;
   setZones(zones: TerminalZones): Promise<void>;
