@@ -55,15 +55,16 @@ export function* simulateLogRows(scenario: LogScenario): Generator<SimulatedRow>
   const { startMs, durationS, rowsPerSecond = 5, seed = 1, latitudeDeg = 42 } = scenario;
   const { noiseDb = 0.4, obstructions = [], rainLossesDb = [], mountShift } = scenario;
   const drawNoise = randomNormal.source(randomLcg(seed))();
-  let pass = {
-    satelliteId: getServingSatellite(latitudeDeg, startMs / 1000).satelliteId,
-    startS: 0,
-  };
+  let pass = { satelliteId: NaN, startS: NaN };
   for (let rowIndex = 0; rowIndex < Math.round(durationS * rowsPerSecond); rowIndex++) {
     const elapsedS = rowIndex / rowsPerSecond;
     const timeS = startMs / 1000 + elapsedS;
     const { satelliteId, azimuthDeg, elevationDeg } = getServingSatellite(latitudeDeg, timeS);
-    pass = satelliteId === pass.satelliteId ? pass : { satelliteId, startS: timeS };
+    if (satelliteId !== pass.satelliteId) {
+      // In a sparse log, most handovers and their dips fall between two rows.
+      const isRecent = getServingSatellite(latitudeDeg, timeS - 1).satelliteId !== satelliteId;
+      pass = { satelliteId, startS: isRecent ? timeS : -Infinity };
+    }
     const obstruction = obstructions.find(
       (sector) => elevationDeg < sector.elMaxDeg && containsAzimuth(sector, azimuthDeg),
     );

@@ -19,6 +19,9 @@ export function CursorReadout({ analysis, rowIndex, onStep }: CursorReadoutProps
   const { table, intervalMs } = analysis;
   const timeMs = table.timesMs[rowIndex ?? -1];
   const timePattern = intervalMs < 1000 ? 'd MMM, HH:mm:ss.S' : 'd MMM, HH:mm:ss';
+  const channels = listChannels(table);
+  // Four to a row where three would leave one value alone.
+  const minWidth = channels.length % 3 === 1 ? '22%' : '30%';
   return (
     <View role="group" aria-label="Values at the cursor">
       <Stepper
@@ -32,11 +35,11 @@ export function CursorReadout({ analysis, rowIndex, onStep }: CursorReadoutProps
         </AppText>
       </Stepper>
       <View style={styles.values}>
-        {listChannels(table).map(([channel, values]) => {
+        {channels.map(([channel, values]) => {
           const { label, formatValue } = CHANNEL_FORMATS[channel];
           const value = values[rowIndex ?? -1] ?? NaN;
           return (
-            <View key={channel} accessible style={styles.value}>
+            <View key={channel} accessible style={[styles.value, { minWidth }]}>
               <AppText variant="caption" color="textSecondary" isCentered>
                 {label}
               </AppText>
@@ -52,6 +55,6 @@ export function CursorReadout({ analysis, rowIndex, onStep }: CursorReadoutProps
 }
 
 const styles = StyleSheet.create({
-  values: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x1 },
-  value: { flexGrow: 1, minWidth: '30%' },
+  values: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.x1 },
+  value: { flexGrow: 1, paddingHorizontal: 2 },
 });

@@ -65,11 +65,11 @@ export function LogCharts({ specs, cursorFraction, onAction }: LogChartsProps): 
       >
         {specs.map((spec, index) => (
           <View key={spec.primary.label}>
+            {cursorPosition && <View style={[styles.cursor, cursorPosition]} />}
             <TimeChart
               spec={spec}
               height={index === 0 ? CHART_HEIGHTS.first : CHART_HEIGHTS.other}
             />
-            {cursorPosition && <View style={[styles.cursor, cursorPosition]} />}
           </View>
         ))}
       </View>
@@ -79,5 +79,10 @@ export function LogCharts({ specs, cursorFraction, onAction }: LogChartsProps): 
 
 const useStyles = createStyleHook((palette) => ({
   stack: { gap: SPACE.x2 },
-  cursor: { position: 'absolute', width: 2, marginLeft: -1, backgroundColor: palette.text },
+  cursor: {
+    position: 'absolute',
+    width: 2,
+    marginLeft: -1,
+    backgroundColor: palette.textSecondary,
+  },
 }));

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '../base/Button';
 import { Column, Row } from '../base/Layout';
 
@@ -23,8 +22,8 @@ export function Stepper(props: StepperProps): ReactElement {
         isDisabled={!hasPrevious}
         onPress={() => onStep(-1)}
       />
-      <Column isFlexible>
-        <View aria-live="polite">{children}</View>
+      <Column isFlexible gap="x1" aria-live="polite">
+        {children}
       </Column>
       <IconButton
         label={`Next ${itemName}`}

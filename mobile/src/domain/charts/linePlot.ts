@@ -4,20 +4,22 @@ import type { ChartLine, Extent, PlotBounds, TimeRange } from '../../types/chart
 import type { Shape } from '../../types/drawing.types';
 import { normalizeDegrees } from '../angles';
 import { formatNumber } from '../format/units';
+import { joinPaths } from '../sky/chartLayers';
 import { wrapBearings } from './bearingWrap';
 import { createChartLabel, LABEL_FONT_SIZE } from './chartLabels';
-import { downsampleSeries, type Vertex } from './downsampling';
+import { downsampleSeries, type DownsampledSeries } from './downsampling';
 import type { TimeScale } from './timeAxis';
 
 const TICK_SPACING = 34;
+const LINE_WIDTH = 1.6;
+const DOT_DIAMETER = 5;
 const TICK_LABEL_GAP = 6;
 const AXIS_PADDING_FACTOR = 1.1;
 const FULL_TURN_TICKS = [0, 90, 180, 270, 360];
 
 /** The visible part of a line, with the value axis that fits it. */
-export interface LinePlot {
+export interface LinePlot extends DownsampledSeries {
   line: ChartLine;
-  vertices: Vertex[];
   /** Null when no value is visible. */
   valueExtent: Extent | null;
   scale: ScaleLinear<number, number>;
@@ -29,13 +31,16 @@ function formatValue({ series }: ChartLine, value: number, fractionDigits: numbe
 }
 
 export function createLinePlot(line: ChartLine, range: TimeRange, bounds: PlotBounds): LinePlot {
-  const vertices = downsampleSeries(line.series, range, bounds.right - bounds.left);
+  const { vertices, spreads } = downsampleSeries(line.series, range, bounds.right - bounds.left);
   const scale = scaleLinear().range([bounds.bottom, bounds.top]);
-  const [min, max] = extent(vertices, (vertex) => vertex.value);
+  const [min, max] = extent([
+    ...vertices.map((vertex) => vertex.value),
+    ...spreads.flatMap((spread) => [spread.min, spread.max]),
+  ]);
   if (min === undefined) {
-    return { line, vertices, valueExtent: null, scale, ticks: [] };
+    return { line, vertices, spreads, valueExtent: null, scale, ticks: [] };
   }
-  const plot = { line, vertices, valueExtent: { min, max }, scale };
+  const plot = { line, vertices, spreads, valueExtent: { min, max }, scale };
   if (line.series.isBearing && max - min > 180) {
     scale.domain([0, 360]);
     const ticks = FULL_TURN_TICKS.map((value) => ({ value, text: String(value) }));
@@ -51,24 +56,30 @@ export function createLinePlot(line: ChartLine, range: TimeRange, bounds: PlotBo
   return { ...plot, ticks };
 }
 
+export function drawSpreads({ line, spreads, scale }: LinePlot, timeScale: TimeScale): Shape[] {
+  const bars = spreads.map(({ timeMs, min, max }) => {
+    const [left, bottom, top] = [timeScale(timeMs) - LINE_WIDTH / 2, scale(min), scale(max)];
+    return `M${left.toFixed(1)} ${bottom.toFixed(1)}h${LINE_WIDTH}V${top.toFixed(1)}h-${LINE_WIDTH}Z`;
+  });
+  return joinPaths(bars, { fill: line.color, fillOpacity: 0.35 });
+}
+
 /** The line, and a dot for each sample that has a gap on both sides. */
 export function drawLine({ line, vertices, scale }: LinePlot, timeScale: TimeScale): Shape[] {
-  let linePath = '';
-  let dotPath = '';
+  const segments: string[] = [];
+  const dots: string[] = [];
   vertices.forEach(({ timeMs, value, isJoined }, index) => {
     const point = `${timeScale(timeMs).toFixed(1)} ${scale(value).toFixed(1)}`;
     if (isJoined || vertices[index + 1]?.isJoined) {
-      linePath += `${isJoined ? 'L' : 'M'}${point}`;
+      segments.push(`${isJoined ? 'L' : 'M'}${point}`);
     } else {
-      dotPath += `M${point}h0.1`;
+      dots.push(`M${point}h0.1`);
     }
   });
   return [
-    { d: linePath, strokeWidth: 1.6 },
-    { d: dotPath, strokeWidth: 4 },
-  ]
-    .filter(({ d }) => d !== '')
-    .map((path) => ({ kind: 'path', stroke: line.color, ...path }));
+    ...joinPaths(segments, { stroke: line.color, strokeWidth: LINE_WIDTH }),
+    ...joinPaths(dots, { stroke: line.color, strokeWidth: DOT_DIAMETER }),
+  ];
 }
 
 /** The axis title at `titleX`, and tick labels beside `axisX`, in the line's colour. */

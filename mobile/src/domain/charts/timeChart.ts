@@ -2,9 +2,16 @@ import { bisectRight } from 'd3-array';
 import { scaleTime } from 'd3-scale';
 import type { ChartSize, PlotBounds, TimeChartSpec } from '../../types/chart.types';
 import type { Drawing, Shape } from '../../types/drawing.types';
-import { createLinePlot, describeLine, drawLine, drawValueAxis, type LinePlot } from './linePlot';
+import {
+  createLinePlot,
+  describeLine,
+  drawLine,
+  drawSpreads,
+  drawValueAxis,
+  type LinePlot,
+} from './linePlot';
 import { drawTimeAxis, formatAxisCaption, type TimeScale } from './timeAxis';
-import { ensureMinDuration } from './timeRange';
+import { ensureMinDuration, getDurationMs } from './timeRange';
 import { findIndexRange } from './timeSeries';
 
 const MARGINS = { axis: 42, bare: 8, top: 30, bottom: 42 };
@@ -39,7 +46,7 @@ function drawMarkers(
   bounds: PlotBounds,
 ): Shape[] {
   const [startIndex, endIndex] = findIndexRange(markersMs, range);
-  const pixelMs = (range.endMs - range.startMs) / (bounds.right - bounds.left);
+  const pixelMs = getDurationMs(range) / (bounds.right - bounds.left);
   let d = '';
   for (let index = startIndex; index < endIndex;) {
     const timeMs = markersMs[index] ?? NaN;
@@ -80,6 +87,7 @@ export function createTimeChartDrawing(spec: TimeChartSpec, size: ChartSize): Dr
       ...drawLevels(spec, primary, bounds),
       ...drawTimeAxis(range, timeScale, bounds, size.width),
       ...drawMarkers(spec, timeScale, bounds),
+      ...plots.flatMap((plot) => drawSpreads(plot, timeScale)),
       ...plots.flatMap((plot) => drawLine(plot, timeScale)),
       ...drawValueAxis(primary, bounds.left, 0),
       ...(secondary ? drawValueAxis(secondary, bounds.right, size.width) : []),

@@ -62,11 +62,12 @@ export function ChartsTab({ analysis, viewport, log, onAction }: ChartsTabProps)
   const rowTimeMs = analysis.table.timesMs[rowIndex ?? -1];
   const cursorFraction =
     rowTimeMs === undefined ? null : (rowTimeMs - range.startMs) / getDurationMs(range);
+  const yawHeading = log?.headings.yawDeg;
   const footnote = compact([
     'Tap for values, drag to pan, pinch to zoom.',
     analysis.handoverTimesMs.length > 0 &&
       'The top ticks mark satellite handovers, where a short dip is normal.',
-    log?.headings.yawDeg && `Heading is the column “${log.headings.yawDeg}”.`,
+    yawHeading && !/heading/i.test(yawHeading) && `Heading is the column “${yawHeading}”.`,
   ]).join(' ');
 
   return (

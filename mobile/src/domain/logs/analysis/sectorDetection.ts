@@ -1,7 +1,8 @@
 import type { Sector } from '@boresight/shared/sector';
-import { mean } from 'd3-array';
+import { mean, sum } from 'd3-array';
 import type { TimeRange } from '../../../types/chart.types';
 import type { SuspectedSector } from '../../../types/logAnalysis.types';
+import { getDurationMs } from '../../charts/timeRange';
 import { findIndexRange } from '../../charts/timeSeries';
 import { forEachIndex, type IncrementalTask } from '../../incrementalTask';
 import { containsAzimuth, getRangeWidthDeg } from '../../sky/azimuthRanges';
@@ -23,6 +24,7 @@ const MIN_VISIT_MS = 5000;
 const CONTEXT_MS = 20_000;
 const MIN_DROP_COUNT = 3;
 const MIN_DROPS_PER_CLEAR_VISIT = 2;
+const MAX_CHANCE_DIPS = { count: 4, rowShare: 0.005 };
 
 export function containsDirection(
   sector: Sector,
@@ -90,6 +92,16 @@ function judgeVisit(
   return outsideDb - insideDb >= SIGNIFICANT_DROP_DB ? 'drop' : 'inconclusive';
 }
 
+/** In a sparse log one row is a whole visit, and dips gather where the satellites hand over. */
+function couldBeHandoverDips(
+  { timesMs, intervalMs }: SignalSamples,
+  drops: readonly TimeRange[],
+): boolean {
+  const rowCount = sum(drops, (drop) => getDurationMs(drop) / intervalMs + 1);
+  const maxDipCount = MAX_CHANCE_DIPS.count + MAX_CHANCE_DIPS.rowShare * timesMs.length;
+  return intervalMs >= MIN_VISIT_MS && rowCount <= maxDipCount;
+}
+
 /** The satellite's visits to `sector` on which the signal dropped, if they prove an obstruction. */
 function* confirmSector(
   samples: SignalSamples,
@@ -113,7 +125,7 @@ function* confirmSector(
     yield;
   }
   const requiredCount = Math.max(MIN_DROP_COUNT, MIN_DROPS_PER_CLEAR_VISIT * clearCount);
-  return drops.length >= requiredCount ? drops : null;
+  return drops.length >= requiredCount && !couldBeHandoverDips(samples, drops) ? drops : null;
 }
 
 /** The sectors in which the signal drops pass after pass, the best supported first. */

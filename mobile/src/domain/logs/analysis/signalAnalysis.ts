@@ -7,6 +7,7 @@ import type {
   LogTiming,
   SuspectedSector,
 } from '../../../types/logAnalysis.types';
+import { getDurationMs } from '../../charts/timeRange';
 import { findIndexRange } from '../../charts/timeSeries';
 import type { IncrementalTask } from '../../incrementalTask';
 import { MIN_FLAT_PANEL_SINR_DB } from '../../readings/onlineRule';
@@ -25,7 +26,10 @@ import { trackWeatherLevel } from './weatherLevel';
 
 /** Longer than any handover dip. */
 const MIN_OUTAGE_MS = 5000;
+/** Three rows, because two rows of a sparse log can each fall in a dip. */
+const MIN_OUTAGE_INTERVALS = 1.5;
 const MAX_OUTAGE_PAUSE_MS = 2000;
+const MAX_JOINED_DIPS = 2;
 /** Longer than two satellites' passes. */
 const MIN_FADE_MS = 5 * 60_000;
 const MAX_FADE_PAUSE_MS = 30_000;
@@ -33,6 +37,12 @@ const MAX_FADE_PAUSE_MS = 30_000;
 type SignalAnalysis = Pick<LogAnalysis, 'findings' | 'skyCells' | 'suspectedSectors'>;
 
 const endTimeBisector = bisector((range: TimeRange) => range.endMs);
+
+/** Two handovers can come seconds apart, and their dips then join. */
+function outlastsHandoverDips(loss: TimeRange, handoverTimesMs: readonly number[]): boolean {
+  const [startIndex, endIndex] = findIndexRange(handoverTimesMs, loss);
+  return getDurationMs(loss) >= Math.min(endIndex - startIndex, MAX_JOINED_DIPS) * MIN_OUTAGE_MS;
+}
 
 /** Long periods of weak signal, outside the suspected sectors, that are not a sudden total loss. */
 function findFades(
@@ -112,11 +122,12 @@ export function* analyzeSignal(
   }
   const emptyAllowanceMs = yield* measureEmptyAllowanceMs(sinrDb, intervalMs);
   const hasSignal = (index: number): boolean => (sinrDb[index] ?? NaN) >= MIN_FLAT_PANEL_SINR_DB;
-  const outages = yield* findEpisodes(table.timesMs, (index) => !hasSignal(index), {
+  const signalLosses = yield* findEpisodes(table.timesMs, (index) => !hasSignal(index), {
     maxGapMs,
-    maxPauseMs: MAX_OUTAGE_PAUSE_MS,
-    minDurationMs: Math.max(MIN_OUTAGE_MS, emptyAllowanceMs),
+    maxPauseMs: emptyAllowanceMs > 0 ? 0 : MAX_OUTAGE_PAUSE_MS,
+    minDurationMs: Math.max(MIN_OUTAGE_MS, MIN_OUTAGE_INTERVALS * intervalMs, emptyAllowanceMs),
   });
+  const outages = signalLosses.filter((loss) => outlastsHandoverDips(loss, handoverTimesMs));
   const context = { intervalMs, emptyAllowanceMs, handoverTimesMs };
   const samples = yield* collectSignalSamples(table, context);
   const weatherLevelsDb = yield* trackWeatherLevel(samples);

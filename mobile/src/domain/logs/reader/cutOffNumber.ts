@@ -11,9 +11,10 @@ export function endsInsideNumber(lines: readonly string[], delimiter: string): b
     .slice(-MAX_COMPARED_LINES - 1)
     .map((line) => line.slice(-MAX_TAIL_LENGTH).split(delimiter).pop()?.trim() ?? '');
   const digits = /^-?([1-9]\d*)$/.exec(lastCells.pop() ?? '')?.[1];
+  const numbers = lastCells.filter((cell) => /^-?\d/.test(cell));
   return (
     digits !== undefined &&
-    lastCells.length >= MIN_COMPARED_LINES &&
-    lastCells.every((cell) => (/^-?(\d+)[.,]\d+$/.exec(cell)?.[1]?.length ?? 0) > digits.length)
+    numbers.length >= MIN_COMPARED_LINES &&
+    numbers.every((cell) => (/^-?(\d+)[.,]\d+$/.exec(cell)?.[1]?.length ?? 0) > digits.length)
   );
 }

@@ -59,7 +59,8 @@ export class LogParser {
     const { rowReader } = this;
     this.lineNumber++;
     if (!rowReader) {
-      const header = parseHeader(line);
+      // UTF-16 text has a NUL after each letter, and is refused by its signature.
+      const header = line.includes('\0') ? undefined : parseHeader(line);
       this.rowReader = header && new RowReader(header);
     } else if (this.openLines.length === 0 || !this.continueOpenRow(rowReader, line)) {
       if (hasUnclosedCell(line, rowReader.header.delimiter)) {

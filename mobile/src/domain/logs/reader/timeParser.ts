@@ -5,8 +5,9 @@ export const MIN_LOG_TIME_MS = Date.UTC(2000, 0);
 const MAX_LOG_TIME_MS = Date.UTC(2100, 0);
 const MAX_TIME_LENGTH = 60;
 
+/** Captures the date, hours, minutes, seconds, fraction and suffix. */
 const DATE_TIME_PATTERN =
-  /^(.{6,}?)[T_,\s]+([01]?\d|2[0-3]):?([0-5]\d)(?::?([0-5]\d|60)(?:[.,](\d+))?)?([^\d:.,].*)?$/i;
+  /^(.{6,}?)[T_,\s]+([01]?\d|2[0-3]):?([0-5]\d)(?::?([0-5]\d|60)(?:[.,](\d+))?)?(\s*[^\d:.,\s].*)?$/i;
 const SUFFIX_PATTERN = /^\s*([AP]M)?\s*(?:Z|UTC|GMT)?(?:([-+−])(0?\d|1[0-4])(?::?([0-5]\d))?)?$/i;
 
 /** Exponent notation counts only with ten digits or more: spreadsheets round it to six. */
