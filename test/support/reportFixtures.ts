@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import { createRun, evaluateRun } from '../../mobile/src/domain/commissioning/commissioningRun';
-import { createDraftJob } from '../../mobile/src/domain/jobs/draftJob';
 import { DEFAULT_LEVEL_TARGET } from '../../mobile/src/domain/readings/levelRule';
 import { getTerminalZones } from '../../mobile/src/domain/sky/zones';
+import { buildJob } from './jobFixtures';
 import { buildIdentity, buildReading } from './readingFixtures';
 import { buildBlockageConfig, buildSector } from './skyFixtures';
 
@@ -61,15 +61,7 @@ function buildCheckInputs(reading, blockageOverrides) {
   });
   const confirmation = { installationId: JOB_ID, verifiedBy: 'terminal' };
   return {
-    job: {
-      ...createDraftJob({ id: JOB_ID, userId: 'user-1', nowMs: VISIT_TIME_MS }),
-      safetyAcknowledged: true,
-      antenna: { model: 'Panel F10', antennaType: 'flatSingle', ppType: false, source: 'terminal' },
-      mountType: 'nonPenetrating',
-      cnxType: 'desktopWifi',
-      terminalSerial: SERIAL,
-      serialSource: 'phone',
-    },
+    job: buildJob({ id: JOB_ID, mountType: 'nonPenetrating', serialSource: 'phone' }),
     identity: buildIdentity(),
     reading,
     blockage,

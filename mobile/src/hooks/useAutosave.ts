@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { getUserMessage } from '../domain/errors';
 import { watchForeground } from '../services/appEvents.service';
 import { createAutosaver, type Autosaver } from '../services/autosave.service';
+import { showToast } from '../store/dialogStore';
 import { useDiscardGuard } from './useDiscardGuard';
 
 export interface Autosave extends Autosaver {
@@ -19,6 +20,13 @@ export function useAutosave(): Autosave {
     }),
   );
   useDiscardGuard(failureMessage !== null);
+
+  useEffect(() => {
+    if (failureMessage !== null) {
+      // The screen's own notice may be scrolled out of view.
+      showToast(`Not saved. ${failureMessage}`);
+    }
+  }, [failureMessage]);
 
   useEffect(() => {
     const unsubscribe = watchForeground(autosaver.flushSave);

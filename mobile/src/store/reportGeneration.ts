@@ -23,7 +23,7 @@ import { stageReportUpdate } from './reportStore';
 import { refreshTerminalSnapshot } from './terminalSnapshotStore';
 import { selectLiveReading, useTerminalStore } from './terminalStore';
 
-const SINR_DIP_DELAY_MS = 2000;
+const HANDOVER_WAIT_MS = 2000;
 
 // Keeps revision numbers unique when the page is reopened while a PDF is printing.
 const enqueueGeneration = createTaskQueue();
@@ -31,7 +31,7 @@ const enqueueGeneration = createTaskQueue();
 /** SINR dips for a moment at each handover, which must not be frozen into a report as Offline. */
 async function waitForSinrDip(): Promise<void> {
   if (selectLiveReading(useTerminalStore.getState())?.offlineReason === 'lowSinr') {
-    await delay(SINR_DIP_DELAY_MS);
+    await delay(HANDOVER_WAIT_MS);
   }
 }
 

@@ -10,6 +10,7 @@ import { useWidthBand } from '../../theme';
 import type { ServiceTest } from '../../types/serviceTest.types';
 import { AppText } from '../base/AppText';
 import { Card } from '../base/Card';
+import { EmptyState } from '../base/EmptyState';
 import { Grid } from '../base/Layout';
 import { TimeChart } from '../charts/TimeChart';
 
@@ -17,6 +18,21 @@ export function ServiceTestResult({ test }: { test: ServiceTest }): ReactElement
   const summary = useMemo(() => summarizeServiceTest(test), [test]);
   const chartSpec = useMemo(() => createServiceChartSpec(test, summary), [test, summary]);
   const columnCount = useWidthBand() === 'wide' ? 3 : 2;
+  if (test.samples.length === 0) {
+    return test.isRunning ? (
+      <EmptyState
+        icon="activity"
+        title="Waiting for the first readings"
+        hint="The test goes on while you use the rest of Boresight."
+      />
+    ) : (
+      <EmptyState
+        icon="wifi-off"
+        title="No readings arrived"
+        hint="Connect the terminal and test again. This test is left out of the PDF."
+      />
+    );
+  }
   return (
     <>
       <Card>

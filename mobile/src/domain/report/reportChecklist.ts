@@ -3,6 +3,7 @@ import { MAX_PHOTO_COUNT, signerSchema, type Signer } from '../../types/report.t
 import type { ReportRecords } from '../../types/reportContent.types';
 import type { IconName } from '../../types/theme.types';
 import { formatDateTime } from '../format/dates';
+import { getReportLteVerdict } from './reportOutcome';
 import { listMissingSubjects, listPhotos } from './reportPhotos';
 import { formatMinutesAndSeconds } from './serviceTestDisplay';
 import { getValidSignature, SIGNER_LABELS } from './signatures';
@@ -57,7 +58,8 @@ function createSignatureItem(records: ReportRecords, signer: Signer): ChecklistI
 }
 
 /** Details that are entered elsewhere, and so are listed only while they are missing. */
-function listMissingDetails({ job, report, installer, alignment }: ReportRecords): ChecklistItem[] {
+function listMissingDetails(records: ReportRecords): ChecklistItem[] {
+  const { job, report, installer, alignment } = records;
   const items: ChecklistItem[] = [
     {
       id: 'ticketNo',
@@ -76,7 +78,7 @@ function listMissingDetails({ job, report, installer, alignment }: ReportRecords
       id: 'lte',
       label: 'Check for LTE interference',
       icon: 'radio',
-      isComplete: alignment.lteVerdict !== 'notMeasured' || alignment.lteCheckedAt !== null,
+      isComplete: getReportLteVerdict(records) !== 'notMeasured' || alignment.lteCheckedAt !== null,
     },
   ];
   return items.filter(({ isComplete }) => !isComplete);
@@ -85,8 +87,8 @@ function listMissingDetails({ job, report, installer, alignment }: ReportRecords
 /** Advice only: no item blocks the PDF. */
 export function listChecklistItems(records: ReportRecords): ChecklistItem[] {
   return [
-    createServiceTestItem(records),
     createPhotoItem(records),
+    createServiceTestItem(records),
     ...signerSchema.options.map((signer) => createSignatureItem(records, signer)),
     ...listMissingDetails(records),
   ];

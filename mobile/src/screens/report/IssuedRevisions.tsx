@@ -56,9 +56,6 @@ export function LatestRevisionCard({
         </Column>
       </Row>
       {serialMismatch !== null && <Banner tone="fault" message={serialMismatch} />}
-      {!isCurrent && (
-        <AppText variant="caption">Generate the PDF again to include your changes.</AppText>
-      )}
       <Row gap="x2">
         <Button
           label="View PDF"

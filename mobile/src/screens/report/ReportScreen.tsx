@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { Button, type ButtonProps } from '../../components/base/Button';
+import { FormField } from '../../components/base/FormField';
 import { isLatestRevisionCurrent } from '../../domain/report/revisionStatus';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useReportRecords } from '../../hooks/useReport';
@@ -20,7 +21,7 @@ import { EarlierRevisions, LatestRevisionCard } from './IssuedRevisions';
 import { OutcomeBanner } from './OutcomeBanner';
 import { PaperSizeControl } from './PaperSizeControl';
 import { ReportChecklist } from './ReportChecklist';
-import { ReportFields } from './ReportFields';
+import { SiteFields } from './SiteFields';
 import { SnapshotCard } from './SnapshotCard';
 
 const STOP_TEST_CONFIRMATION = {
@@ -83,9 +84,10 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
       )}
       <OutcomeBanner records={records} />
       <AutosaveBanner autosave={autosave} />
-      <ReportFields control={form.control} />
-      <SnapshotCard records={records} />
+      <SiteFields control={form.control} />
       <ReportChecklist records={records} onEditTicket={() => form.setFocus('ticketNo')} />
+      <FormField control={form.control} name="notes" label="Notes" multiline />
+      <SnapshotCard records={records} />
       <PaperSizeControl installationId={installationId} />
       {isCurrent && (
         <Button

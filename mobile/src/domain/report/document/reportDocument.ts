@@ -29,7 +29,7 @@ export function renderReportDocument(content: ReportContent): string {
     renderChecks(content.run),
     renderReadings(content.snapshot),
     blockage && renderSky(blockage, content.zoneConfirmation, forecast),
-    serviceTest && renderServiceTest(serviceTest),
+    serviceTest && serviceTest.samples.length > 0 && renderServiceTest(serviceTest),
     renderNotes(report.notes),
     renderPhotos(content.photos, layout),
     renderSignatures(content),

@@ -4,14 +4,14 @@ import { FormField } from '../../components/base/FormField';
 import { Column } from '../../components/base/Layout';
 import type { ReportText } from '../../types/report.types';
 
-export function ReportFields({ control }: { control: Control<ReportText> }): ReactElement {
+export function SiteFields({ control }: { control: Control<ReportText> }): ReactElement {
   return (
     <Column>
       <FormField
         control={control}
         name="siteName"
         label="Site name"
-        hint="The only detail that the PDF needs."
+        hint="Required. Everything else is optional."
         autoCapitalize="words"
       />
       <FormField control={control} name="siteAddress" label="Address" autoCapitalize="words" />
@@ -23,7 +23,6 @@ export function ReportFields({ control }: { control: Control<ReportText> }): Rea
         autoCorrect={false}
         isMonospace
       />
-      <FormField control={control} name="notes" label="Notes" multiline />
     </Column>
   );
 }
