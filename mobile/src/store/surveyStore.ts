@@ -5,6 +5,7 @@ import { surveySchema, type Survey } from '../types/blockage.types';
 import { createRecordStore, listRecords } from './records/recordStore';
 import { saveRecord } from './records/transaction';
 import { runSkyTransaction } from './skyTransaction';
+import { sweepDraftStore } from './sweepDraftStore';
 
 export const surveyStore = createRecordStore<Survey>({
   name: 'survey',
@@ -42,7 +43,8 @@ export function updateSurvey(
 }
 
 export function deleteSurvey(surveyId: string): Promise<void> {
-  return runSkyTransaction([surveyStore], surveyId, (transaction) =>
-    transaction.deleteRecord(surveyStore, surveyId),
-  );
+  return runSkyTransaction([surveyStore], surveyId, (transaction) => {
+    transaction.deleteRecord(surveyStore, surveyId);
+    transaction.deleteRecord(sweepDraftStore, surveyId);
+  });
 }

@@ -75,3 +75,13 @@ export async function completeBlockage(page: Page, options: SkyOptions = {}) {
   await getButton(page, 'Continue').click();
   await expectScreen(page, 'Tilt and heading');
 }
+
+/** Presses a handle of the selected sector. Returns a function that moves it by an offset. */
+export async function grabHandle(page: Page, name: 'Sector start' | 'Sector end' | 'Sector top') {
+  const handle = page.getByRole('slider', { name });
+  await handle.hover();
+  const { x, y, width, height } = await handle.boundingBox();
+  await page.mouse.down();
+  return (offsetX: number, offsetY: number, steps = 4) =>
+    page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps });
+}

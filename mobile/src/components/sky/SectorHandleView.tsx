@@ -14,6 +14,7 @@ const HANDLE_RANGES: Record<SectorHandle, { label: string; maxDeg: number }> = {
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const KNOB_SIZE = 28;
+const ICON_SLANT_DEG = 45;
 
 interface SectorHandleViewProps {
   handle: SectorHandle;
@@ -60,8 +61,10 @@ export function SectorHandleView({
         }
         style={[styles.target, { left: center.x, top: center.y }]}
       >
-        <View style={[styles.knob, { transform: [{ rotate: `${rotationDeg}deg` }] }]}>
-          <Icon name="code" color="onAction" size={15} />
+        <View
+          style={[styles.knob, { transform: [{ rotate: `${rotationDeg + ICON_SLANT_DEG}deg` }] }]}
+        >
+          <Icon name="maximize-2" color="onAction" size={13} />
         </View>
       </View>
     </GestureDetector>

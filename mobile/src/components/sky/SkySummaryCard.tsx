@@ -16,6 +16,7 @@ interface SkySummaryCardProps {
   sky: SkySurvey;
   title: string;
   overline?: string;
+  note?: string;
   recordedAt: number;
   onPress: () => void;
 }
@@ -25,6 +26,7 @@ export function SkySummaryCard({
   sky,
   title,
   overline,
+  note,
   recordedAt,
   onPress,
 }: SkySummaryCardProps): ReactElement {
@@ -45,6 +47,7 @@ export function SkySummaryCard({
           <AppText variant="heading">{title}</AppText>
           <Pill {...verdict} />
           {blockedPct !== null && <AppText variant="caption">{figure}</AppText>}
+          {note !== undefined && <AppText variant="caption">{note}</AppText>}
         </Column>
         <SkyDisc sky={sky} size={104} />
       </Row>

@@ -1,5 +1,6 @@
 import type { TerminalZones } from '@boresight/shared/sector';
 import {
+  skySurveySchema,
   type BlockageDraft,
   type BlockageSource,
   type SkySurvey,
@@ -7,7 +8,7 @@ import {
 import type { Reading } from '../../types/reading.types';
 import { pickBlockageValues, roundHeading } from './blockageDraft';
 import { isOtherSite } from './siteDistance';
-import { applyPosition, createSurveySector, UNSURVEYED_SKY } from './skySurvey';
+import { applyPosition, createSurveySector, isSkyUnsurveyed, UNSURVEYED_SKY } from './skySurvey';
 
 /** A terminal without zones has not been told about its sky, so that sky is unchecked. */
 export function createTerminalSource(
@@ -46,14 +47,21 @@ function detachFromDeclination<Sky extends SkySurvey>(sky: Sky): Sky {
   };
 }
 
-/** Values that may describe another site stay unconfirmed, and never bring its position. */
+/**
+ * Values that may describe another site stay unconfirmed, and another job never brings its
+ * position. A source that knows nothing of its sky leaves the job's sky as it is.
+ */
 export function loadBlockageSource(
   draft: BlockageDraft,
   { kind, title, values }: BlockageSource,
   nowMs: number,
 ): BlockageDraft {
+  const mergedValues = pickBlockageValues({ ...draft, ...values });
   if (kind === 'thisJob') {
-    return { ...pickBlockageValues({ ...draft, ...values }), unconfirmedOrigin: null };
+    return { ...mergedValues, unconfirmedOrigin: null };
+  }
+  if (isSkyUnsurveyed(values)) {
+    return { ...mergedValues, ...skySurveySchema.parse(draft), unconfirmedOrigin: title };
   }
   const isThisSite = kind === 'survey' && !isOtherSite(draft.position, values.position);
   const position = draft.position ?? (kind === 'otherJob' ? null : values.position);

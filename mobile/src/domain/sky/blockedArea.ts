@@ -1,31 +1,36 @@
 import type { Sector } from '@boresight/shared/sector';
 import { round, sumBy, uniq } from 'es-toolkit';
 import { RADIANS_PER_DEGREE } from '../angles';
-import { containsAzimuth, getRangeWidthDeg } from './azimuthRanges';
+import { getRangeWidthDeg } from './azimuthRanges';
 
 /** A part of the sectors' upper envelope. It never wraps past north. */
-export interface EnvelopeSpan extends Sector {
+interface EnvelopeSpan extends Sector {
   /** The index of the tallest sector over the span, or -1 for open sky. */
   sectorIndex: number;
 }
 
 /** Splits 0 to 360 into consecutive spans, so that overlapping sectors count once. */
 export function getEnvelope(sectors: readonly Sector[]): EnvelopeSpan[] {
-  const edgesDeg = sectors.flatMap((sector) => [sector.azStartDeg, sector.azEndDeg]);
-  const startsDeg = uniq([0, ...edgesDeg])
-    .filter((edgeDeg) => edgeDeg < 360)
-    .sort((first, second) => first - second);
-  return startsDeg.map((azStartDeg, spanIndex) => {
-    const azEndDeg = startsDeg[spanIndex + 1] ?? 360;
-    const span = { azStartDeg, azEndDeg, elMaxDeg: 0, sectorIndex: -1 };
-    sectors.forEach((sector, sectorIndex) => {
-      if (sector.elMaxDeg > span.elMaxDeg && containsAzimuth(sector, (azStartDeg + azEndDeg) / 2)) {
-        span.elMaxDeg = sector.elMaxDeg;
+  const edgesDeg = sectors.flatMap((sector) => [sector.azStartDeg % 360, sector.azEndDeg % 360]);
+  const startsDeg = uniq([0, ...edgesDeg]).sort((first, second) => first - second);
+  const spans = startsDeg.map((azStartDeg, spanIndex) => ({
+    azStartDeg,
+    azEndDeg: startsDeg[spanIndex + 1] ?? 360,
+    elMaxDeg: 0,
+    sectorIndex: -1,
+  }));
+  sectors.forEach(({ azStartDeg, azEndDeg, elMaxDeg }, sectorIndex) => {
+    let spanIndex = startsDeg.indexOf(azStartDeg % 360);
+    do {
+      const span = spans[spanIndex] as EnvelopeSpan;
+      if (elMaxDeg > span.elMaxDeg) {
+        span.elMaxDeg = elMaxDeg;
         span.sectorIndex = sectorIndex;
       }
-    });
-    return span;
+      spanIndex = (spanIndex + 1) % spans.length;
+    } while (startsDeg[spanIndex] !== azEndDeg % 360);
   });
+  return spans;
 }
 
 /** The percentage of the dome's solid angle in one degree of azimuth between two elevations. */

@@ -2,49 +2,63 @@ import { range } from 'es-toolkit';
 import type { SkyDirection } from '../../types/sweep.types';
 import { RADIANS_PER_DEGREE } from '../angles';
 
-// An ideal OneWeb-type constellation. docs/sky-method.md describes the model and its accuracy.
+// An idealized OneWeb-type constellation. docs/sky-method.md gives the source of each value.
 const PLANE_COUNT = 12;
-const SATELLITES_PER_PLANE = 48;
 const PLANE_SPACING_RAD = 15.25 * RADIANS_PER_DEGREE;
 const INCLINATION_RAD = 87.9 * RADIANS_PER_DEGREE;
-const ALTITUDE_KM = 1200;
+const MEAN_ALTITUDE_KM = 1200;
+const ALTITUDE_STEP_KM = 4;
+/** Each orbit is this much lower over the north pole, and higher over the south pole. */
+const POLAR_OFFSET_KM = 9;
+const SLOTS_PER_PLANE = 47;
+/** A spare flies half a slot ahead of every twelfth slot. */
+const SLOTS_PER_SPARE = 12;
 
-const EARTH_RADIUS_KM = 6371;
+const EQUATORIAL_RADIUS_KM = 6378.137;
+const EARTH_ECCENTRICITY_SQUARED = 0.00669438;
 const EARTH_GRAVITY_KM3_PER_S2 = 398_600.4418;
 const EARTH_ROTATION_RAD_PER_S = 7.292115e-5;
 
-const ORBIT_RADIUS_KM = EARTH_RADIUS_KM + ALTITUDE_KM;
-const MEAN_MOTION_RAD_PER_S = Math.sqrt(EARTH_GRAVITY_KM3_PER_S2 / ORBIT_RADIUS_KM ** 3);
-const SLOT_SPACING_RAD = (2 * Math.PI) / SATELLITES_PER_PLANE;
+const SATELLITES_PER_PLANE = SLOTS_PER_PLANE + Math.ceil(SLOTS_PER_PLANE / SLOTS_PER_SPARE);
+const SLOT_SPACING_RAD = (2 * Math.PI) / SLOTS_PER_PLANE;
 const SIN_INCLINATION = Math.sin(INCLINATION_RAD);
 const COS_INCLINATION = Math.cos(INCLINATION_RAD);
 
-const { atan2, cos, round, sin, sqrt } = Math;
+const { atan2, cos, floor, round, sin, sqrt } = Math;
 
 interface OrbitalPlane {
-  index: number;
+  firstSatelliteId: number;
   nodeRad: number;
-  phaseRad: number;
+  radiusKm: number;
+  meanMotionRadPerS: number;
 }
 
-/** Real planes drift against each other, so each pair of neighbours gets a different stagger. */
-const PLANES: OrbitalPlane[] = range(PLANE_COUNT).map((index) => ({
-  index,
-  nodeRad: index * PLANE_SPACING_RAD,
-  phaseRad: (index ** 2 / (2 * (PLANE_COUNT - 1))) * SLOT_SPACING_RAD,
-}));
+/** Neighbouring planes alternate between the upper and lower altitudes, so they drift apart. */
+const PLANES = range(PLANE_COUNT).map((index): OrbitalPlane => {
+  const altitudeLevel = floor(index / 2) + (index % 2 === 0 ? PLANE_COUNT / 2 : 0);
+  const altitudeKm = MEAN_ALTITUDE_KM + (altitudeLevel - (PLANE_COUNT - 1) / 2) * ALTITUDE_STEP_KM;
+  const radiusKm = EQUATORIAL_RADIUS_KM + altitudeKm;
+  return {
+    firstSatelliteId: index * SATELLITES_PER_PLANE + 1,
+    nodeRad: index * PLANE_SPACING_RAD,
+    radiusKm,
+    meanMotionRadPerS: sqrt(EARTH_GRAVITY_KM3_PER_S2 / radiusKm ** 3),
+  };
+});
 
-export interface Satellite {
-  /** From 1 to 576. */
+interface Satellite {
   id: number;
-  nodeRad: number;
+  plane: OrbitalPlane;
   /** The angle from the ascending node at time 0. */
   phaseRad: number;
 }
 
-export interface Observer {
+/** A point at sea level on the WGS 84 ellipsoid. */
+interface Observer {
   sinLatitude: number;
   cosLatitude: number;
+  distanceFromAxisKm: number;
+  distanceFromEquatorKm: number;
 }
 
 export interface ServingSatellite extends SkyDirection {
@@ -52,55 +66,83 @@ export interface ServingSatellite extends SkyDirection {
 }
 
 export function createObserver(latitudeDeg: number): Observer {
-  const latitudeRad = latitudeDeg * RADIANS_PER_DEGREE;
-  return { sinLatitude: sin(latitudeRad), cosLatitude: cos(latitudeRad) };
+  const sinLatitude = sin(latitudeDeg * RADIANS_PER_DEGREE);
+  const cosLatitude = cos(latitudeDeg * RADIANS_PER_DEGREE);
+  const normalKm = EQUATORIAL_RADIUS_KM / sqrt(1 - EARTH_ECCENTRICITY_SQUARED * sinLatitude ** 2);
+  return {
+    sinLatitude,
+    cosLatitude,
+    distanceFromAxisKm: normalKm * cosLatitude,
+    distanceFromEquatorKm: normalKm * (1 - EARTH_ECCENTRICITY_SQUARED) * sinLatitude,
+  };
+}
+
+/** `offsetSlots` is in [0, SLOTS_PER_PLANE]. The slot of a spare ends in a half. */
+function findNearestSlot(offsetSlots: number): number {
+  const hasSpare = floor(offsetSlots) % SLOTS_PER_SPARE === 0;
+  return hasSpare ? round(offsetSlots * 2) / 2 : round(offsetSlots);
+}
+
+function createSatellite(plane: OrbitalPlane, slot: number): Satellite {
+  const index = Number.isInteger(slot)
+    ? slot % SLOTS_PER_PLANE
+    : SLOTS_PER_PLANE + floor(slot / SLOTS_PER_SPARE);
+  return { id: plane.firstSatelliteId + index, plane, phaseRad: slot * SLOT_SPACING_RAD };
 }
 
 /** Within a plane the nearest satellite follows from one angle, so only the planes are visited. */
 export function findHighestSatellite(observer: Observer, timeS: number): Satellite {
-  const { sinLatitude, cosLatitude } = observer;
-  const highest = { id: 0, nodeRad: 0, phaseRad: 0 };
-  let maxCosSeparation = -1;
-  for (const { index, nodeRad, phaseRad } of PLANES) {
-    const hourAngleRad = EARTH_ROTATION_RAD_PER_S * timeS - nodeRad;
+  const { distanceFromAxisKm, distanceFromEquatorKm } = observer;
+  let nearestPlane = PLANES[0] as OrbitalPlane;
+  let nearestSlot = 0;
+  let maxProjectionKm = 0;
+  for (const plane of PLANES) {
+    const hourAngleRad = EARTH_ROTATION_RAD_PER_S * timeS - plane.nodeRad;
     // The observer, projected onto the plane with x towards the ascending node.
-    const x = cosLatitude * cos(hourAngleRad);
-    const y = cosLatitude * sin(hourAngleRad) * COS_INCLINATION + sinLatitude * SIN_INCLINATION;
-    const offsetRad = atan2(y, x) - phaseRad - MEAN_MOTION_RAD_PER_S * timeS;
-    const slot = round(offsetRad / SLOT_SPACING_RAD);
-    const cosSeparation = sqrt(x * x + y * y) * cos(offsetRad - slot * SLOT_SPACING_RAD);
-    if (cosSeparation > maxCosSeparation) {
-      maxCosSeparation = cosSeparation;
-      const slotIndex = slot - SATELLITES_PER_PLANE * Math.floor(slot / SATELLITES_PER_PLANE);
-      highest.id = index * SATELLITES_PER_PLANE + slotIndex + 1;
-      highest.nodeRad = nodeRad;
-      highest.phaseRad = phaseRad + slotIndex * SLOT_SPACING_RAD;
+    const x = distanceFromAxisKm * cos(hourAngleRad);
+    const y =
+      distanceFromAxisKm * sin(hourAngleRad) * COS_INCLINATION +
+      distanceFromEquatorKm * SIN_INCLINATION;
+    const inPlaneKm = sqrt(x * x + y * y);
+    if (inPlaneKm <= maxProjectionKm) {
+      continue;
+    }
+    const turns = (atan2(y, x) - plane.meanMotionRadPerS * timeS) / (2 * Math.PI);
+    const offsetSlots = (turns - floor(turns)) * SLOTS_PER_PLANE;
+    const slot = findNearestSlot(offsetSlots);
+    const projectionKm = inPlaneKm * cos((offsetSlots - slot) * SLOT_SPACING_RAD);
+    if (projectionKm > maxProjectionKm) {
+      maxProjectionKm = projectionKm;
+      nearestPlane = plane;
+      nearestSlot = slot;
     }
   }
-  return highest;
+  return createSatellite(nearestPlane, nearestSlot);
 }
 
 export function locateSatellite(
-  { sinLatitude, cosLatitude }: Observer,
-  satellite: Satellite,
+  observer: Observer,
+  { id, plane, phaseRad }: Satellite,
   timeS: number,
 ): ServingSatellite {
-  const hourAngleRad = EARTH_ROTATION_RAD_PER_S * timeS - satellite.nodeRad;
+  const hourAngleRad = EARTH_ROTATION_RAD_PER_S * timeS - plane.nodeRad;
   const sinHourAngle = sin(hourAngleRad);
   const cosHourAngle = cos(hourAngleRad);
-  // The satellite, in orbit radii, with x towards the ascending node and z towards the pole.
-  const phaseRad = satellite.phaseRad + MEAN_MOTION_RAD_PER_S * timeS;
-  const sinPhase = sin(phaseRad);
-  const x = cos(phaseRad);
-  const y = sinPhase * COS_INCLINATION;
-  const z = sinPhase * SIN_INCLINATION;
+  const orbitAngleRad = phaseRad + plane.meanMotionRadPerS * timeS;
+  const sinOrbitAngle = sin(orbitAngleRad);
+  const radiusKm = plane.radiusKm - POLAR_OFFSET_KM * sinOrbitAngle;
+  // In the equatorial plane, with x towards the ascending node.
+  const x = radiusKm * cos(orbitAngleRad);
+  const y = radiusKm * sinOrbitAngle * COS_INCLINATION;
 
-  const towardsMeridian = x * cosHourAngle + y * sinHourAngle;
+  // From the observer to the satellite.
+  const awayFromAxis = x * cosHourAngle + y * sinHourAngle - observer.distanceFromAxisKm;
+  const alongAxis = radiusKm * sinOrbitAngle * SIN_INCLINATION - observer.distanceFromEquatorKm;
   const east = y * cosHourAngle - x * sinHourAngle;
-  const north = z * cosLatitude - towardsMeridian * sinLatitude;
-  const up = z * sinLatitude + towardsMeridian * cosLatitude - EARTH_RADIUS_KM / ORBIT_RADIUS_KM;
+  const north = alongAxis * observer.cosLatitude - awayFromAxis * observer.sinLatitude;
+  const up = alongAxis * observer.sinLatitude + awayFromAxis * observer.cosLatitude;
   return {
-    satelliteId: satellite.id,
+    satelliteId: id,
     azimuthDeg: (atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360,
     elevationDeg: atan2(up, sqrt(east * east + north * north)) / RADIANS_PER_DEGREE,
   };

@@ -7,7 +7,7 @@ import { getRangeWidthDeg } from './azimuthRanges';
 import { getSatelliteRegion } from './satelliteRegion';
 
 /** The raise, rounded up to 0.1 m, that lowers a top at horizontal `distanceM` to `toDeg`. */
-export function calculateMountRaiseM(distanceM: number, fromDeg: number, toDeg: number): number {
+function calculateMountRaiseM(distanceM: number, fromDeg: number, toDeg: number): number {
   const slopeChange = Math.tan(fromDeg * RADIANS_PER_DEGREE) - Math.tan(toDeg * RADIANS_PER_DEGREE);
   return Math.ceil(Math.max(distanceM * slopeChange, 0) * 10) / 10;
 }

@@ -1,7 +1,7 @@
 import type { Sector } from '@boresight/shared/sector';
-import { maxBy, minBy } from 'es-toolkit';
+import { maxBy, sortBy } from 'es-toolkit';
 import type { Skyline } from '../../types/blockage.types';
-import { getRangeWidthDeg } from './azimuthRanges';
+import { FULL_CIRCLE, getRangeWidthDeg } from './azimuthRanges';
 import { getAreaPctPerDegree, getEnvelope } from './blockedArea';
 
 interface CoverOptions {
@@ -43,16 +43,31 @@ function weighSpans(spans: readonly Sector[], minElevationDeg: number): Weighted
   }));
 }
 
-/** Entry i covers spans 0 to i with one sector as high as `peak`, which is span 0. */
+/** Entry i covers spans 0 to i. A span with no area needs nothing beyond the cover before it. */
+function coverPrefixes(
+  spans: readonly WeightedSpan[],
+  coverPrefix: (lastSpan: WeightedSpan, shorterCovers: readonly Cover[]) => Cover,
+): Cover[] {
+  const covers: Cover[] = [];
+  for (const span of spans) {
+    const coverBeforeGap = span.areaPctPerDegree === 0 ? covers.at(-1) : undefined;
+    covers.push(coverBeforeGap ?? coverPrefix(span, covers));
+  }
+  return covers;
+}
+
+function joinSpans(firstSpan: Sector, lastSpan: Sector, tallestSpan: Sector): Sector {
+  const { azStartDeg } = firstSpan;
+  const { azEndDeg } = lastSpan;
+  const range = azStartDeg === azEndDeg ? FULL_CIRCLE : { azStartDeg, azEndDeg };
+  return { ...range, elMaxDeg: tallestSpan.elMaxDeg };
+}
+
+/** Covers with one sector as high as `peak`, which is span 0. */
 function createPeakCovers(spans: readonly WeightedSpan[], peak: WeightedSpan): Cover[] {
-  let widthDeg = 0;
-  return spans.map((span) => {
-    widthDeg += span.widthDeg;
-    return {
-      cost: widthDeg * peak.areaPctPerDegree,
-      sector: { azStartDeg: peak.azStartDeg, azEndDeg: span.azEndDeg, elMaxDeg: peak.elMaxDeg },
-      previous: null,
-    };
+  return coverPrefixes(spans, (lastSpan) => {
+    const sector = joinSpans(peak, lastSpan, peak);
+    return { cost: getRangeWidthDeg(sector) * peak.areaPctPerDegree, sector, previous: null };
   });
 }
 
@@ -62,14 +77,9 @@ function extendCovers(
   covers: readonly Cover[],
   sectorCost: number,
 ): Cover[] {
-  const nextCovers: Cover[] = [];
-  spans.forEach((lastSpan, lastIndex) => {
+  return coverPrefixes(spans, (lastSpan, shorterCovers) => {
+    const lastIndex = shorterCovers.length;
     let best = covers[lastIndex] as Cover;
-    const coverBeforeGap = lastSpan.areaPctPerDegree === 0 ? nextCovers.at(-1) : undefined;
-    if (coverBeforeGap) {
-      nextCovers.push(coverBeforeGap);
-      return;
-    }
     let tallestSpan = lastSpan;
     let widthDeg = 0;
     for (let firstIndex = lastIndex; firstIndex > 0; firstIndex--) {
@@ -77,33 +87,53 @@ function extendCovers(
       const previous = covers[firstIndex - 1] as Cover;
       tallestSpan = firstSpan.elMaxDeg > tallestSpan.elMaxDeg ? firstSpan : tallestSpan;
       widthDeg += firstSpan.widthDeg;
-      const cost = previous.cost + sectorCost + widthDeg * tallestSpan.areaPctPerDegree;
+      const areaPct = widthDeg * tallestSpan.areaPctPerDegree;
+      const cost = previous.cost + sectorCost + areaPct;
       if (cost < best.cost) {
-        const { azStartDeg } = firstSpan;
-        const sector = { azStartDeg, azEndDeg: lastSpan.azEndDeg, elMaxDeg: tallestSpan.elMaxDeg };
-        best = { cost, sector, previous };
+        best = { cost, sector: joinSpans(firstSpan, lastSpan, tallestSpan), previous };
+      }
+      // This sum is a lower bound for every last sector that starts earlier.
+      if ((shorterCovers[firstIndex - 1] as Cover).cost + areaPct >= best.cost) {
+        break;
       }
     }
-    nextCovers.push(best);
+    return best;
   });
-  return nextCovers;
 }
 
 function listSectors(cover: Cover | null): Sector[] {
   return cover ? [...listSectors(cover.previous), cover.sector] : [];
 }
 
-function moveSectorStart(sector: Sector, azStartDeg: number): Sector {
-  return azStartDeg === sector.azEndDeg
-    ? { ...sector, azStartDeg: 0, azEndDeg: 360 }
-    : { ...sector, azStartDeg: azStartDeg % 360 };
+/** Lets the peak's sector reach backwards over the last spans, where that costs less. */
+function closeCircle(
+  spans: readonly WeightedSpan[],
+  covers: readonly Cover[],
+  peak: WeightedSpan,
+): Sector[] {
+  let bestCover = covers.at(-1) as Cover;
+  let minCost = bestCover.cost;
+  let startSpan: WeightedSpan | undefined;
+  let widthDeg = 0;
+  for (let index = spans.length - 1; index > 0; index--) {
+    const span = spans[index] as WeightedSpan;
+    const cover = covers[index - 1] as Cover;
+    widthDeg += span.widthDeg;
+    const cost = cover.cost + widthDeg * peak.areaPctPerDegree;
+    if (cost < minCost) {
+      [bestCover, minCost, startSpan] = [cover, cost, span];
+    }
+  }
+  return listSectors(bestCover).map((sector, index) =>
+    startSpan && index === 0 ? joinSpans(startSpan, sector, peak) : sector,
+  );
 }
 
 /**
  * The least-area disjoint sectors that cover `circleSpans`, which run from 0 to 360.
  *
  * The sector over the tallest span has a known height, so the circle can be cut at that span
- * without losing the optimum: whatever the other sectors leave at the end joins it from behind.
+ * without losing the optimum.
  */
 function coverSpans(circleSpans: readonly Sector[], options: CoverOptions): Sector[] {
   const { maxCount, minElevationDeg, minSavingPct = ROUNDING_TOLERANCE_PCT } = options;
@@ -119,19 +149,7 @@ function coverSpans(circleSpans: readonly Sector[], options: CoverOptions): Sect
   for (let count = 2; count <= Math.min(maxCount, spans.length); count++) {
     covers = extendCovers(spans, covers, minSavingPct);
   }
-
-  let remainingDeg = 360;
-  const candidates = spans.map((span, index) => {
-    const cover = covers[index] as Cover;
-    remainingDeg -= span.widthDeg;
-    return { cover, span, cost: cover.cost + remainingDeg * peak.areaPctPerDegree };
-  });
-  const best = minBy(candidates, (candidate) => candidate.cost);
-  return listSectors(best?.cover ?? null)
-    .map((sector, index) =>
-      best && index === 0 ? moveSectorStart(sector, best.span.azEndDeg) : sector,
-    )
-    .sort((first, second) => first.azStartDeg - second.azStartDeg);
+  return sortBy(closeCircle(spans, covers, peak), ['azStartDeg']);
 }
 
 /** Tops are rounded up to a tenth of a degree, so the sectors still cover the skyline. */

@@ -26,9 +26,13 @@ export function formatRangeDirection(range: AzimuthRange): string {
   return isFullCircle(range) ? 'All around' : (COMPASS_POINTS[pointIndex] as string);
 }
 
+export function formatRange({ azStartDeg, azEndDeg }: AzimuthRange): string {
+  return `${round(azStartDeg, 1)}°–${round(azEndDeg, 1)}°`;
+}
+
 /** For example `350°–20°, up to 30°`. */
-export function formatSector({ azStartDeg, azEndDeg, elMaxDeg }: Sector): string {
-  return `${round(azStartDeg, 1)}°–${round(azEndDeg, 1)}°, up to ${round(elMaxDeg, 1)}°`;
+export function formatSector(sector: Sector): string {
+  return `${formatRange(sector)}, up to ${round(sector.elMaxDeg, 1)}°`;
 }
 
 /** A loss that is not zero never prints as zero. */

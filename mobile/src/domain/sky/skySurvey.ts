@@ -6,6 +6,7 @@ import type {
   SurveySector,
   SweepResult,
 } from '../../types/blockage.types';
+import { normalizeDegrees } from '../angles';
 import { UserFacingError } from '../errors';
 import {
   collectRanges,
@@ -116,6 +117,16 @@ export function applyPosition(sky: SkySurvey, position: SitePosition, nowMs: num
   };
 }
 
+function isWithinSector(inner: SurveySector, outer: SurveySector): boolean {
+  const endOffsetDeg =
+    normalizeDegrees(inner.azStartDeg - outer.azStartDeg) + getRangeWidthDeg(inner);
+  return (
+    inner.isFromCompass === outer.isFromCompass &&
+    inner.elMaxDeg <= outer.elMaxDeg &&
+    endOffsetDeg <= getRangeWidthDeg(outer)
+  );
+}
+
 /**
  * Adds a sweep's sectors. It replaces only unedited sectors of earlier sweeps that it passed over
  * entirely: a typed sector may mark a walkway, which no skyline shows.
@@ -141,10 +152,17 @@ export function mergeSweep(sky: SkySurvey, sweep: SweepResult, createId: () => s
     isFromCompass,
     isGenerated: true,
   }));
+  const newSectors = sweptSectors.filter(
+    (sector) => !keptSectors.some((kept) => isWithinSector(sector, kept)),
+  );
   const uncheckedRanges = collectRanges(
     (degree) => coversDegree(sky.uncheckedRanges, degree) && coversDegree(missedRanges, degree),
   );
-  return replaceSectors({ ...sky, uncheckedRanges }, [...keptSectors, ...sweptSectors]);
+  const mergedSky = replaceSectors({ ...sky, uncheckedRanges }, [...keptSectors, ...newSectors]);
+  // A sweep that found no sector still leaves magnetic unchecked ranges.
+  return isMagnetic && sky.position === null
+    ? { ...mergedSky, northReference: 'magnetic' }
+    : mergedSky;
 }
 
 export function listPhotoKeys(sky: SkySurvey | undefined): string[] {

@@ -8,8 +8,8 @@ export interface Verdict extends StateAppearance {
   advice: string;
 }
 
-/** Upper limits of `timeBlockedPct`. They are ours, not an operator's or a maker's. */
-export const VERDICT_LIMITS_PCT = { good: 0.1, fair: 2 } as const;
+/** Exclusive upper limits of `timeBlockedPct`. They are ours, not an operator's or a maker's. */
+const VERDICT_LIMITS_PCT = { good: 0.1, fair: 2 } as const;
 
 /** The ideal constellation departs further from the real one beyond this latitude. */
 const MAX_VALIDATED_LATITUDE_DEG = 70;
@@ -49,7 +49,7 @@ const VERDICTS = {
     label: 'Poor spot',
     tone: 'fault',
     icon: 'alert-octagon',
-    advice: 'The link will drop often. Move or raise the mount.',
+    advice: 'Expect outages. Move or raise the mount.',
   },
 } satisfies Record<string, Verdict>;
 
@@ -58,19 +58,19 @@ export function getVerdict(
   { timeBlockedPct }: Pick<Forecast, 'timeBlockedPct'>,
   uncheckedRanges: readonly AzimuthRange[],
 ): Verdict {
-  if (timeBlockedPct > VERDICT_LIMITS_PCT.fair) {
+  if (timeBlockedPct >= VERDICT_LIMITS_PCT.fair) {
     return VERDICTS.poor;
   }
   if (uncheckedRanges.length > 0) {
     return VERDICTS.incomplete;
   }
-  return timeBlockedPct > VERDICT_LIMITS_PCT.good ? VERDICTS.fair : VERDICTS.good;
+  return timeBlockedPct >= VERDICT_LIMITS_PCT.good ? VERDICTS.fair : VERDICTS.good;
 }
 
 /** Accompanies a forecast wherever it is shown or printed. */
 export function getForecastNote(latitudeDeg: number): string {
   const { good, fair } = VERDICT_LIMITS_PCT;
-  const note = `An estimate for a OneWeb-type constellation. The limits are Boresight's own: good up to ${good}% of the time, fair up to ${fair}%.`;
+  const note = `An estimate for a OneWeb-type constellation. The limits are Boresight’s own: good under ${good}% of the time, fair under ${fair}%.`;
   return Math.abs(latitudeDeg) > MAX_VALIDATED_LATITUDE_DEG
     ? `${note} Beyond ${MAX_VALIDATED_LATITUDE_DEG}° of latitude it can be off by several points.`
     : note;

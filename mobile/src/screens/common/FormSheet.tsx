@@ -9,6 +9,7 @@ interface FormSheetProps<Input extends FieldValues, Output> {
   title: string;
   saveLabel: string;
   form: UseFormReturn<Input, unknown, Output>;
+  /** Resolving to false keeps the sheet open. */
   onSave: (values: Output) => Promise<unknown>;
   onClose: () => void;
   children: ReactNode;
@@ -26,8 +27,9 @@ export function FormSheet<Input extends FieldValues, Output>({
   const { isDirty } = useFormState({ control: form.control });
   const [saveForm, isSaving] = useAsyncAction(
     form.handleSubmit(async (values) => {
-      await onSave(values);
-      onClose();
+      if ((await onSave(values)) !== false) {
+        onClose();
+      }
     }),
     'Could not save',
   );

@@ -6,7 +6,8 @@ import { Screen } from '../../components/base/Screen';
 import { SkeletonCards } from '../../components/base/SkeletonCards';
 import { SkySummaryCard } from '../../components/sky/SkySummaryCard';
 import { getUserMessage } from '../../domain/errors';
-import { formatCount } from '../../domain/format/units';
+import { formatCount, formatDegrees } from '../../domain/format/units';
+import { isSkyUnsurveyed } from '../../domain/sky/skySurvey';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBlockageSources } from '../../hooks/useBlockageSources';
 import { useJob } from '../../hooks/useJob';
@@ -22,6 +23,10 @@ const SOURCE_KIND_LABELS: Record<BlockageSource['kind'], string> = {
   terminal: 'Terminal',
   survey: 'Survey',
 };
+
+function describeHeading({ values }: BlockageSource): string | undefined {
+  return values.headingSource ? `Heading ${formatDegrees(values.headingDeg ?? null)}` : undefined;
+}
 
 async function confirmReplacement(sectorCount: number): Promise<boolean> {
   return (
@@ -40,7 +45,8 @@ export function LoadDataScreen({ navigation, route }: ScreenProps<'LoadData'>): 
   const { sources, error } = useBlockageSources(job);
 
   const [loadSource] = useAsyncAction(async (source: BlockageSource) => {
-    if (await confirmReplacement(getBlockageDraft(job.id).sectors.length)) {
+    const isSkyKept = source.kind !== 'thisJob' && isSkyUnsurveyed(source.values);
+    if (isSkyKept || (await confirmReplacement(getBlockageDraft(job.id).sectors.length))) {
       await loadSourceIntoJob(job.id, source);
       showToast(`Loaded “${source.title}”`);
       navigation.goBack();
@@ -82,6 +88,7 @@ export function LoadDataScreen({ navigation, route }: ScreenProps<'LoadData'>): 
               sky={source.values}
               overline={SOURCE_KIND_LABELS[source.kind]}
               title={source.title}
+              note={describeHeading(source)}
               recordedAt={source.recordedAt}
               onPress={() => loadSource(source)}
             />

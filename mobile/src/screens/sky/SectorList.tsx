@@ -5,7 +5,7 @@ import { SectorRow, type SectorRowProps } from '../../components/sky/SectorRow';
 import { rotateRange } from '../../domain/sky/azimuthRanges';
 import { forecastSky } from '../../domain/sky/forecast';
 import { describeMountRaise } from '../../domain/sky/mountRaise';
-import { formatSector } from '../../domain/sky/skyLabels';
+import { formatRange } from '../../domain/sky/skyLabels';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { SkySurvey, SurveySector } from '../../types/blockage.types';
 
@@ -38,7 +38,7 @@ export function SectorList({
   function listNotes(sector: SurveySector): string[] {
     return compact([
       yawHeadingDeg !== undefined &&
-        `From the antenna front: ${formatSector(rotateRange(sector, -yawHeadingDeg))}`,
+        `From the front: ${formatRange(rotateRange(sector, -yawHeadingDeg))}`,
       sector.distanceM !== null && describeMountRaise(sector, sector.distanceM, sky),
     ]);
   }

@@ -13,7 +13,8 @@ interface SkyChartEditorProps {
   target: SkyTarget;
   selectedId: string | undefined;
   onSelect: (sectorId: string | undefined) => void;
-  onOpenSector: (sectorId: string) => void;
+  /** Without an id, opens a new sector. */
+  onOpenSector: (sectorId?: string) => void;
 }
 
 /** The chart with its live forecast. A drag renders only this card, and is stored on release. */
@@ -36,10 +37,10 @@ export function SkyChartEditor({
         onCommit={commitDrag}
       />
       {sky.sectors.length > 0 && (
-        <Row gap="x1" style={styles.toolbar}>
+        <Row style={styles.toolbar}>
           <AppText
-            variant={selectedSector ? 'mono' : 'caption'}
-            isCentered={!selectedSector}
+            variant={selectedSector ? 'monoSmall' : 'caption'}
+
             style={styles.selection}
           >
             {selectedSector ? formatSector(selectedSector) : 'Tap a sector, then drag its handles.'}
@@ -55,6 +56,7 @@ export function SkyChartEditor({
               onPress={() => onOpenSector(selectedSector.id)}
             />
           )}
+          <IconButton label="New sector" icon="plus" color="action" onPress={onOpenSector} />
         </Row>
       )}
     </ForecastCard>
@@ -63,6 +65,7 @@ export function SkyChartEditor({
 
 const useStyles = createStyleHook((palette) => ({
   toolbar: {
+    gap: 0,
     minHeight: TARGET_SIZE.standard,
     marginHorizontal: SPACE.x2,
     paddingLeft: SPACE.x3,

@@ -28,7 +28,7 @@ export function SurveyStart({ target, onTypeSector, onCleared }: SurveyStartProp
         message="The sweep needs the camera. You can type each obstruction instead."
       />
       <Card>
-        <SkyChart sky={sky} maxWidth={290} />
+        <SkyChart sky={sky} maxWidth={330} />
         <AppText isCentered>
           Stand where the antenna will go, and trace the skyline.
           {sky.position && ' The blue area matters most: the satellites in use pass there.'}

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Screen } from '../../components/base/Screen';
+import { DirectionExample } from '../../components/sky/DirectionExample';
 import { SkySummaryCard } from '../../components/sky/SkySummaryCard';
 import { sortNewestFirst } from '../../domain/sky/surveys';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -43,11 +44,14 @@ export function SurveysScreen({ navigation }: ScreenProps<'Surveys'>): ReactElem
       }
     >
       {surveys.length === 0 ? (
-        <EmptyState
-          icon="compass"
-          title="No surveys yet"
-          hint="Survey each spot where the antenna could go, and see what its obstructions cost before you drill. You need no terminal and no internet."
-        />
+        <>
+          <EmptyState
+            icon="compass"
+            title="No surveys yet"
+            hint="Survey each spot where the antenna could go, and see what its obstructions cost before you drill. You need no terminal and no internet."
+          />
+          <DirectionExample />
+        </>
       ) : (
         <FlashList
           data={sortedSurveys}

@@ -1,0 +1,114 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { buildJob } from '../../../test/support/jobFixtures';
+import { createMemoryStoragePorts } from '../../../test/support/memoryStoragePorts';
+import { BOSTON, buildSector, SYDNEY } from '../../../test/support/skyFixtures';
+import { replaceSectors } from '../domain/sky/skySurvey';
+import { registerPorts } from '../services/ports.service';
+import { listSavedSources, loadSourceIntoJob } from './blockageSources';
+import { blockageStore, getBlockageDraft, saveBlockageDraft } from './blockageStore';
+import { jobStore, loadJobRecords } from './jobStore';
+import { readMedia } from './mediaQueueStore';
+import { openRecordSession } from './records/recordSession';
+import { getRecord } from './records/recordStore';
+import { saveRecord } from './records/transaction';
+import { addSectorPhoto, recoverSectorPhoto, saveSectorPhoto } from './sectorPhotos';
+import { addTrueNorthSector, setSkyPosition, updateSky } from './skyEdits';
+import { createSurvey, deleteSurvey } from './surveyStore';
+
+jest.mock('../services/photo.service', () => ({
+  PHOTO_MIME: 'image/jpeg',
+  recoverPickedPhotos: async () => [{ uri: 'file:///cache/picked.jpg' }],
+  compressPhoto: async () => ({ bytes: Uint8Array.of(1, 2, 3) }),
+}));
+
+const JOB = buildJob();
+const TARGET = { installationId: JOB.id };
+const PHOTO_BYTES = Uint8Array.of(1, 2, 3);
+const WALL = buildSector(100, 120, 40);
+
+function setSectors(sectors, target = TARGET) {
+  return updateSky(target, (sky) => replaceSectors(sky, sectors));
+}
+
+async function saveSectors(sectors) {
+  await setSectors(sectors);
+  await saveBlockageDraft(JOB.id);
+}
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  registerPorts(createMemoryStoragePorts());
+  await openRecordSession(JOB.userId);
+  await saveRecord(jobStore, JOB.id, JOB);
+});
+
+test('the first save stores blockedPct and moves the job to commissioning', async () => {
+  await saveSectors([buildSector(350, 20, 30)]);
+  expect(getRecord(blockageStore, JOB.id).blockedPct).toBe(2.7);
+  expect(getRecord(jobStore, JOB.id).state).toBe('commissioning');
+});
+
+test('an edit leaves the saved config as it is', async () => {
+  await saveSectors([WALL]);
+  await setSectors([]);
+  expect(getRecord(blockageStore, JOB.id).sectors).toEqual([WALL]);
+});
+
+test.each([
+  ['changed zones', { elMaxDeg: 50 }, 1],
+  ['unchanged zones', { distanceM: 12 }, 0],
+])('setupRevision after saving %s', async (_name, changes, expected) => {
+  await saveSectors([WALL]);
+  await saveSectors([{ ...WALL, ...changes }]);
+  expect(getRecord(jobStore, JOB.id).setupRevision).toBe(expected);
+});
+
+test('a sector that is added to an unopened job joins its saved sectors', async () => {
+  await saveSectors([WALL]);
+  await openRecordSession(JOB.userId);
+  await addTrueNorthSector(TARGET, buildSector(200, 210, 60));
+  expect(getBlockageDraft(JOB.id).sectors).toMatchObject([WALL, { azStartDeg: 200 }]);
+});
+
+test('the first position turns a saved magnetic config to true north', async () => {
+  await saveSectors([{ ...WALL, isFromCompass: true }]);
+  await setSkyPosition(TARGET, BOSTON);
+  expect(getRecord(blockageStore, JOB.id).northReference).toBe('true');
+});
+
+test('a corrected position waits in the draft', async () => {
+  await setSkyPosition(TARGET, BOSTON);
+  await saveSectors([WALL]);
+  await setSkyPosition(TARGET, SYDNEY);
+  expect(getRecord(blockageStore, JOB.id).position).toEqual(BOSTON);
+  expect(getBlockageDraft(JOB.id).position).toEqual(SYDNEY);
+});
+
+test('the photo of a deleted sector is deleted only once that is saved', async () => {
+  const photoKey = await saveSectorPhoto(PHOTO_BYTES);
+  await saveSectors([{ ...WALL, photoKey }]);
+  await setSectors([]);
+  expect(await readMedia(photoKey)).toEqual(PHOTO_BYTES);
+  await saveBlockageDraft(JOB.id);
+  expect(await readMedia(photoKey)).toBeNull();
+});
+
+test('a job keeps the photos of a loaded survey when that survey is deleted', async () => {
+  const { id: surveyId } = await createSurvey();
+  await setSectors([{ ...WALL, photoKey: await saveSectorPhoto(PHOTO_BYTES) }], { surveyId });
+  const [source] = await listSavedSources(JOB);
+  await loadSourceIntoJob(JOB.id, source);
+  await deleteSurvey(surveyId);
+  expect(await readMedia(getBlockageDraft(JOB.id).sectors[0].photoKey)).toEqual(PHOTO_BYTES);
+});
+
+test('a photo reaches its sector when the app was killed behind the camera', async () => {
+  await setSectors([WALL]);
+  await new Promise((onCameraOpened) => {
+    void addSectorPhoto({ target: TARGET, sectorId: WALL.id }, () => new Promise(onCameraOpened));
+  });
+  await openRecordSession(JOB.userId);
+  await recoverSectorPhoto();
+  await loadJobRecords(JOB.id);
+  expect(await readMedia(getBlockageDraft(JOB.id).sectors[0].photoKey)).toEqual(PHOTO_BYTES);
+});
