@@ -83,3 +83,20 @@ test('deleting the account names unsent work, checks the password and empties th
   });
   await expect(app.signIn(account)).rejects.toThrow('The e-mail or the password is wrong');
 });
+
+test('after a deletion whose reply was lost, the phone can still be erased', async ({
+  app,
+  page,
+}) => {
+  const { password } = await app.launchSignedIn();
+  await page.route('**/deleteAccount', (route) => route.fetch().then(() => route.abort()));
+  await openSettingsRow(page, 'Profile');
+  await openRow(page, 'Delete account');
+  await confirmAccountDeletion(page, password);
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Erase from this phone only').click();
+  await getButton(page, 'Erase').click();
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+});

@@ -1,14 +1,26 @@
 import { retry } from 'es-toolkit';
+import { UserFacingError } from '../domain/errors';
+import { RefusalError } from '../domain/outbox/refusalError';
 import { authenticateUser } from '../services/account.service';
 import { callCloud } from '../services/cloud.service';
 import { getPorts } from '../services/ports.service';
 import { deleteTerminalCredentials } from '../services/terminalCredentials.service';
 import type { Credentials } from '../types/account.types';
-import { refreshRole, signOut } from './accountStore';
+import { signOut } from './accountStore';
 import { assertSessionIsCurrent, getRecordSession, loadRecords } from './records/recordSession';
 import { listRecords, listRecordStores } from './records/recordStore';
 
 const LOST_REPLY_RETRY_COUNT = 1;
+
+/** No reply arrived, so the server may or may not have deleted the account. */
+export class UnconfirmedDeletionError extends UserFacingError {
+  constructor(options: ErrorOptions) {
+    super(
+      'The server did not confirm. Try again with internet. If your password then no longer works, the account is gone.',
+      options,
+    );
+  }
+}
 
 async function listAccountMediaKeys(): Promise<string[]> {
   const stores = listRecordStores().filter(({ kind }) => kind.listMediaKeys);
@@ -38,18 +50,19 @@ export async function eraseAccountFromPhone(): Promise<void> {
   await deleteStoredData();
 }
 
+async function deleteCloudAccount(userId: string): Promise<void> {
+  try {
+    await retry(() => callCloud('deleteAccount', { userId }), LOST_REPLY_RETRY_COUNT);
+  } catch (error) {
+    throw error instanceof RefusalError ? error : new UnconfirmedDeletionError({ cause: error });
+  }
+}
+
 /** The server requires a recent sign-in. The phone is erased only after it has confirmed. */
 export async function deleteAccount(credentials: Credentials): Promise<void> {
   const session = getRecordSession();
-  const { userId } = session;
-  try {
-    await authenticateUser(credentials);
-    await retry(() => callCloud('deleteAccount', { userId }), LOST_REPLY_RETRY_COUNT);
-  } catch (error) {
-    // If the account is in fact gone, this expires the session, and the screen offers the erase.
-    void refreshRole();
-    throw error;
-  }
+  await authenticateUser(credentials);
+  await deleteCloudAccount(session.userId);
   assertSessionIsCurrent(session);
   await eraseAccountFromPhone();
 }

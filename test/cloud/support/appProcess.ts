@@ -1,7 +1,10 @@
-import keyValueStore from '@react-native-async-storage/async-storage/jest/async-storage-mock';
 import { mapValues, noop } from 'es-toolkit';
 import { fetchEmulatorHosts, PROJECT_ID } from '../../emulators/emulatorHosts';
+import { createMemoryRecordBackends } from '../../support/memoryRecordBackends';
 import '../../support/mockNativeModules';
+
+// AsyncStorage outlives a launch.
+const { keyValueStore } = createMemoryRecordBackends();
 
 const requireAppModule = (path) => jest.requireActual(`@boresight/mobile/src/${path}`);
 

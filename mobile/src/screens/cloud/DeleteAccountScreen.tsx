@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/base/Banner';
 import { Button } from '../../components/base/Button';
 import { FormField } from '../../components/base/FormField';
@@ -11,9 +11,13 @@ import { describeUnsentWork } from '../../domain/outbox/unsentWork';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOutboxEntries } from '../../hooks/useOutboxEntries';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { deleteAccount, eraseAccountFromPhone } from '../../store/accountDeletion';
+import {
+  deleteAccount,
+  eraseAccountFromPhone,
+  UnconfirmedDeletionError,
+} from '../../store/accountDeletion';
 import { selectIsSessionExpired, useAccountStore } from '../../store/accountStore';
-import { requestConfirmation, showToast } from '../../store/dialogStore';
+import { requestConfirmation, showErrorDialog, showToast } from '../../store/dialogStore';
 import type { Credentials } from '../../types/account.types';
 import type { ScreenProps } from '../../types/navigation.types';
 
@@ -46,11 +50,17 @@ async function confirmAndErasePhone(): Promise<void> {
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const email = useAccountStore(({ user }) => user?.email);
   const isSessionExpired = useAccountStore(selectIsSessionExpired);
+  const [isUnconfirmed, setIsUnconfirmed] = useState(false);
   const unsentWork = describeUnsentWork(useOutboxEntries());
   const form = useSchemaForm(signInSchema, { email, password: '' });
   const [submitForm, isDeleting] = useAsyncAction(
     form.handleSubmit(confirmAndDeleteAccount),
-    'Could not delete the account',
+    (error) => {
+      if (error instanceof UnconfirmedDeletionError) {
+        setIsUnconfirmed(true);
+      }
+      showErrorDialog('Could not delete the account', error);
+    },
   );
   const [erasePhone] = useAsyncAction(confirmAndErasePhone, 'Could not erase your work');
 
@@ -66,6 +76,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         />
       }
     >
+      {(isSessionExpired || isUnconfirmed) && (
+        <Banner
+          tone="neutral"
+          title="Is the account gone already?"
+          message="If you can no longer sign in to it, you can erase what is left here."
+          action={{ label: 'Erase from this phone only', onPress: erasePhone }}
+        />
+      )}
       {unsentWork.length > 0 && (
         <Banner
           tone="caution"
@@ -104,14 +122,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         autoCorrect={false}
         autoComplete="current-password"
       />
-      {isSessionExpired && (
-        <Banner
-          tone="neutral"
-          title="Is the account gone already?"
-          message="If it was deleted on another phone or by support, erase what is left here."
-          action={{ label: 'Erase from this phone only', onPress: erasePhone }}
-        />
-      )}
     </Screen>
   );
 }

@@ -67,7 +67,7 @@ export function UploadsScreen(): ReactElement {
   return (
     <Screen
       title="Uploads"
-      subtitle={`${unsentEntries.length} unsent · ${formatCount(openLinks.length, 'open link')}`}
+      subtitle={`${unsentEntries.length || 'Nothing'} unsent · ${formatCount(openLinks.length, 'open link')}`}
       isScrollable={false}
       footer={
         unsentEntries.some(({ status }) => status === 'pending') && (

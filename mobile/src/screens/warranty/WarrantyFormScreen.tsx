@@ -46,7 +46,7 @@ function NewWarrantyForm({ installationId }: { installationId: string | null }):
       {draft.secondSerial !== undefined && (
         <ListGroup>
           <SwitchRow
-            label="Register the second antenna too"
+            label="Second antenna too"
             hint={draft.secondSerial}
             isOn={includesSecondSerial}
             onChange={setIncludesSecondSerial}
