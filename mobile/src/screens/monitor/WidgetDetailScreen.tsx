@@ -38,6 +38,15 @@ function NextStepButton({ widgetId, inputs, summary }: NextStepButtonProps): Rea
       />
     );
   }
+  if (widgetId === 'obstructions') {
+    return (
+      <Button
+        label="Survey the sky"
+        variant="secondary"
+        onPress={() => navigation.navigate('Surveys')}
+      />
+    );
+  }
   if (widgetId === 'service' && offlineReason) {
     return (
       <Button

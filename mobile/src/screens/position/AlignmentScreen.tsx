@@ -21,16 +21,26 @@ import { useSaveAndContinue } from '../../hooks/useSaveAndContinue';
 import { useJobBlockage } from '../../hooks/useSky';
 import { saveMeasurement } from '../../store/alignmentStore';
 import { showToast } from '../../store/dialogStore';
+import type { Alignment } from '../../types/alignment.types';
 import type { ScreenProps } from '../../types/navigation.types';
 import { WizardScreen } from '../jobs/WizardScreen';
 import { AlignmentGauges } from './AlignmentGauges';
 import { JobTerminalRow } from './JobTerminalRow';
 import { LevelTargetSheet } from './LevelTargetSheet';
 
+function describeSavedLevel({ level, measuredAt }: Alignment): string | undefined {
+  if (!level || measuredAt === null) {
+    return undefined;
+  }
+  const tilts = level.antennas.map(({ tiltDeg }) => formatDegrees(tiltDeg)).join(' and ');
+  return `Saved ${formatDateTime(measuredAt)}: tilt ${tilts}, from the ${level.source}.`;
+}
+
 export function AlignmentScreen({ route }: ScreenProps<'Alignment'>): ReactElement {
   const { installationId } = route.params;
   const job = useJob(installationId);
-  const { target, measuredAt } = useAlignment(installationId);
+  const alignment = useAlignment(installationId);
+  const { target } = alignment;
   const { draft: blockage } = useJobBlockage(installationId);
   const [isEditingTarget, setIsEditingTarget] = useState(false);
   useFastPolling();
@@ -81,9 +91,7 @@ export function AlignmentScreen({ route }: ScreenProps<'Alignment'>): ReactEleme
         target={target}
         targetHeadingDeg={hasSameNorth ? getMeasuredHeadingDeg(blockage) : null}
       />
-      <ListGroup
-        footnote={measuredAt === null ? undefined : `Reading saved ${formatDateTime(measuredAt)}`}
-      >
+      <ListGroup footnote={describeSavedLevel(alignment)}>
         <ListRow
           label="Target tilt"
           value={`${formatDegrees(target.tiltDeg)} ± ${formatDegrees(target.toleranceDeg)}`}

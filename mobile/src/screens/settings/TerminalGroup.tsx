@@ -4,9 +4,21 @@ import { ListRow } from '../../components/base/ListRow';
 import { getSerialLabel } from '../../domain/readings/terminalLabels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { requestConfirmation } from '../../store/dialogStore';
 import { confirmAndRebootTerminal } from '../../store/terminalCommands';
 import { disconnectTerminal } from '../../store/terminalConnection';
 import { useTerminalStore } from '../../store/terminalStore';
+
+async function confirmAndDisconnect(): Promise<void> {
+  const isConfirmed = await requestConfirmation({
+    title: 'Disconnect this terminal?',
+    message: 'Live readings stop and its password is forgotten. The terminal keeps running.',
+    confirmLabel: 'Disconnect now',
+  });
+  if (isConfirmed) {
+    await disconnectTerminal();
+  }
+}
 
 export function TerminalGroup({ isAdvanced }: { isAdvanced: boolean }): ReactElement {
   const navigation = useAppNavigation();
@@ -14,7 +26,7 @@ export function TerminalGroup({ isAdvanced }: { isAdvanced: boolean }): ReactEle
   const identity = useTerminalStore((state) => state.identity);
   const isConnected = useTerminalStore(({ linkState }) => linkState === 'connected');
   const [reboot] = useAsyncAction(confirmAndRebootTerminal, 'The reboot is not confirmed');
-  const [disconnect] = useAsyncAction(disconnectTerminal, 'Could not forget the terminal');
+  const [disconnect] = useAsyncAction(confirmAndDisconnect, 'Could not forget the terminal');
   const isReadOnly = driver !== null && !driver.rebootTerminal;
   const commandProps = {
     isDisabled: !isConnected,
@@ -45,7 +57,7 @@ export function TerminalGroup({ isAdvanced }: { isAdvanced: boolean }): ReactEle
           icon="x-circle"
           tone="neutral"
           label="Disconnect"
-          hint="Forgets its password"
+
           accessory={null}
           onPress={disconnect}
         />
