@@ -6,7 +6,7 @@ import { getDurationMs } from './timeRange';
 import { findIndexRange } from './timeSeries';
 
 const DENSE_BUCKET_SIZE = 4;
-const MEDIAN_SAMPLE_COUNT = 11;
+const MEDIAN_SAMPLE_COUNT = 9;
 
 export interface Vertex {
   timeMs: number;

@@ -1,7 +1,7 @@
 import type { Extent, ExtentIndex } from '../../types/chart.types';
 import { processInBatches, type IncrementalTask } from '../incrementalTask';
 
-const BLOCK_SIZE = 32;
+const BLOCK_SIZE = 16;
 
 /** Its `min` exceeds its `max` until a value is added. */
 export function createEmptyExtent(): Extent {

@@ -40,7 +40,9 @@ function hasUnpairedQuote(line: string): boolean {
 }
 
 export function hasUnclosedCell(line: string, delimiter: string): boolean {
-  return (line.startsWith('"') || line.includes(`${delimiter}"`)) && hasUnpairedQuote(line);
+  const quoteIndex = line.indexOf('"');
+  const opensCell = quoteIndex === 0 || (quoteIndex > 0 && line[quoteIndex - 1] === delimiter);
+  return opensCell && hasUnpairedQuote(line);
 }
 
 /** Whether `line` continues or closes the quoted cell that `openLines` began, or is a new row. */

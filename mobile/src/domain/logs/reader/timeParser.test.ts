@@ -35,6 +35,14 @@ test('reads any ISO time to the millisecond', () => {
   fc.assert(fc.property(time, (timeMs) => parseTime(new Date(timeMs).toISOString()) === timeMs));
 });
 
+test('a time in the previous row’s minute keeps its own seconds and zone', () => {
+  const parseFileTime = createTimeParser();
+  const texts = ['01.500+01:00', '02.750+01:00', '02.750+02:00'].map(
+    (end) => `2025-03-14T13:05:${end}`,
+  );
+  expect(texts.map(parseFileTime)).toEqual(texts.map(Date.parse));
+});
+
 test.each([
   '2025-02-30T13:05:00Z',
   '2025-03-14T25:05:00Z',

@@ -5,25 +5,25 @@ export const MIN_LOG_TIME_MS = Date.UTC(2000, 0);
 const MAX_LOG_TIME_MS = Date.UTC(2100, 0);
 const MAX_TIME_LENGTH = 60;
 
-/** Captures the date, hours, minutes, seconds, fraction and suffix. */
+/** Captures all before the seconds, then the date, hours, minutes, seconds and suffix. */
 const DATE_TIME_PATTERN =
-  /^(.{6,}?)[T_,\s]+([01]?\d|2[0-3]):?([0-5]\d)(?::?([0-5]\d|60)(?:[.,](\d+))?)?(\s*[^\d:.,\s].*)?$/i;
-const SUFFIX_PATTERN = /^\s*([AP]M)?\s*(?:Z|UTC|GMT)?(?:([-+−])(0?\d|1[0-4])(?::?([0-5]\d))?)?$/i;
+  /^((.{6,}?)[T_,\s]+([01]?\d|2[0-3]):?([0-5]\d):?)((?:[0-5]\d|60)(?:[.,]\d+)?)?(\s*[^\d:.,\s].*)?$/i;
+const SUFFIX_PATTERN = /^\s*([AP]M)?\s*(?:Z|UTC|GMT)?(?:([-+−])(0?\d|1[0-4])(?::?([0-5]\d))?)?$/;
 
 /** Exponent notation counts only with ten digits or more: spreadsheets round it to six. */
 const UNIX_TIME_PATTERN = /^(\d+([.,]\d+)?|\d[.,]\d{9,}e\+?\d+)$/i;
 const GROUPED_DIGITS_PATTERN = /^\d([,.'\s])\d{3}(\1\d{3}){2,3}/;
 
-interface TimeSuffix {
-  meridiem: string | undefined;
-  /** NaN for a suffix that is no known zone. */
-  offsetMs: number;
-}
-
-function parseSuffix(text: string): TimeSuffix {
-  const [match, meridiem, sign = '+', hours = 0, minutes = 0] = SUFFIX_PATTERN.exec(text) ?? [];
-  const offsetMs = (sign === '+' ? 1 : -1) * (Number(hours) * 60 + Number(minutes)) * 60_000;
-  return { meridiem: meridiem?.toUpperCase(), offsetMs: match === undefined ? NaN : offsetMs };
+/** The time since midnight UTC, or NaN for a suffix that is no known zone. */
+function parseClockTimeMs(hours: number, minutes: number, suffix: string): number {
+  const match = SUFFIX_PATTERN.exec(suffix.toUpperCase());
+  if (!match) {
+    return NaN;
+  }
+  const [, meridiem, sign = '+', zoneHours = 0, zoneMinutes = 0] = match;
+  const offsetMinutes = (sign === '+' ? 1 : -1) * (Number(zoneHours) * 60 + Number(zoneMinutes));
+  const hourOfDay = meridiem ? (hours % 12) + (meridiem === 'PM' ? 12 : 0) : hours;
+  return (hourOfDay * 60 + minutes - offsetMinutes) * 60_000;
 }
 
 function parseUnixTime(text: string): number {
@@ -36,24 +36,31 @@ function parseUnixTime(text: string): number {
 /** Returns a parser for the times of one file, which gives epoch milliseconds or NaN. */
 export function createTimeParser(): (cell: string, lineNumber: number) => number {
   const parseDate = createDateParser();
-  // Consecutive rows nearly always share their date and their zone.
-  let date = { text: '', midnightMs: NaN };
-  let suffix = { text: '', ...parseSuffix('') };
+  // Consecutive rows nearly always share their date, and most differ only in their seconds.
+  let lastDate = { text: '', midnightMs: NaN };
+  let lastMinute = { textLength: NaN, prefix: '', suffix: '', startMs: NaN };
 
-  function parseDateTime(match: RegExpExecArray, lineNumber: number): number {
-    const { 1: dateText = '', 2: hours, 3: minutes, 4: seconds = 0, 5: fraction = '' } = match;
-    const suffixText = match[6] ?? '';
-    if (dateText !== date.text) {
-      date = { text: dateText, midnightMs: parseDate(dateText, lineNumber) };
+  function parseWithinLastMinute(text: string): number {
+    const { textLength, prefix, suffix, startMs } = lastMinute;
+    if (text.length !== textLength || !text.startsWith(prefix) || !text.endsWith(suffix)) {
+      return NaN;
     }
-    if (suffixText !== suffix.text) {
-      suffix = { text: suffixText, ...parseSuffix(suffixText) };
+    const seconds = Number(text.slice(prefix.length, textLength - suffix.length));
+    return seconds > 0 && seconds < 60 ? startMs + seconds * 1000 : NaN;
+  }
+
+  function parseDateTime(text: string, lineNumber: number): number {
+    const match = DATE_TIME_PATTERN.exec(text);
+    if (!match) {
+      return NaN;
     }
-    const { meridiem, offsetMs } = suffix;
-    const hour = meridiem ? (Number(hours) % 12) + (meridiem === 'PM' ? 12 : 0) : Number(hours);
-    const secondOfDay = hour * 3600 + Number(minutes) * 60 + Number(seconds);
-    const fractionS = Number(fraction) / 10 ** fraction.length;
-    return date.midnightMs + (secondOfDay + fractionS) * 1000 - offsetMs;
+    const [, prefix = '', dateText = '', hours, minutes, seconds = '', suffix = ''] = match;
+    if (dateText !== lastDate.text) {
+      lastDate = { text: dateText, midnightMs: parseDate(dateText, lineNumber) };
+    }
+    const startMs = lastDate.midnightMs + parseClockTimeMs(Number(hours), Number(minutes), suffix);
+    lastMinute = { textLength: text.length, prefix, suffix, startMs };
+    return startMs + Number(seconds.replace(',', '.')) * 1000;
   }
 
   return (cell, lineNumber) => {
@@ -61,9 +68,8 @@ export function createTimeParser(): (cell: string, lineNumber: number) => number
     if (text.length > MAX_TIME_LENGTH) {
       return NaN;
     }
-    const match = DATE_TIME_PATTERN.exec(text);
-    const timeMs = (match && parseDateTime(match, lineNumber)) ?? NaN;
-    const roundedMs = Math.round(Number.isNaN(timeMs) ? parseUnixTime(text) : timeMs);
-    return roundedMs < MAX_LOG_TIME_MS ? roundedMs : NaN;
+    const timeMs =
+      parseWithinLastMinute(text) || parseUnixTime(text) || parseDateTime(text, lineNumber);
+    return timeMs < MAX_LOG_TIME_MS ? Math.round(timeMs) : NaN;
   };
 }
