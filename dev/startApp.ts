@@ -3,6 +3,7 @@ import { signIn } from '@boresight/mobile/src/store/accountStore';
 import type { AppPorts } from '@boresight/mobile/src/types/ports.types';
 import { prepareZXingModule } from 'barcode-detector';
 import { registerRootComponent } from 'expo';
+import { LogBox } from 'react-native';
 import { DEV_API_PATHS, type DevConfig } from './devApi';
 import { useDeviceStore } from './device/deviceStore';
 import { simulateCamera } from './device/simulatedCamera';
@@ -50,6 +51,8 @@ export function startApp(devConfig: DevConfig): void {
   simulateCamera();
   // expo-camera's barcode reader would otherwise come from a CDN.
   prepareZXingModule({ overrides: { locateFile: () => DEV_API_PATHS.barcodeReader } });
+  // react-native-circular-progress causes this warning in a browser only.
+  LogBox.ignoreLogs(['transform-origin']);
 
   const ports = createBrowserPorts(devConfig);
   window.appBridge = { ports, signIn };
