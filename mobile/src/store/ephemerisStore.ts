@@ -15,7 +15,7 @@ import { requestConfirmation } from './dialogStore';
 import { getEphemerisFiles, readEphemerisFile } from './ephemerisFileStore';
 import { loadJobRecords, stageJobUpdate } from './jobStore';
 import { requireJob, requireJobDriver } from './jobTerminal';
-import { createRecordStore, getRecord } from './records/recordStore';
+import { createRecordStore } from './records/recordStore';
 import { runTransaction } from './records/transaction';
 
 const ephemerisUploadStore = createRecordStore({

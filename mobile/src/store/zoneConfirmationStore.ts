@@ -5,11 +5,7 @@ import {
 } from '../domain/commissioning/configurationChecks';
 import { UserFacingError } from '../domain/errors';
 import { getTerminalZones } from '../domain/sky/zones';
-import {
-  zoneConfirmationSchema,
-  type Verifier,
-  type ZoneConfirmation,
-} from '../types/commissioning.types';
+import { zoneConfirmationSchema, type Verifier } from '../types/commissioning.types';
 import type { Installation } from '../types/job.types';
 import { blockageStore } from './blockageStore';
 import { createCurrentRecordSelectors } from './currentJobRecord';
