@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 type LoadState<Value> =
   | { status: 'loading' }
@@ -19,7 +19,8 @@ export function useLoadedValue<Value>(loadValue: Loader<Value>): LoadState<Value
     const controller = new AbortController();
     function settle(state: LoadState<Value>): void {
       if (!controller.signal.aborted) {
-        setResult({ loader: loadValue, state });
+        // A transition renders in slices, so a large result does not block input.
+        startTransition(() => setResult({ loader: loadValue, state }));
       }
     }
     loadValue(controller.signal).then(

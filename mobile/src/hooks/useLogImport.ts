@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { showErrorDialog, showToast } from '../store/dialogStore';
 import { importLog } from '../store/logImportStore';
 import type { LogInput } from '../types/log.types';
@@ -9,6 +10,8 @@ export function useLogImport(): (inputs: LogInput[], terminalSerial: string | nu
 
   async function importAndOpen(inputs: LogInput[], terminalSerial: string | null): Promise<void> {
     const log = inputs.length > 0 ? await importLog(inputs, terminalSerial) : null;
+    // The list's new row and the next screen render in separate tasks.
+    await delay(0);
     if (log && navigation.isFocused()) {
       navigation.navigate('LogAnalysis', { kind: 'file', id: log.id });
     } else if (log) {

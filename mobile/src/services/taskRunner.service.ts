@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit';
 import type { IncrementalTask } from '../domain/incrementalTask';
 
-const TIME_SLICE_MS = 20;
+const TIME_SLICE_MS = 25;
 
 /** Both methods reject once the runner's signal has aborted. */
 export interface TaskRunner {

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, startTransition, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createTimeChartDrawing } from '../../domain/charts/timeChart';
 import type { TimeChartSpec } from '../../types/chart.types';
@@ -20,7 +20,10 @@ export const TimeChart = memo(function TimeChart({
     [spec, width, height],
   );
   return (
-    <View style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      style={{ height }}
+      onLayout={({ nativeEvent: { layout } }) => startTransition(() => setWidth(layout.width))}
+    >
       {drawing && <DrawingView drawing={drawing} />}
     </View>
   );

@@ -69,14 +69,14 @@ export class RowReader {
 
   private appendRow(timeMs: number, cells: string[], lineNumber: number): void {
     const rowIndex = this.builder.appendRow(timeMs);
-    for (const { cellIndex, parseValue, buffer } of this.columns) {
+    this.columns.forEach(({ cellIndex, parseValue, buffer }) => {
       const value = parseValue(cells[cellIndex] ?? '');
       if (value === null) {
         this.countIssue('unreadableValue', lineNumber, cells[cellIndex]);
       } else {
         buffer.values[rowIndex] = value;
       }
-    }
+    });
   }
 
   /** A blank row, a repeated header and a row of units hold no data, so they are not counted. */
