@@ -92,6 +92,16 @@ test('each widget opens its detail, with a history chart', async ({ page }) => {
   }
 });
 
+test('a widget detail opens the collected readings in Log analysis', async ({ page }) => {
+  await connectTerminal(page);
+  await getWidgets(page, 'SINR:').click();
+
+  await getButton(page, 'Analyse all readings').click();
+
+  await expectScreen(page, 'Log analysis');
+  await expect(page.getByRole('img', { name: /^Chart: SINR/ }).first()).toBeVisible();
+});
+
 test('Antenna detail copies a value of the second antenna of a pair', async ({
   page,
   terminal,

@@ -108,7 +108,7 @@ export function recordLinkError(error: unknown): void {
 }
 
 /** On failure the identity from the time of connection stays. */
-export function refreshIdentity(): void {
+function refreshIdentity(): void {
   const driver = selectLiveDriver(useTerminalStore.getState());
   driver?.getIdentity().then((identity) => {
     const state = useTerminalStore.getState();

@@ -48,7 +48,7 @@ export function createReading(
 }
 
 /** The age is absolute, so setting the clock back cannot keep a reading fresh. */
-export function isReadingStale(reading: Reading, nowMs: number, statsIntervalSec: number): boolean {
+function isReadingStale(reading: Reading, nowMs: number, statsIntervalSec: number): boolean {
   return Math.abs(nowMs - reading.at) >= STALE_INTERVAL_COUNT * statsIntervalSec * 1000;
 }
 

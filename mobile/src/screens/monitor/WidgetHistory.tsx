@@ -1,17 +1,20 @@
 import { useMemo, type ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
+import { Button } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
 import { Section } from '../../components/base/ListGroup';
 import { TimeChart } from '../../components/charts/TimeChart';
 import { formatDuration } from '../../domain/format/dates';
 import { createHistoryChart } from '../../domain/widgets/historyCharts';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSettings } from '../../hooks/useSettings';
 import { useReadingHistoryStore } from '../../store/readingHistoryStore';
 import type { WidgetId } from '../../types/widget.types';
 
 export function WidgetHistory({ widgetId }: { widgetId: WidgetId }): ReactElement {
+  const navigation = useAppNavigation();
   const { statsIntervalSec } = useSettings();
-  const recentPoints = useReadingHistoryStore((state) => state.recentPoints);
+  const { terminal, recentPoints } = useReadingHistoryStore();
   const chart = useMemo(
     () => createHistoryChart(widgetId, recentPoints, statsIntervalSec),
     [widgetId, recentPoints, statsIntervalSec],
@@ -26,6 +29,16 @@ export function WidgetHistory({ widgetId }: { widgetId: WidgetId }): ReactElemen
           <AppText color="textSecondary">
             The chart starts when the terminal reports this value.
           </AppText>
+        )}
+        {chart && terminal && (
+          <Button
+            label="Analyse all readings"
+            variant="plain"
+            icon="activity"
+            onPress={() =>
+              navigation.navigate('LogAnalysis', { kind: 'readings', id: terminal.id })
+            }
+          />
         )}
       </Card>
     </Section>
