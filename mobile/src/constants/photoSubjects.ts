@@ -2,7 +2,7 @@ import type { PhotoSubject } from '../types/report.types';
 
 export const PHOTO_SUBJECTS: Record<PhotoSubject, { label: string; hint: string }> = {
   site: { label: 'Site', hint: 'Stand back to show the whole site.' },
-  antenna: { label: 'Antenna', hint: 'Show the antenna and the space around it.' },
+  antenna: { label: 'Antenna', hint: 'Show the whole antenna.' },
   mount: { label: 'Mount', hint: 'Show the fixings or the ballast.' },
   skyNorth: { label: 'Sky to the north', hint: 'Look north from beside the antenna.' },
   skyEast: { label: 'Sky to the east', hint: 'Look east from beside the antenna.' },

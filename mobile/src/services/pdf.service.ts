@@ -1,3 +1,4 @@
+import { TimeoutError, withTimeout } from 'es-toolkit';
 import { UserFacingError } from '../domain/errors';
 import type { PageLayout } from '../types/ports.types';
 import { getPorts } from './ports.service';
@@ -5,21 +6,17 @@ import { getPorts } from './ports.service';
 export const PDF_MIME = 'application/pdf';
 
 const PRINT_TIMEOUT_MS = 60_000;
+const PRINT_TIMEOUT_MESSAGE =
+  'The phone took too long to build the PDF. Close other apps, then try again.';
 
 /** The phone's printer can hang without an error, so the call has a timeout. */
 export async function printPdf(markup: string, layout: PageLayout): Promise<Uint8Array> {
   const { printer, files } = getPorts();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    const message = 'The phone took too long to build the PDF. Close other apps, then try again.';
-    timer = setTimeout(() => reject(new UserFacingError(message)), PRINT_TIMEOUT_MS);
-  });
   try {
-    return await files.readBytes(
-      await Promise.race([printer.printToFile(markup, layout), timeout]),
-    );
-  } finally {
-    clearTimeout(timer);
+    const uri = await withTimeout(() => printer.printToFile(markup, layout), PRINT_TIMEOUT_MS);
+    return await files.readBytes(uri);
+  } catch (error) {
+    throw error instanceof TimeoutError ? new UserFacingError(PRINT_TIMEOUT_MESSAGE) : error;
   }
 }
 

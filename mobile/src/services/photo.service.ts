@@ -5,7 +5,7 @@ import {
   launchImageLibraryAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import { UserFacingError } from '../domain/errors';
+import { getUserMessage, UserFacingError } from '../domain/errors';
 import { getReducedSize } from '../domain/report/photoSize';
 import { queryPermission } from './permissions.service';
 import { getPorts } from './ports.service';
@@ -13,6 +13,8 @@ import { getPorts } from './ports.service';
 export const PHOTO_MIME = 'image/jpeg';
 
 const JPEG_QUALITY = 0.7;
+const PICK_FAILURE_MESSAGE =
+  'A chosen file is not a photo, or is not downloaded to this phone. Choose again without it.';
 
 export interface PickedPhoto {
   uri: string;
@@ -42,6 +44,9 @@ export async function pickLibraryPhotos(maxCount: number): Promise<PickedPhoto[]
     allowsMultipleSelection: maxCount > 1,
     selectionLimit: maxCount,
     orderedSelection: true,
+  }).catch((error: unknown) => {
+    // The picker rejects the whole selection when it cannot read one item.
+    throw new UserFacingError(getUserMessage(error, PICK_FAILURE_MESSAGE));
   });
   return listPickedPhotos(result);
 }

@@ -33,6 +33,11 @@ test('a photo is stored as a JPEG of quality 0.7', async () => {
   expect(mockImage.saveAsync).toHaveBeenLastCalledWith({ format: 'jpeg', compress: 0.7 });
 });
 
+test('a selection that the picker rejects gets a message with its cause', async () => {
+  launchImageLibraryAsync.mockRejectedValue(new Error('Unsupported file type: text/plain'));
+  await expect(importFromLibrary(JOB.id, null)).rejects.toThrow('A chosen file is not a photo');
+});
+
 test('replacing a photo deletes its previous file', async () => {
   await importFromLibrary(JOB.id, null);
   const [{ id, key: previousKey }] = listPhotos(getReport(JOB.id));

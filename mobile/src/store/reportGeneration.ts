@@ -6,6 +6,7 @@ import { createReportFileName } from '../domain/report/reportFileName';
 import { getReportOutcome } from '../domain/report/reportOutcome';
 import { listPhotos } from '../domain/report/reportPhotos';
 import { reportTextSchema } from '../domain/report/reportText';
+import { createJobFingerprint } from '../domain/report/revisionStatus';
 import { createId } from '../services/crypto.service';
 import { PDF_MIME, printPdf } from '../services/pdf.service';
 import { createTaskQueue } from '../services/taskQueue.service';
@@ -73,6 +74,7 @@ function saveRevision(content: ReportContent, pdfKey: string, sizeBytes: number)
     secondSerial: job.secondSerial,
     outcome: getReportOutcome(job),
     reading: snapshot?.reading ?? null,
+    jobFingerprint: createJobFingerprint(content),
     generatedAt,
   };
   return runTransaction((transaction) => {

@@ -13,7 +13,7 @@ import { stageReportUpdate } from './reportStore';
 import { getSettings } from './settingsStore';
 import { useTerminalStore } from './terminalStore';
 
-export const terminalSnapshotStore = createRecordStore({
+const terminalSnapshotStore = createRecordStore({
   name: 'terminalSnapshot',
   version: 1,
   schema: terminalSnapshotSchema,

@@ -66,6 +66,8 @@ const reportRevisionSchema = z.object({
   outcome: reportOutcomeSchema,
   /** The readings snapshot printed in the PDF. */
   reading: readingSchema.nullable(),
+  /** `createJobFingerprint` of the printed records. */
+  jobFingerprint: z.string(),
   generatedAt: z.number(),
 });
 export type ReportRevision = z.infer<typeof reportRevisionSchema>;

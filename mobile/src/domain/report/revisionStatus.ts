@@ -15,24 +15,29 @@ export function describeSerialMismatch(revision: ReportRevision, job: Installati
     : `Issued for ${issuedSerials}. This job is now for ${jobSerials}.`;
 }
 
+/** Changes with any printed value that is edited outside the report's own screens. */
+export function createJobFingerprint(records: ReportRecords): string {
+  const { job, installer, run, blockage, alignment, ephemerisUpload, zoneConfirmation } = records;
+  return JSON.stringify([
+    [getReportOutcome(job), job.setupRevision, job.antenna?.model, job.mountType, job.cnxType],
+    [installer.name, installer.company],
+    [
+      alignment.target.tiltDeg,
+      alignment.target.toleranceDeg,
+      alignment.measuredAt,
+      alignment.lteVerdict,
+    ],
+    [run?.finishedAt, blockage?.savedAt, ephemerisUpload?.updatedAt, zoneConfirmation?.confirmedAt],
+  ]);
+}
+
 /** Whether the latest PDF still describes the job. New readings alone do not outdate it. */
 export function isLatestRevisionCurrent(records: ReportRecords): boolean {
-  const { job, report, run, blockage, alignment, ephemerisUpload, zoneConfirmation } = records;
-  const revision = report.revisions.at(-1);
-  if (!revision || report.status === 'draft') {
-    return false;
-  }
-  const changeTimesMs = [
-    run?.finishedAt,
-    blockage?.savedAt,
-    alignment.measuredAt,
-    alignment.lteCheckedAt,
-    ephemerisUpload?.updatedAt,
-    zoneConfirmation?.confirmedAt,
-  ];
+  const revision = records.report.revisions.at(-1);
   return (
-    describeSerialMismatch(revision, job) === null &&
-    revision.outcome === getReportOutcome(job) &&
-    changeTimesMs.every((timeMs) => (timeMs ?? 0) <= revision.generatedAt)
+    revision !== undefined &&
+    records.report.status !== 'draft' &&
+    revision.jobFingerprint === createJobFingerprint(records) &&
+    describeSerialMismatch(revision, records.job) === null
   );
 }

@@ -13,7 +13,7 @@ import { generateReport } from '../../store/reportGeneration';
 import { saveReportText } from '../../store/reportStore';
 import { stopServiceTest } from '../../store/serviceTestStore';
 import { refreshTerminalSnapshot } from '../../store/terminalSnapshotStore';
-import { selectLiveReading, useTerminalStore } from '../../store/terminalStore';
+import { pollNow, selectLiveReading, useTerminalStore } from '../../store/terminalStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import { WizardScreen } from '../jobs/WizardScreen';
 import { AutosaveBanner } from './AutosaveBanner';
@@ -41,6 +41,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   const revision = records.report.revisions.at(-1);
   const isCurrent = isLatestRevisionCurrent(records) && autosave.failureMessage === null;
 
+  useEffect(pollNow, []);
   useEffect(() => {
     if (hasLiveReading) {
       // Generating refreshes the snapshot again, and reports a failure then.

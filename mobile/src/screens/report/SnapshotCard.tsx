@@ -18,8 +18,10 @@ export function SnapshotCard({ records }: { records: ReportRecords }): ReactElem
         {blockage && <SkyDisc sky={blockage} size={76} />}
         <Column gap="x1" isFlexible>
           <AppText variant="strong">Readings and sky</AppText>
+          {snapshot && (
+            <AppText variant="monoSmall">SINR {formatDecibels(snapshot.reading.sinrDb)}</AppText>
+          )}
           <AppText variant="monoSmall">
-            {snapshot && `SINR ${formatDecibels(snapshot.reading.sinrDb)} · `}
             {formatPercent(blockage?.blockedPct ?? null)} blocked
           </AppText>
           <AppText variant="caption" color={snapshot ? 'textSecondary' : 'caution'}>
