@@ -9,14 +9,14 @@ export interface Camera {
   scale: number;
 }
 
-export interface RenderedPart {
-  shapes: Shape[];
+interface ProjectedPart {
+  createShapes(): Shape[];
   /** Points that must lie inside the drawing. */
   extent: Point[];
 }
 
 /** A 3D model. Parts are painted in list order, so list them from back to front. */
-export type Part = (camera: Camera) => RenderedPart;
+export type Part = (camera: Camera) => ProjectedPart;
 
 /** An illustration before projection. `renderScene` converts it to a `Drawing` when it is shown. */
 export interface Scene {

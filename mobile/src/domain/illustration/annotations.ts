@@ -13,7 +13,7 @@ export function createMarking(style: ShapeStyle, ...points: ScenePoint[]): Part 
   return ({ projectPoint }) => {
     const extent = points.map(projectPoint);
     const d = `${formatPolyline(extent)}${style.fill ? 'Z' : ''}`;
-    return { extent, shapes: [{ kind: 'path', d, ...style }] };
+    return { extent, createShapes: () => [{ kind: 'path', d, ...style }] };
   };
 }
 
@@ -58,7 +58,9 @@ export function createBeam(
     ];
     return {
       extent,
-      shapes: [{ kind: 'path', d: `${formatPolyline(extent)}Z`, fill: color, fillOpacity: 0.2 }],
+      createShapes: () => [
+        { kind: 'path', d: `${formatPolyline(extent)}Z`, fill: color, fillOpacity: 0.2 },
+      ],
     };
   };
 }
@@ -78,7 +80,7 @@ export function createArrow(
     const d = `${formatPolyline([start, tip])}${formatPolyline([tip, ...barbs])}Z`;
     return {
       extent: [start, tip],
-      shapes: [
+      createShapes: () => [
         { kind: 'path', d, stroke: 'sky', strokeWidth: 4 },
         { kind: 'path', d, fill: color, stroke: color, strokeWidth: 2 },
       ],
@@ -93,7 +95,7 @@ export function createSymbol(shapes: readonly Shape[], anchor: ScenePoint, scale
     const transform = `translate(${formatPoint(center)}) scale(${scale})`;
     return {
       extent: calculateExtent(center, 12 * scale),
-      shapes: shapes.map((shape) => ({ ...shape, transform })),
+      createShapes: () => shapes.map((shape) => ({ ...shape, transform })),
     };
   };
 }
@@ -117,7 +119,7 @@ export function createCallout(
     const style: ShapeStyle = { fill: 'card', stroke: 'textSecondary', strokeWidth: 1 };
     return {
       extent: [],
-      shapes: [
+      createShapes: () => [
         { kind: 'path', d: formatPolyline([anchor, { x, y }]), ...style },
         { kind: 'circle', cx: anchor.x, cy: anchor.y, r: 2.4, ...style },
         { kind: 'rect', x: x - width / 2, y: y - height / 2, width, height, rx: 6, ...style },

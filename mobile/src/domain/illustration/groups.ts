@@ -3,10 +3,10 @@ import { RADIANS_PER_DEGREE } from '../angles';
 
 export function groupParts(...parts: Part[]): Part {
   return (camera) => {
-    const renderedParts = parts.map((part) => part(camera));
+    const projectedParts = parts.map((part) => part(camera));
     return {
-      shapes: renderedParts.flatMap(({ shapes }) => shapes),
-      extent: renderedParts.flatMap(({ extent }) => extent),
+      createShapes: () => projectedParts.flatMap((part) => part.createShapes()),
+      extent: projectedParts.flatMap(({ extent }) => extent),
     };
   };
 }

@@ -72,7 +72,7 @@ function createPrism(
     const outlines = getOutlines();
     const base = outlines.base.map(camera.projectPoint);
     const cap = outlines.cap.map(camera.projectPoint);
-    return { shapes: renderPrism(material, base, cap), extent: [...base, ...cap] };
+    return { createShapes: () => renderPrism(material, base, cap), extent: [...base, ...cap] };
   };
 }
 

@@ -20,7 +20,7 @@ export function createTube(material: ColorRole, diameter: number, ...points: Sce
     const strokeWidth = diameter * scale;
     return {
       extent,
-      shapes: [
+      createShapes: () => [
         { kind: 'path', d, stroke: 'lineArt', strokeWidth: strokeWidth + 1.6 * OUTLINE_WIDTH },
         { kind: 'path', d, stroke: material, strokeWidth },
       ],
@@ -58,7 +58,7 @@ function createRoundedSolid(
       `${formatArc(0.6 * radius, radius, 0)}${apex}Z`;
     return {
       extent: [...calculateExtent(center, radius), ...calculateExtent(base, baseDepth)],
-      shapes: [
+      createShapes: () => [
         { kind: 'path', d: silhouette, fill: material, ...OUTLINE_STYLE },
         { kind: 'path', d: shade, ...SHADE_STYLE },
       ],

@@ -1,4 +1,5 @@
-import type { Drawing, Point } from '../../types/drawing.types';
+import { once } from 'es-toolkit';
+import type { Drawing, Point, Shape } from '../../types/drawing.types';
 import type { Camera, Part, Scene, ScenePoint } from '../../types/illustration.types';
 import { RADIANS_PER_DEGREE } from '../angles';
 import { groupParts } from './groups';
@@ -50,15 +51,23 @@ function fitCamera(part: Part, { width, height, padding }: Frame): Camera {
   };
 }
 
-export function renderScene({ description, parts }: Scene, frame = SCENE_FRAME): Drawing {
+function createSceneShapes(parts: Part[], frame: Frame): Shape[] {
   const { width, height } = frame;
   const content = groupParts(...parts);
-  const { shapes } = content(fitCamera(content, frame));
+  const background: Shape = { kind: 'rect', x: 0, y: 0, width, height, fill: 'sky' };
+  return [background, ...content(fitCamera(content, frame)).createShapes()];
+}
+
+/** The shapes are computed on first access, so a drawing in a constant does not slow start-up. */
+export function renderScene({ description, parts }: Scene, frame = SCENE_FRAME): Drawing {
+  const getShapes = once(() => createSceneShapes(parts, frame));
   return {
-    width,
-    height,
+    width: frame.width,
+    height: frame.height,
     description,
-    shapes: [{ kind: 'rect', x: 0, y: 0, width, height, fill: 'sky' }, ...shapes],
+    get shapes() {
+      return getShapes();
+    },
   };
 }
 
