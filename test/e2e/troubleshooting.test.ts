@@ -1,11 +1,8 @@
+import { getPopup, openEphemerisPage, startCommissioning } from './support/commissionFlow';
 import { expect, test } from './support/fixtures';
 import { expectScreen, getButton, getVisibleText, openDockItem } from './support/jobFlow';
+import { EAST_WALL, getRow } from './support/skyFlow';
 import { connectTerminal, getServiceChip } from './support/terminalFlow';
-
-/** The accessible name of a row continues with its hint. */
-function getRow(page, label) {
-  return page.getByRole('button', { name: new RegExp(`^${label}`) }).first();
-}
 
 function getLiveStatus(page) {
   return page.getByRole('status', { name: 'Terminal now' });
@@ -18,7 +15,7 @@ async function openSupportRow(page, label) {
 
 async function openSymptom(page, title) {
   await openSupportRow(page, 'Troubleshooting');
-  await getRow(page, title).click();
+  await getRow(page, title).first().click();
 }
 
 async function answerQuestion(page, question, answer) {
@@ -26,10 +23,9 @@ async function answerQuestion(page, question, answer) {
   await getButton(page, answer).click();
 }
 
-async function launchConnectedOffline(app, role = 'installer') {
+async function launchOffline(app, role = 'installer') {
   await app.launchSignedIn(role);
   await app.setDevice({ internet: 'offline' });
-  await connectTerminal(app.page);
 }
 
 test('an uncalibrated terminal is diagnosed with no question, and recalibrated', async ({
@@ -38,7 +34,8 @@ test('an uncalibrated terminal is diagnosed with no question, and recalibrated',
   terminal,
 }) => {
   terminal.setControls({ northCalibrated: false });
-  await launchConnectedOffline(app);
+  await launchOffline(app);
+  await connectTerminal(page);
   await openSymptom(page, 'True north is not calibrated');
 
   await expectScreen(page, 'Calibrate true north');
@@ -80,7 +77,8 @@ test('an offline reason opens its branch, where an answer can be changed', async
   terminal,
 }) => {
   terminal.setControls({ serviceFault: 'notActivated' });
-  await launchConnectedOffline(app);
+  await launchOffline(app);
+  await connectTerminal(page);
   await getServiceChip(page).click();
   await getRow(page, 'Troubleshoot').click();
   const question = 'Has the operator confirmed that this terminal is activated?';
@@ -94,12 +92,65 @@ test('an offline reason opens its branch, where an answer can be changed', async
   await expectScreen(page, 'Ask the operator to activate it');
 });
 
+test('a double tap answers one question', async ({ app, page }) => {
+  await launchOffline(app);
+  await openSymptom(page, 'Regular drops');
+
+  await getButton(page, 'No').dblclick();
+
+  await expectScreen(page, 'Do the box’s lights or its Wi-Fi go off at each drop?');
+});
+
+test('a lost ephemeris is uploaded again, and the service returns', async ({
+  app,
+  page,
+  terminal,
+}) => {
+  await launchOffline(app);
+  await openEphemerisPage(page);
+  await startCommissioning(app);
+  await getButton(page, 'Continue to report').waitFor();
+  terminal.setControls({ ephemerisLoaded: false });
+  await getButton(page, 'Back').click();
+  await openSymptom(page, 'No satellite');
+
+  await expectScreen(page, 'Send the ephemeris to the terminal');
+  await expect(getLiveStatus(page)).toContainText('Offline');
+  await getButton(page, 'Upload the ephemeris again').click();
+
+  await expect(getVisibleText(page, 'The terminal accepted ltef.csv.')).toBeVisible();
+  await expect(getLiveStatus(page)).toContainText('Online');
+});
+
+test('a failed zones check opens its branch, which resends and commissions', async ({
+  app,
+  page,
+  terminal,
+}) => {
+  terminal.setControls({ failingCheck: 'zones' });
+  await launchOffline(app);
+  await openEphemerisPage(page, { sectors: [EAST_WALL] });
+  await startCommissioning(app);
+  await getPopup(page, 'Zones check failed').getByRole('button', { name: 'Troubleshoot' }).click();
+
+  await expectScreen(page, 'Get the zones confirmed');
+  await getButton(page, 'Send the zones again').click();
+  await expect(page.getByRole('alert')).toContainText('holds different zones');
+  terminal.setControls({ failingCheck: 'none' });
+  await getButton(page, 'Send the zones again').click();
+  await expect(getVisibleText(page, 'The terminal confirmed 1 zone')).toBeVisible();
+
+  await getRow(page, 'Commission again').click();
+  await expect(getButton(page, 'Continue to report')).toBeVisible();
+});
+
 test('the advanced role reboots the terminal and is told when it is back', async ({
   app,
   page,
   terminal,
 }) => {
-  await launchConnectedOffline(app, 'advanced');
+  await launchOffline(app, 'advanced');
+  await connectTerminal(page);
   await openSupportRow(page, 'Recovery actions');
 
   await getRow(page, 'Reboot the terminal').click();

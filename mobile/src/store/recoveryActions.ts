@@ -12,9 +12,9 @@ import { requestConfirmation } from './dialogStore';
 import { getEphemerisFiles, readEphemerisFile } from './ephemerisFileStore';
 import { confirmEphemerisFile, uploadEphemeris } from './ephemerisStore';
 import { requireJobDriver } from './jobTerminal';
-import { confirmAndRebootTerminal } from './terminalCommands';
+import { confirmAndRebootTerminal, requireLiveDriver } from './terminalCommands';
 import { reconnectTerminal } from './terminalConnection';
-import { selectLiveDriver, useTerminalStore } from './terminalStore';
+import { useTerminalStore } from './terminalStore';
 import { pollReading, pollUntil } from './terminalWaits';
 import { getZoneConfirmation, sendZones } from './zoneConfirmationStore';
 
@@ -35,11 +35,7 @@ export function requireSupportJob(job: Installation | undefined): Installation {
 
 /** With a `job`, the connected terminal must be that job's. */
 function requireDriver(job: Installation | undefined): TerminalDriver {
-  const driver = job ? requireJobDriver(job) : selectLiveDriver(useTerminalStore.getState());
-  if (!driver) {
-    throw new UserFacingError('No terminal is connected. Reconnect, then try again.');
-  }
-  return driver;
+  return job ? requireJobDriver(job) : requireLiveDriver();
 }
 
 const restoreConnection: RecoveryHandler = async () => {
@@ -121,7 +117,9 @@ const repeatCommissioning: RecoveryHandler = async (supportJob) => {
 };
 
 const rebootAndWait: RecoveryHandler = async (job) => {
-  requireDriver(job);
+  if (!requireDriver(job).rebootTerminal) {
+    throw new UserFacingError(UNSUPPORTED_MESSAGE);
+  }
   const previousBootId = (await pollReading())?.bootId;
   if (!(await confirmAndRebootTerminal())) {
     return {};

@@ -76,6 +76,7 @@ export interface Question {
   text: string;
   hint?: string;
   findingId?: FindingId;
+  scene?: Scene;
 }
 
 export interface Decision {

@@ -3,20 +3,20 @@ import type { ReactElement } from 'react';
 import type { AnsweredQuestion, Question } from '../../types/troubleshooting.types';
 import { AppText } from '../base/AppText';
 import { Button } from '../base/Button';
-import { Card } from '../base/Card';
 import { Row } from '../base/Layout';
 import { ListGroup } from '../base/ListGroup';
 import { ListRow } from '../base/ListRow';
 import { IconList } from './IconList';
+import { SceneCard } from './SceneCard';
 
 export function QuestionCard({ question }: { question: Question }): ReactElement {
   return (
-    <Card edgeTone="action">
+    <SceneCard scene={question.scene}>
       <AppText role="heading" aria-live="polite" variant="title">
         {question.text}
       </AppText>
       {question.hint !== undefined && <AppText color="textSecondary">{question.hint}</AppText>}
-    </Card>
+    </SceneCard>
   );
 }
 

@@ -24,6 +24,7 @@ test.each([
   ['my antenna is too hot', 'Antenna is hot'],
   ['can’t connect', 'Wi-Fi but no terminal'],
   ['internet keeps dropping', 'Regular drops'],
+  ['cable wet', 'Repair the cable'],
   ['vpn', 'Pause the VPN'],
   ['snow', 'Uncover the antenna'],
 ])('"%s" ranks "%s" in the first three results', (query, expectedTitle) => {

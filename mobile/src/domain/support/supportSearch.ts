@@ -5,7 +5,7 @@ import { SYMPTOMS } from '../../constants/troubleshooting/symptoms';
 import type { GuideId } from '../../types/guide.types';
 import type { SymptomId } from '../../types/troubleshooting.types';
 import { listKeys } from '../objectKeys';
-import { listRemedies } from './troubleshootingTree';
+import { isDecision, listRemedies, listTreeNodes } from './troubleshootingTree';
 
 const MAX_RESULT_COUNT = 15;
 const MIN_FUZZY_TERM_LENGTH = 5;
@@ -46,6 +46,8 @@ interface SearchDocument {
   target: SearchTarget;
   title: string;
   keywords?: string;
+  /** The questions that lead directly to a remedy. */
+  questions?: string;
   passages: string[];
 }
 
@@ -81,18 +83,20 @@ function listDocuments(): SearchDocument[] {
       passages: [summary, ...stepPassages, ...suitability, ...tools, ...makerFigures],
     };
   });
-  const remedies = listRemedies().map(({ title, cause, steps }): SearchDocument => ({
-    target: { kind: 'remedy' },
-    title,
-    passages: [cause, ...steps],
-  }));
+  const decisions = listTreeNodes().filter(isDecision);
+  const remedies = listRemedies().map((remedy): SearchDocument => {
+    const { title, cause, steps } = remedy;
+    const parents = decisions.filter(({ yes, no }) => yes === remedy || no === remedy);
+    const questions = parents.map(({ question }) => question.text).join(' ');
+    return { target: { kind: 'remedy' }, title, questions, passages: [cause, ...steps] };
+  });
   return [...symptoms, ...guides, ...remedies];
 }
 
 const getSearchIndex = once(() => {
   const index = new MiniSearch<SearchDocument>({
     idField: 'title',
-    fields: ['title', 'keywords', 'passages'],
+    fields: ['title', 'keywords', 'questions', 'passages'],
     storeFields: ['target', 'title', 'passages'],
     tokenize: tokenizeText,
     processTerm: (term) => (STOP_WORDS.has(term) ? null : (SYNONYMS.get(term) ?? term)),

@@ -1,5 +1,6 @@
+import { delay, noop } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { IconButton } from '../../components/base/Button';
 import { Screen } from '../../components/base/Screen';
 import { SkeletonCards } from '../../components/base/SkeletonCards';
@@ -7,11 +8,14 @@ import { AnswerButtons, AnswerHistory, QuestionCard } from '../../components/sup
 import { SYMPTOMS } from '../../constants/troubleshooting/symptoms';
 import { deriveFindings } from '../../domain/support/findings';
 import { getSymptomId, isDecision, traverseTree } from '../../domain/support/troubleshootingTree';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { readObservations } from '../../store/supportObservations';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { Findings } from '../../types/troubleshooting.types';
 import { LiveStatusRow } from './LiveStatusRow';
 import { RemedyDetails, RemedyMainAction } from './RemedyDetails';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export function TroubleshootingScreen({ route }: ScreenProps<'Troubleshooting'>): ReactElement {
   const { jobId } = route.params;
@@ -31,6 +35,12 @@ export function TroubleshootingScreen({ route }: ScreenProps<'Troubleshooting'>)
     setUserAnswers(answers);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
+
+  // The next buttons appear at the same position, so the footer ignores a second tap.
+  const [submitAnswer, isFooterLocked] = useAsyncAction(async (isYes: boolean) => {
+    updateAnswers([...userAnswers, isYes]);
+    await delay(DOUBLE_TAP_INTERVAL_MS);
+  }, noop);
 
   function restartDiagnosis(): void {
     setFindings(null);
@@ -55,11 +65,13 @@ export function TroubleshootingScreen({ route }: ScreenProps<'Troubleshooting'>)
       }
       toolbar={<LiveStatusRow />}
       footer={
-        isDecision(node) ? (
-          <AnswerButtons onAnswer={(isYes) => updateAnswers([...userAnswers, isYes])} />
-        ) : (
-          <RemedyMainAction remedy={node} jobId={jobId} />
-        )
+        <View style={isFooterLocked && styles.locked}>
+          {isDecision(node) ? (
+            <AnswerButtons onAnswer={submitAnswer} />
+          ) : (
+            <RemedyMainAction remedy={node} jobId={jobId} />
+          )}
+        </View>
       }
     >
       {isDecision(node) ? (
@@ -74,3 +86,7 @@ export function TroubleshootingScreen({ route }: ScreenProps<'Troubleshooting'>)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  locked: { pointerEvents: 'none' },
+});
