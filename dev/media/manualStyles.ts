@@ -12,7 +12,7 @@ export const MANUAL_STYLES = `
   .block { display: flex; align-items: flex-start; gap: 12pt; padding: 6.5pt 0; break-inside: avoid; }
   .block + .block { border-top: 0.5pt solid var(--divider); }
   .block > div { flex: 1; }
-  .block > figure { width: 46%; }
+  .block > figure { width: 43%; }
   .block div > * + * { margin-top: 3pt; }
   .block div > .overline:not(:first-child) { margin-top: 9pt; }
   .reference { color: var(--action); font-weight: 700; white-space: nowrap; }

@@ -1,6 +1,6 @@
 import type { AntennaType } from '@boresight/shared/equipment';
 import type { Drawing } from './drawing.types';
-import type { Scene } from './illustration.types';
+import type { Part, Scene } from './illustration.types';
 import type { ConnectionBoxType, MountType } from './job.types';
 import type { IconName } from './theme.types';
 
@@ -59,6 +59,7 @@ export type VideoId = 'prepare' | 'position' | 'commission';
 export interface VideoGuide {
   title: string;
   summary: string;
+  thumbnail: Part;
   /** By shot name, in playing order. */
   captions: Record<string, string>;
 }

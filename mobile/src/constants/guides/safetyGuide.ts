@@ -22,7 +22,7 @@ export const SAFETY_GUIDE: Guide = {
     {
       title: 'Radio exposure',
       text: 'A powered terminal can transmit at any time, and its beam moves across the sky. Unplug it before anyone comes within the maker’s safe distance. Where the beam could reach a balcony or walkway, add a sector and prohibit transmission.',
-      warning: 'A zone protects nobody until the terminal has confirmed it.',
+      warning: 'A zone that is only saved on the phone protects nobody.',
       scene: SAFETY_SCENES.radioExposure,
     },
     {

@@ -5,6 +5,7 @@ import { RemedyScreen } from '../../screens/support/RemedyScreen';
 import { SupportScreen } from '../../screens/support/SupportScreen';
 import { SymptomsScreen } from '../../screens/support/SymptomsScreen';
 import { TroubleshootingScreen } from '../../screens/support/TroubleshootingScreen';
+import { VideoGuideScreen } from '../../screens/support/VideoGuideScreen';
 import type { RouteGroup } from '../../types/navigation.types';
 import type { SupportParams } from '../../types/routes/support.types';
 
@@ -13,6 +14,7 @@ export const supportRoutes: RouteGroup<SupportParams> = {
     Support: SupportScreen,
     GuideGroup: GuideGroupScreen,
     Guide: GuideScreen,
+    VideoGuide: VideoGuideScreen,
     Symptoms: SymptomsScreen,
     Troubleshooting: TroubleshootingScreen,
     Remedy: RemedyScreen,

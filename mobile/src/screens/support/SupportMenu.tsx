@@ -5,8 +5,13 @@ import { GUIDE_GROUPS, GUIDES } from '../../constants/guides/guides';
 import { UNKNOWN_VALUE } from '../../domain/format/units';
 import { listKeys } from '../../domain/objectKeys';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getAppVersion } from '../../services/appVersion.service';
+import { loadManualUri } from '../../services/guideAssets.service';
 import { ActionRow } from './ActionRows';
+import { VideoGuideList } from './VideoGuideList';
+
+const MANUAL = { title: 'Installer’s manual', fileName: 'Boresight-manual.pdf' };
 
 function ProblemGroup(): ReactElement {
   const navigation = useAppNavigation();
@@ -31,6 +36,10 @@ function ProblemGroup(): ReactElement {
 
 function GuidesGroup(): ReactElement {
   const navigation = useAppNavigation();
+  const [openManual] = useAsyncAction(
+    async () => navigation.navigate('PdfViewer', { ...MANUAL, uri: await loadManualUri() }),
+    'Could not open the manual',
+  );
   return (
     <ListGroup title="Guides">
       <ListRow
@@ -57,6 +66,12 @@ function GuidesGroup(): ReactElement {
           />
         );
       })}
+      <ListRow
+        label={MANUAL.title}
+        hint="Every guide in one PDF"
+        icon="file-text"
+        onPress={openManual}
+      />
     </ListGroup>
   );
 }
@@ -77,6 +92,7 @@ export function SupportMenu(): ReactElement {
     <>
       <ProblemGroup />
       <GuidesGroup />
+      <VideoGuideList />
       <VersionGroup />
     </>
   );

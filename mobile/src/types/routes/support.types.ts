@@ -1,5 +1,5 @@
 import type { CheckId } from '../commissioning.types';
-import type { GuideGroupId, GuideId } from '../guide.types';
+import type { GuideGroupId, GuideId, VideoId } from '../guide.types';
 import type { OfflineReason } from '../reading.types';
 import type { SymptomId } from '../troubleshooting.types';
 
@@ -11,6 +11,7 @@ export type SupportParams = {
   Support: undefined;
   GuideGroup: { groupId: GuideGroupId };
   Guide: { guideId: GuideId };
+  VideoGuide: { videoId: VideoId };
   Symptoms: undefined;
   /** `jobId` defaults to the installation of the connected terminal. */
   Troubleshooting: TroubleshootingEntry & { jobId?: string };
