@@ -64,7 +64,7 @@ test('what the terminal does not report is never printed as the terminal’s', a
   );
   expect(text).toContain('Zones (2) Confirmed by the installer Keyboard');
   expect(text).toContain('Loaded Confirmed by the installer Keyboard');
-  expect(text).toContain('Service not observed');
+  expect(text).toContain('Service not reported');
   expect(text).not.toMatch(/Online|Offline/);
 });
 

@@ -33,6 +33,7 @@ export interface ServiceTestSummary {
   durationMs: number;
   offlineMs: number;
   unobservedMs: number;
+  isServiceStateReported: boolean;
   /** Of the observed time only. */
   onlinePct: number | null;
   medianSinrDb: number | null;

@@ -32,7 +32,9 @@ function describeVerifiers(checks: readonly CheckResult[]): string {
     return 'The terminal confirmed each of them.';
   }
   const labels = installerChecks.map(({ id }) => CHECK_LABELS[id]).join(', ');
-  return `The terminal confirmed ${terminalChecks.length}. ${VERIFIER_LABELS.installer}: ${labels}.`;
+  const terminalSentence =
+    terminalChecks.length > 0 ? `The terminal confirmed ${terminalChecks.length}. ` : '';
+  return `${terminalSentence}${VERIFIER_LABELS.installer}: ${labels}.`;
 }
 
 /** The evidence for the outcome, or the cause of a failed visit. */

@@ -23,12 +23,13 @@ export function createTimeOnlineFigure({
   onlinePct,
   durationMs,
   unobservedMs,
+  isServiceStateReported,
 }: ServiceTestSummary): KeyFigure {
   const observedTime = formatMinutesAndSeconds(durationMs - unobservedMs);
   return {
     label: 'Time online',
     value: formatPercent(onlinePct),
-    note: onlinePct === null ? 'Service not observed' : `of ${observedTime} observed`,
+    note: isServiceStateReported ? `of ${observedTime} observed` : 'Service not reported',
   };
 }
 

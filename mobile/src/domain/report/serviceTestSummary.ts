@@ -66,6 +66,7 @@ export function summarizeServiceTest(test: ServiceTest): ServiceTestSummary {
     durationMs: test.recordedUntil - test.startedAt,
     offlineMs,
     unobservedMs: sumDuration('unobserved'),
+    isServiceStateReported: test.samples.some(({ online }) => online !== null),
     // Rounded down, so that 100.0 means that no outage was seen.
     onlinePct: observedMs > 0 ? Math.floor((1000 * onlineMs) / observedMs) / 10 : null,
     medianSinrDb: quantile(sinrValuesDb, 0.5) ?? null,

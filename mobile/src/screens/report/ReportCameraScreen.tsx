@@ -80,7 +80,7 @@ export function ReportCameraScreen({
             icon="camera"
             isFlexible
             isBusy={isSaving}
-            isDisabled={cameraState !== 'ready'}
+            isDisabled={permission.state !== 'granted' || cameraState !== 'ready'}
             onPress={takePhoto}
           />
         </Row>
