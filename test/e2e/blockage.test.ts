@@ -38,6 +38,17 @@ function isDrawnAsBlocked(page, azimuthDeg, elevationDeg) {
   );
 }
 
+async function commissionJob(app, sectors) {
+  const { page } = app;
+  await app.launchSignedIn();
+  await connectTerminal(page);
+  await prepareJob(page);
+  await completeBlockage(page, { sectors });
+  await openWizardPage(page, 'Ephemeris');
+  await startCommissioning(app);
+  await getButton(page, 'Continue to report').waitFor();
+}
+
 test('check 6: a saved sector across north is drawn wrapped, with blockedPct above 0', async ({
   app,
   page,
@@ -137,13 +148,7 @@ test('changing confirmed zones returns the job to commissioning after a question
   app,
   page,
 }) => {
-  await app.launchSignedIn();
-  await connectTerminal(page);
-  await prepareJob(page);
-  await completeBlockage(page);
-  await openWizardPage(page, 'Ephemeris');
-  await startCommissioning(app);
-  await getButton(page, 'Continue to report').waitFor();
+  await commissionJob(app, []);
   await openWizardPage(page, 'Blockage settings');
   await expect(getVisibleText(page, 'Confirmed by the terminal')).toBeVisible();
 
@@ -153,4 +158,22 @@ test('changing confirmed zones returns the job to commissioning after a question
 
   await expect(getVisibleText(page, 'UT12345678 · Commissioning')).toBeVisible();
   await expect(getVisibleText(page, 'Not on the terminal')).toBeVisible();
+});
+
+test('Load Data reads the zones and the heading from the terminal', async ({
+  app,
+  page,
+  terminal,
+}) => {
+  terminal.setControls({ yawDeg: 77 });
+  await commissionJob(app, [WRAPPED_SECTOR]);
+  await getButton(page, 'Back').click();
+  await prepareJob(page);
+
+  await getRow(page, 'Load Data').click();
+  await getRow(page, 'Connected terminal').click();
+
+  await expect(getField(page, 'Heading')).toHaveValue('77');
+  await getButton(page, 'Continue').click();
+  await expect(getSkyChart(page)).toHaveAccessibleName(/350°–20°, up to 30°/);
 });

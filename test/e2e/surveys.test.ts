@@ -10,6 +10,11 @@ import {
   typeSector,
 } from './support/skyFlow';
 
+async function selectEastWall(page) {
+  const { width } = await getSkyChart(page).boundingBox();
+  await getSkyChart(page).click({ position: { x: width * 0.75, y: width / 2 } });
+}
+
 test.beforeEach(async ({ app, page }) => {
   await app.launchSignedIn();
   await getRow(page, 'Sky surveys').click();
@@ -40,9 +45,7 @@ test('the better of two spots is carried into a job through Load Data', async ({
 test('the forecast follows a drag before its release, and the drag can be undone', async ({
   page,
 }) => {
-  const chart = getSkyChart(page);
-  const { width } = await chart.boundingBox();
-  await chart.click({ position: { x: width * 0.75, y: width / 2 } });
+  await selectEastWall(page);
   await expect(getVisibleText(page, 'Poor spot')).toBeVisible();
 
   const moveHandle = await grabHandle(page, 'Sector top');
@@ -52,7 +55,7 @@ test('the forecast follows a drag before its release, and the drag can be undone
   await expect(getRow(page, /East.*No loss/)).toBeVisible();
 
   await getButton(page, 'Undo drag').click();
-  await expect(chart).toHaveAccessibleName(/45°–135°, up to 65°/);
+  await expect(getSkyChart(page)).toHaveAccessibleName(/45°–135°, up to 65°/);
 });
 
 test('the distance and the photo of a sector outlive a restart', async ({ app, page }) => {
@@ -71,4 +74,12 @@ test('the distance and the photo of a sector outlive a restart', async ({ app, p
     'naturalWidth',
     400,
   );
+});
+
+test('dragging an edge past the other edge leaves a narrow sector', async ({ page }) => {
+  await selectEastWall(page);
+  const moveHandle = await grabHandle(page, 'Sector start');
+  await moveHandle(-30, 220, 12);
+  await page.mouse.up();
+  await expect(getRow(page, '134°–135°, up to 65°')).toBeVisible();
 });

@@ -1,21 +1,14 @@
 import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { isSkyUnsurveyed } from '../domain/sky/skySurvey';
+import { blockageStore } from '../store/blockageStore';
 import { jobStore } from '../store/jobStore';
 import { locateSkyByPhone, setSkyPosition } from '../store/skyEdits';
 import { selectLiveReading, useTerminalStore } from '../store/terminalStore';
-import type { SkySurvey } from '../types/blockage.types';
 import type { SkyTarget } from '../types/routes/sky.types';
 import { usePermission } from './usePermission';
 import { useRecord } from './useRecords';
 import { useSky } from './useSky';
-
-/** A job can be opened at the depot first, so its position follows the phone until it is surveyed. */
-function isLookupDue(sky: SkySurvey, isOnSite: boolean): boolean {
-  return isSkyUnsurveyed(sky)
-    ? sky.position?.source !== 'keyboard'
-    : isOnSite && sky.position === null;
-}
 
 /**
  * Fills in the target's position from the connected terminal, or from the phone when location is
@@ -26,9 +19,13 @@ function isLookupDue(sky: SkySurvey, isOnSite: boolean): boolean {
  */
 export function usePositionLookup(target: SkyTarget, { isOnSite = true } = {}): boolean {
   const sky = useSky(target);
-  const job = useRecord(jobStore, 'installationId' in target ? target.installationId : '');
+  const installationId = 'installationId' in target ? target.installationId : '';
+  const job = useRecord(jobStore, installationId);
+  const config = useRecord(blockageStore, installationId);
+  // A job can be opened at the depot first, so the position is renewed until the survey begins.
+  const isProvisional = !config && isSkyUnsurveyed(sky) && sky.position?.source !== 'keyboard';
   const isAllowed = usePermission('location').state === 'granted';
-  const [isDue, setIsDue] = useState(() => isLookupDue(sky, isOnSite));
+  const [isDue, setIsDue] = useState(isProvisional || (isOnSite && sky.position === null));
   const terminalPosition = useTerminalStore((state) => {
     const isOwnTerminal = job !== undefined && state.identity?.serial === job.terminalSerial;
     const isNeeded = isDue || (isOwnTerminal && sky.position === null);

@@ -33,11 +33,13 @@ export function ComparisonCard({ survey, isBest, onPress }: ComparisonCardProps)
         <Pill {...verdict} />
       </Row>
       <Divider />
-      {forecast &&
-        listForecastFigures(forecast).map((figure) => (
-          <FigureView key={figure.label} {...figure} />
-        ))}
-      {blockedPct !== null && <FigureView value={formatPercent(blockedPct)} label="sky blocked" />}
+      {listForecastFigures(forecast).map((figure) => (
+        <FigureView key={figure.label} {...figure} />
+      ))}
+      <FigureView
+        value={blockedPct === null ? null : formatPercent(blockedPct)}
+        label="sky blocked"
+      />
     </Card>
   );
 }
@@ -45,6 +47,7 @@ export function ComparisonCard({ survey, isBest, onPress }: ComparisonCardProps)
 const useStyles = createStyleHook((palette) => ({
   card: { flexGrow: 1, gap: SPACE.x2, padding: SPACE.x3, borderWidth: 2 },
   best: { borderColor: palette.action },
-  title: { justifyContent: 'space-between' },
+  // The title takes the spare height, which aligns the figures of neighbouring cards.
+  title: { flexGrow: 1, justifyContent: 'space-between' },
   verdict: { justifyContent: 'center' },
 }));

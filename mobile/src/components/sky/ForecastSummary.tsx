@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPercent } from '../../domain/format/units';
+import { formatPercent, UNKNOWN_VALUE } from '../../domain/format/units';
 import type { Forecast } from '../../domain/sky/forecast';
 import { formatMinutes, formatTimeShare } from '../../domain/sky/skyLabels';
 import type { SkyAssessment } from '../../domain/sky/verdict';
@@ -9,24 +9,24 @@ import { AppText } from '../base/AppText';
 import { Column, Row } from '../base/Layout';
 import { Pill } from '../base/Pill';
 
-export interface Figure {
-  value: string;
+interface Figure {
+  value: string | null;
   label: string;
 }
 
-export function listForecastFigures(forecast: Forecast): Figure[] {
+export function listForecastFigures(forecast: Forecast | null): Figure[] {
   return [
-    { value: formatTimeShare(forecast.timeBlockedPct), label: 'time blocked' },
-    { value: formatMinutes(forecast.blockedMinutesPerDay), label: 'lost a day' },
-    { value: String(forecast.interruptionsPerDay), label: 'drops a day' },
+    { value: forecast && formatTimeShare(forecast.timeBlockedPct), label: 'time blocked' },
+    { value: forecast && formatMinutes(forecast.blockedMinutesPerDay), label: 'lost a day' },
+    { value: forecast && String(forecast.interruptionsPerDay), label: 'drops a day' },
   ];
 }
 
 export function FigureView({ value, label }: Figure): ReactElement {
   return (
-    <View accessible role="group" aria-label={`${value} ${label}`}>
+    <View accessible role="group" aria-label={`${value ?? UNKNOWN_VALUE} ${label}`}>
       <AppText variant="reading" style={styles.value}>
-        {value}
+        {value ?? '–'}
       </AppText>
       <AppText variant="caption" color="textSecondary">
         {label}

@@ -46,15 +46,15 @@ export function SectorRow({
           {formatSector(sector)}
         </AppText>
         {cost && cost.share > 0 && <View style={[styles.bar, { width: `${cost.share * 100}%` }]} />}
-        {notes.map((note) => (
-          <AppText key={note} variant="caption">
-            {note}
-          </AppText>
-        ))}
+        {(photoUri !== null || notes.length > 0) && (
+          <Row gap="x2">
+            {photoUri !== null && (
+              <Image aria-label="Sector photo" source={{ uri: photoUri }} style={styles.photo} />
+            )}
+            <AppText variant="caption">{notes.join('\n')}</AppText>
+          </Row>
+        )}
       </Column>
-      {photoUri !== null && (
-        <Image aria-label="Sector photo" source={{ uri: photoUri }} style={styles.photo} />
-      )}
     </>
   );
   return onPress ? (

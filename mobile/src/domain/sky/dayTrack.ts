@@ -20,7 +20,7 @@ export interface DayTrack {
 
 const cachedTracks = new Map<number, DayTrack>();
 
-export function computeDayTrack(latitudeDeg: number): DayTrack {
+function computeDayTrack(latitudeDeg: number): DayTrack {
   const observer = createObserver(latitudeDeg);
   const azimuths = new Uint16Array(TRACK_SAMPLE_COUNT);
   const elevations = new Uint16Array(TRACK_SAMPLE_COUNT);

@@ -18,6 +18,13 @@ export interface Forecast {
   sectorMinutesPerDay: number[];
 }
 
+const OPEN_SKY_FORECAST: Forecast = {
+  timeBlockedPct: 0,
+  blockedMinutesPerDay: 0,
+  interruptionsPerDay: 0,
+  sectorMinutesPerDay: [],
+};
+
 /** By azimuth unit: the top of the tallest sector in elevation units, and that sector's index. */
 interface SkyMask {
   tops: Uint16Array;
@@ -40,7 +47,7 @@ function convertToMinutes(sampleCount: number): number {
   return (sampleCount * TRACK_STEP_S) / 60;
 }
 
-export function scoreTrack(track: DayTrack, sectors: readonly Sector[]): Forecast {
+function scoreTrack(track: DayTrack, sectors: readonly Sector[]): Forecast {
   const { azimuths, elevations } = track;
   const { tops, sectorIndexes } = createSkyMask(sectors);
   const countsBySector = sectors.map(() => 0);
@@ -71,10 +78,13 @@ export function forecastService(latitudeDeg: number, sectors: readonly Sector[])
   return scoreTrack(getDayTrack(latitudeDeg), sectors);
 }
 
-/** Null until the position is known. */
+/** Null while sectors lack a position. An open sky costs nothing at any latitude. */
 export function forecastSky(sky: {
   position: GeoPosition | null;
   sectors: readonly Sector[];
 }): Forecast | null {
+  if (sky.sectors.length === 0) {
+    return OPEN_SKY_FORECAST;
+  }
   return sky.position && forecastService(sky.position.latitudeDeg, sky.sectors);
 }

@@ -3,7 +3,6 @@ import type { Sector } from '@boresight/shared/sector';
 import type { AzimuthRange, NorthReference } from '../../types/blockage.types';
 import type { Drawing, Shape } from '../../types/drawing.types';
 import { formatDegrees } from '../format/units';
-import { getRangeCenterDeg } from './azimuthRanges';
 import {
   drawElevationRing,
   drawSatelliteRegion,
@@ -15,6 +14,7 @@ import {
 } from './chartLayers';
 import { drawCenteredLabel, drawGrid, drawHeadingArrow, drawScales } from './chartScales';
 import { getSatelliteRegion } from './satelliteRegion';
+import { drawSectorNumbers } from './sectorNumbers';
 import { formatSector, NORTH_LABELS } from './skyLabels';
 import { createSkyProjection, type SkyProjection } from './skyProjection';
 import { DEFAULT_MIN_ELEVATION_DEG } from './skySurvey';
@@ -47,7 +47,6 @@ export const SKY_CHART_WIDTH = 340;
 const CHART_HEIGHT = 362;
 const CHART_CENTER = { x: SKY_CHART_WIDTH / 2, y: SKY_CHART_WIDTH / 2 };
 const CHART_HORIZON_RADIUS = 139;
-const NUMBER_ELEVATION_DEG = 9;
 
 export const NORTH_UP_PROJECTION = createSkyProjection(CHART_CENTER, CHART_HORIZON_RADIUS);
 
@@ -64,16 +63,6 @@ function drawSky(projection: SkyProjection, sky: ChartSky, grid: Shape[]): Shape
     ...drawSectors(projection, sky.sectors),
     ...(region ? drawServiceLoss(projection, sky.sectors, region) : []),
   ];
-}
-
-function drawSectorNumbers(projection: SkyProjection, sectors: readonly Sector[]): Shape[] {
-  return sectors.flatMap((sector, index): Shape[] => {
-    const point = projection.getPoint(getRangeCenterDeg(sector), NUMBER_ELEVATION_DEG);
-    return [
-      { kind: 'circle', cx: point.x, cy: point.y, r: 10, fill: 'card', stroke: 'neutral' },
-      drawCenteredLabel(point, String(index + 1), { fontWeight: '700' }),
-    ];
-  });
 }
 
 function describeSky(sky: ChartSky, frameLabel: string, upAzimuthDeg: number): string {

@@ -24,7 +24,7 @@ export const DEFAULT_MIN_ELEVATION_DEG = 10;
 export const MAX_SECTOR_COUNT = 360;
 
 /** Few enough to edit by hand. `minSavingPct` keeps sensor noise from splitting one wall. */
-const SWEEP_FIT = { maxCount: 12, minSavingPct: 0.05 };
+const SWEEP_FIT = { maxCount: 12, minSavingPct: 0.15 };
 
 export const UNSURVEYED_SKY: SkySurvey = {
   sectors: [],

@@ -27,26 +27,22 @@ export function listLatestSiteSurveys(surveys: readonly Survey[]): Survey[] {
 }
 
 /**
- * Best first: by time blocked when every spot has a forecast, then by blocked area. Unchecked sky
- * counts as blocked, so a spot cannot win by not having been looked at. A tie has no best spot.
+ * Best first: by time blocked, then by blocked area. Unchecked sky counts as blocked, so a spot
+ * cannot win through an incomplete sweep. No spot is best in a tie, or while one lacks a forecast.
  */
 export function rankSurveys(surveys: readonly Survey[]): { survey: Survey; isBest: boolean }[] {
-  const hasForecasts = surveys.every((survey) => survey.position !== null);
   const scores = surveys.map((survey) => {
     const uncheckedSectors = survey.uncheckedRanges.map((range) => ({ ...range, elMaxDeg: 90 }));
     const sectors = [...survey.sectors, ...uncheckedSectors];
-    const forecast = hasForecasts ? forecastSky({ position: survey.position, sectors }) : null;
     return {
       survey,
-      timePct: forecast?.timeBlockedPct ?? 0,
+      timePct: forecastSky({ position: survey.position, sectors })?.timeBlockedPct ?? Infinity,
       areaPct: calculateBlockedPct(sectors, survey.minElevationDeg),
     };
   });
   const ranking = sortBy(scores, ['timePct', 'areaPct']);
   const [first, second] = ranking;
-  const hasBest =
-    hasForecasts &&
-    second !== undefined &&
-    (first?.timePct !== second.timePct || first.areaPct !== second.areaPct);
+  const isTie = first?.timePct === second?.timePct && first?.areaPct === second?.areaPct;
+  const hasBest = scores.length > 1 && !isTie && scores.every(({ timePct }) => timePct < Infinity);
   return ranking.map(({ survey }, index) => ({ survey, isBest: hasBest && index === 0 }));
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { xor } from 'es-toolkit';
+import { clamp, xor } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/base/AppText';
@@ -46,7 +46,7 @@ function Comparison({ surveys, onOpen }: ComparisonProps): ReactElement {
       ) : (
         <Banner tone="neutral" message={explainMissingBest(surveys)} />
       )}
-      <Grid columnCount={isWide ? 4 : 2}>
+      <Grid columnCount={isWide ? clamp(surveys.length, 2, 4) : 2}>
         {ranking.map((entry) => (
           <ComparisonCard
             key={entry.survey.id}
