@@ -39,7 +39,10 @@ test('equal spots have no best', () => {
 
 test('no spot is best while one lacks a forecast', () => {
   expect(
-    findBestName([buildSurvey('unlocated', { position: null }), NORTH_WALL_SURVEY]),
+    findBestName([
+      buildSurvey('unlocated', { position: null, sectors: [buildSector(0, 10, 20)] }),
+      NORTH_WALL_SURVEY,
+    ]),
   ).toBeUndefined();
 });
 

@@ -31,3 +31,7 @@ test('the note warns of a larger error only beyond 70° of latitude', () => {
   expect(getForecastNote(70)).not.toContain('latitude');
   expect(getForecastNote(-71)).toContain('Beyond 70° of latitude');
 });
+
+test('a clear sky is a good spot without a position', () => {
+  expect(assessSky(buildBlockageConfig()).verdict.label).toBe('Good spot');
+});
