@@ -10,6 +10,8 @@ import { classifyContinuation, hasUnclosedCell } from './rowSplitter';
 
 const MAX_PREAMBLE_LENGTH = 64 * 1024;
 const MAX_LEADING_BAD_ROWS = 10_000;
+/** Bounds the time spent on blank lines, which count as no row. */
+const MAX_MEAN_LINES_PER_ROW = 3;
 
 /** Parses a log from consecutive pieces of its text. It throws as soon as the file must be refused. */
 export class LogParser {
@@ -114,5 +116,6 @@ export class LogParser {
       throw createNoDataError(issues);
     }
     assertRowCount(this.rowCount + countSkippedRows(issues));
+    assertRowCount(this.lineNumber / MAX_MEAN_LINES_PER_ROW);
   }
 }

@@ -7,6 +7,8 @@ import { createValueParser } from './valueParser';
 
 const MAX_EXAMPLE_LENGTH = 32;
 const BLANK_ROW_PATTERN = /^[\s,;|"`\-\0\x1a]*$/;
+/** A time or a measurement, which no header holds. */
+const DATA_PATTERN = /\d[:.]\d|\d{5}/;
 const TIME_OF_DAY_PATTERN = /^\s*\d\d?:/;
 
 interface BoundColumn {
@@ -84,7 +86,7 @@ export class RowReader {
     if (BLANK_ROW_PATTERN.test(line)) {
       return;
     }
-    const header = parseHeader(line) ?? this.applyUnitsRow(line);
+    const header = !DATA_PATTERN.test(line) && (parseHeader(line) ?? this.applyUnitsRow(line));
     if (header) {
       this.header = header;
       this.columns = this.bindColumns();

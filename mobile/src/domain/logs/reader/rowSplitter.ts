@@ -17,9 +17,18 @@ function removeJsonCell(line: string): string {
   return line.slice(0, startIndex - quoteLength) + line.slice(endIndex + quoteLength);
 }
 
+function removeEnclosingQuotes(cell: string): string {
+  return cell.length > 1 && cell.startsWith('"') && cell.endsWith('"') ? cell.slice(1, -1) : cell;
+}
+
 export function splitCells(line: string, delimiter: string): string[] {
   if (!line.includes('"')) {
     return line.split(delimiter);
+  }
+  // Papa Parse is slow to start on each line, and is needed only for quotes that protect something.
+  const plainCells = line.split(delimiter).map(removeEnclosingQuotes);
+  if (!plainCells.join('').includes('"')) {
+    return plainCells;
   }
   const unpaddedLine = line.replaceAll(`${delimiter} "`, `${delimiter}"`);
   const [cells = []] = Papa.parse<string[]>(unpaddedLine, { delimiter, newline: '\n' }).data;
