@@ -39,7 +39,7 @@ export interface Remedy {
 }
 
 /** The questions that readings and records can answer. */
-export type FindingId =
+type FindingId =
   | 'phoneOnWifi'
   | 'onTerminalWifi'
   | 'terminalResponds'

@@ -37,7 +37,7 @@ const SYNONYMS = new Map([
   ['boat', 'vessel'],
 ]);
 
-export type SearchTarget =
+type SearchTarget =
   | { kind: 'guide'; guideId: GuideId }
   | { kind: 'symptom'; symptomId: SymptomId }
   | { kind: 'remedy' };

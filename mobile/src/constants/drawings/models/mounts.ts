@@ -30,7 +30,7 @@ export function createBallastFrame(antenna: Part | undefined, ballastLift: numbe
 }
 
 /** A bolt head that faces the viewer. */
-export const BOLT_HEAD = createPlate('casing', [0, 0, 0], [3.6, 1.5, 3.6], 1.8);
+const BOLT_HEAD = createPlate('casing', [0, 0, 0], [3.6, 1.5, 3.6], 1.8);
 
 /** Two clamps that hold a mast at x = 18 to a pole at x = 0. */
 export const POLE_CLAMPS = groupParts(
