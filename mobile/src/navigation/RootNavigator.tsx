@@ -8,6 +8,7 @@ import type { RouteName, RouteParams } from '../types/navigation.types';
 import { isDockRoute } from './Dock';
 import type { AnyRouteGroup } from './routeGroups';
 import { ScreenLayout } from './ScreenLayout';
+import { createWizardRouter } from './wizardRouter';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -29,6 +30,7 @@ export function RootNavigator({ groups }: { groups: readonly AnyRouteGroup[] }):
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
+        UNSTABLE_router={createWizardRouter}
         screenOptions={({ route }) => ({
           headerShown: false,
           animation: isMotionReduced || isSiblingRoute(route.name) ? 'none' : 'default',

@@ -8,13 +8,13 @@ import { TextField } from '../../components/base/TextField';
 import { JobCard } from '../../components/jobs/JobCard';
 import { getJobTitle, searchJobs } from '../../domain/jobs/jobQueries';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useJobLauncher } from '../../hooks/useJobLauncher';
 import { useRecordList } from '../../hooks/useRecords';
 import { requestConfirmation, showToast } from '../../store/dialogStore';
 import { deleteJob } from '../../store/jobDeletion';
-import { createJob, jobStore } from '../../store/jobStore';
+import { jobStore } from '../../store/jobStore';
 import { SPACE } from '../../theme';
 import type { Installation } from '../../types/job.types';
-import type { ScreenProps } from '../../types/navigation.types';
 
 async function confirmAndDeleteJob(job: Installation): Promise<void> {
   const isConfirmed = await requestConfirmation({
@@ -29,21 +29,14 @@ async function confirmAndDeleteJob(job: Installation): Promise<void> {
   }
 }
 
-export function InstallationsScreen({ navigation }: ScreenProps<'Installations'>): ReactElement {
+export function InstallationsScreen(): ReactElement {
   const jobs = useRecordList(jobStore);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matchingJobs = useMemo(() => searchJobs(jobs, deferredQuery), [jobs, deferredQuery]);
   const hasJobs = jobs.length > 0;
 
-  function openJob(job: Installation): void {
-    navigation.navigate(job.currentPage, { installationId: job.id });
-  }
-
-  const [startJob, isStarting] = useAsyncAction(
-    async () => openJob(await createJob()),
-    'Could not start an installation',
-  );
+  const { openJob, startJob, isStarting } = useJobLauncher();
   const [removeJob] = useAsyncAction(confirmAndDeleteJob, 'Could not delete the installation');
 
   return (

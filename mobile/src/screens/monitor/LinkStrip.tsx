@@ -28,7 +28,7 @@ export function LinkStrip(): ReactElement | null {
   return (
     <Touchable
       aria-live="polite"
-      onPress={() => navigation.navigate('Connect')}
+      onPress={() => navigation.navigate('Connect', undefined, { pop: true })}
       style={[styles.strip, { backgroundColor: palette[`${tone}Tint`] }]}
     >
       <Icon name={icon} color={tone} size={18} />
