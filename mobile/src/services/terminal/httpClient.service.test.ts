@@ -59,3 +59,48 @@ test('does not answer a Digest challenge with the password', async () => {
   });
   expect(fetch).toHaveBeenCalledTimes(1);
 });
+
+describe('with a password', () => {
+  const createChallenge = () =>
+    new Response('', { status: 401, headers: { 'WWW-Authenticate': 'Basic realm="terminal"' } });
+  const respondAsTerminal = async (_url, { headers }) =>
+    headers.Authorization ? new Response('{}') : createChallenge();
+  let fetch;
+  let client;
+
+  function requestAfter(delayMs) {
+    jest.setSystemTime(Date.now() + delayMs);
+    return client.requestJson('/', z.object({})).catch((error) => error.code);
+  }
+
+  const countSentPasswords = () =>
+    fetch.mock.calls.filter(([, { headers }]) => headers.Authorization).length;
+
+  beforeEach(async () => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    fetch = jest.fn(respondAsTerminal);
+    client = createHttpClient({ address: '127.0.0.1', fetch, password: 'secret' });
+    await requestAfter(0);
+    fetch.mockClear();
+  });
+
+  test('a device that responds after a gap gets no password without a challenge', async () => {
+    fetch.mockImplementation(async () => new Response('{}'));
+    await requestAfter(60_000);
+    expect(countSentPasswords()).toBe(0);
+  });
+
+  test('retries do not repeat a rejected password', async () => {
+    fetch.mockImplementation(async () => createChallenge());
+    await requestAfter(60_000);
+    expect(await requestAfter(4000)).toBe('passwordRejected');
+    expect(countSentPasswords()).toBe(1);
+  });
+
+  test('a password that another device rejected still opens the terminal', async () => {
+    fetch.mockImplementation(async () => createChallenge());
+    await requestAfter(60_000);
+    fetch.mockImplementation(respondAsTerminal);
+    expect(await requestAfter(60_000)).toEqual({});
+  });
+});

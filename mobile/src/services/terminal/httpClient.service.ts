@@ -9,6 +9,12 @@ import { TerminalError } from './terminalError';
 const DEFAULT_TIMEOUT_MS = 3000;
 const DEFAULT_USERNAME = 'admin';
 
+/**
+ * After a longer gap between responses the phone may be on another Wi-Fi, where another device has
+ * the same address. It exceeds the poller's longest retry, so a rejected password is not repeated.
+ */
+const CHALLENGE_TTL_MS = 8000;
+
 export interface HttpClientOptions {
   address: string;
   fetch: TerminalFetch;
@@ -66,7 +72,9 @@ function toStatusError({ status, json }: ReceivedResponse): TerminalError {
 export function createHttpClient(options: HttpClientOptions): TerminalHttpClient {
   const { address, fetch, password, username } = options;
   const baseUrl = `http://${parseTerminalAddress(address)}`;
-  let authorization: string | null = null;
+  const authorization = `Basic ${Base64.encode(`${username || DEFAULT_USERNAME}:${password}`)}`;
+  let authState: 'unchallenged' | 'challenged' | 'rejected' = 'unchallenged';
+  let lastResponseAt = 0;
 
   async function fetchResponse(path: string, request: TerminalRequest): Promise<ReceivedResponse> {
     try {
@@ -89,7 +97,7 @@ export function createHttpClient(options: HttpClientOptions): TerminalHttpClient
     const headers = {
       Accept: 'application/json',
       ...(body && { 'Content-Type': 'application/json' }),
-      ...(authorization && { Authorization: authorization }),
+      ...(authState === 'challenged' && { Authorization: authorization }),
     };
     const controller = new AbortController();
     // The timer rejects by itself, because a native fetch can ignore the abort signal.
@@ -110,18 +118,23 @@ export function createHttpClient(options: HttpClientOptions): TerminalHttpClient
   }
 
   async function sendAuthorized(path: string, callOptions: CallOptions): Promise<ReceivedResponse> {
-    const hasSentPassword = authorization !== null;
+    if (Math.abs(Date.now() - lastResponseAt) > CHALLENGE_TTL_MS) {
+      authState = 'unchallenged';
+    }
+    const hasSentPassword = authState === 'challenged';
     const response = await sendRequest(path, callOptions);
+    lastResponseAt = Date.now();
     if (!response.hasBasicChallenge) {
       return response;
     }
-    if (hasSentPassword) {
+    if (hasSentPassword || authState === 'rejected') {
+      authState = 'rejected';
       throw new TerminalError('passwordRejected');
     }
     if (!password) {
       throw new TerminalError('passwordRequired');
     }
-    authorization = `Basic ${Base64.encode(`${username || DEFAULT_USERNAME}:${password}`)}`;
+    authState = 'challenged';
     return sendAuthorized(path, callOptions);
   }
 
