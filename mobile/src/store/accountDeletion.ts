@@ -9,6 +9,7 @@ import type { Credentials } from '../types/account.types';
 import { signOut } from './accountStore';
 import { assertSessionIsCurrent, getRecordSession, loadRecords } from './records/recordSession';
 import { listRecords, listRecordStores } from './records/recordStore';
+import { closeConnection } from './terminalConnection';
 
 const LOST_REPLY_RETRY_COUNT = 1;
 
@@ -34,20 +35,21 @@ async function listAccountMediaKeys(): Promise<string[]> {
 export async function eraseAccountFromPhone(): Promise<void> {
   const { userId, service } = getRecordSession();
   const { files, mediaStore } = getPorts();
-  const mediaKeys = await listAccountMediaKeys();
 
-  async function deleteStoredData(): Promise<void> {
+  async function deleteStoredData(mediaKeys: string[]): Promise<void> {
     await Promise.all(mediaKeys.map((key) => mediaStore.delete(key)));
     await service.deleteAllRecords();
   }
 
   // Sign-out comes after the data, so that the user can repeat an interrupted erase.
+  await closeConnection();
   await files.clearCache([]);
   await deleteTerminalCredentials(userId);
-  await deleteStoredData();
+  await deleteStoredData(await listAccountMediaKeys());
+  // Work in flight, such as a photo import, may have written again in the meantime.
+  const remainingMediaKeys = await listAccountMediaKeys();
   await signOut();
-  // Background work, such as the poller, may have written again before the sign-out.
-  await deleteStoredData();
+  await deleteStoredData(remainingMediaKeys);
 }
 
 async function deleteCloudAccount(userId: string): Promise<void> {

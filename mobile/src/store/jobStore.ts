@@ -1,4 +1,5 @@
 import { WIZARD_PAGES } from '../constants/wizard';
+import { UserFacingError } from '../domain/errors';
 import { createDraftJob } from '../domain/jobs/draftJob';
 import { findLatestJob } from '../domain/jobs/jobQueries';
 import { applyJobEvent, isJobCommissioned, type JobEvent } from '../domain/jobs/jobStateMachine';
@@ -11,6 +12,12 @@ import { runTransaction, type Transaction } from './records/transaction';
 
 /** `state` and `setupRevision` change only through events. */
 export type JobChanges = Partial<Omit<Installation, 'id' | 'userId' | 'state' | 'setupRevision'>>;
+
+export class JobDeletedError extends UserFacingError {
+  constructor() {
+    super('This job was deleted. Choose another in Installations.');
+  }
+}
 
 export const jobStore = createRecordStore({
   name: 'installation',
@@ -51,7 +58,7 @@ export function stageJobUpdate(
 ): Installation {
   const job = transaction.getRecord(jobStore, installationId);
   if (!job) {
-    throw new Error(`No job has installationId ${installationId}`);
+    throw new JobDeletedError();
   }
   const editSequence = (findLatestJob(listRecords(jobStore))?.editSequence ?? 0) + 1;
   const editedJob = { ...job, ...changes, editSequence, updatedAt: Date.now() };

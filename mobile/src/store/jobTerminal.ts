@@ -1,16 +1,15 @@
 import { findSerialMismatch } from '../domain/commissioning/equipmentChecks';
-import { UserFacingError } from '../domain/errors';
 import { TerminalError } from '../services/terminal/terminalError';
 import type { Installation } from '../types/job.types';
 import type { TerminalDriver } from '../types/terminal.types';
-import { jobStore } from './jobStore';
+import { JobDeletedError, jobStore } from './jobStore';
 import { getRecord } from './records/recordStore';
 import { selectLiveDriver, useTerminalStore } from './terminalStore';
 
 export function requireJob(installationId: string): Installation {
   const job = getRecord(jobStore, installationId);
   if (!job) {
-    throw new UserFacingError('This job was deleted. Choose another in Installations.');
+    throw new JobDeletedError();
   }
   return job;
 }

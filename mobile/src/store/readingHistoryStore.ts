@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { asyncNoop, noop } from 'es-toolkit';
 import { create } from 'zustand';
 import {
   appendRecentPoint,
@@ -11,6 +11,7 @@ import { createTaskQueue } from '../services/taskQueue.service';
 import type { HistoryPoint } from '../types/history.types';
 import type { TerminalRecord } from '../types/link.types';
 import type { Reading } from '../types/reading.types';
+import { assertSessionIsCurrent, getRecordSession } from './records/recordSession';
 import { getRecord } from './records/recordStore';
 import { getSettings } from './settingsStore';
 import { saveTerminalRecord, terminalRecordStore } from './terminalRecordStore';
@@ -48,17 +49,22 @@ export function openReadingHistory(terminal: TerminalRecord): Promise<void> {
   });
 }
 
-export function closeReadingHistory(): void {
+/** Closes at once. Resolves when a write that was in flight has ended. */
+export function closeReadingHistory(): Promise<void> {
   useReadingHistoryStore.setState(useReadingHistoryStore.getInitialState());
+  return enqueueTask(asyncNoop);
 }
 
+/** Counts the point even if the history closes meanwhile: only counted files are ever deleted. */
 async function savePoint(terminal: TerminalRecord, point: HistoryPoint): Promise<void> {
-  const record = getRecord(terminalRecordStore, terminal.id) ?? terminal;
-  await appendHistoryPoint(record, point);
-  if (isHistoryOpen(terminal)) {
-    const savedPointCount = record.savedPointCount + 1;
-    await saveTerminalRecord({ ...record, lastSeen: point.at, savedPointCount });
-  }
+  const session = getRecordSession();
+  const getLatestRecord = (): TerminalRecord =>
+    getRecord(terminalRecordStore, terminal.id) ?? terminal;
+  await appendHistoryPoint(getLatestRecord(), point);
+  assertSessionIsCurrent(session);
+  const record = getLatestRecord();
+  const savedPointCount = record.savedPointCount + 1;
+  await saveTerminalRecord({ ...record, lastSeen: point.at, savedPointCount });
 }
 
 export async function recordReading(reading: Reading): Promise<void> {

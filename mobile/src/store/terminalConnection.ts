@@ -103,15 +103,16 @@ export async function reconnectTerminal(): Promise<void> {
   await connectTerminal(lastTerminal ? await buildSavedRequest(lastTerminal) : defaultRequest);
 }
 
-function closeConnection(): void {
+/** Stops polling at once. Resolves when nothing more is written for the terminal. */
+export function closeConnection(): Promise<void> {
   stopSearch();
   stopMonitoring();
-  closeReadingHistory();
+  return closeReadingHistory();
 }
 
 /** Also forgets the password, and ends automatic reconnection. The history is kept. */
 export async function disconnectTerminal(): Promise<void> {
-  closeConnection();
+  await closeConnection();
   await deleteTerminalCredentials(getRecordSession().userId);
   await updateSettings({ lastTerminalId: null });
 }
@@ -162,6 +163,6 @@ export function startTerminalSession(): Unsubscribe {
   return () => {
     unsubscribeFromForeground();
     unsubscribeFromRetryTriggers();
-    closeConnection();
+    void closeConnection();
   };
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { UserFacingError } from '../../domain/errors';
 import { getRecordBackends } from '../../services/records/recordBackends';
 import { openRecordsService, type RecordsService } from '../../services/records/records.service';
 import { createTaskQueue, type EnqueueTask } from '../../services/taskQueue.service';
@@ -13,13 +14,15 @@ interface RecordSession {
   loadedJobIds: Set<string>;
 }
 
+const SIGNED_OUT_MESSAGE = 'You signed out before this finished. Sign in, then try again.';
+
 let currentSession: RecordSession | null = null;
 
 export const useUnreadableRecordStore = create<Record<string, UnreadableRecord>>(() => ({}));
 
 export function getRecordSession(): RecordSession {
   if (!currentSession) {
-    throw new Error('No record session is open: openRecordSession(userId) has not completed');
+    throw new UserFacingError(SIGNED_OUT_MESSAGE);
   }
   return currentSession;
 }
@@ -27,7 +30,7 @@ export function getRecordSession(): RecordSession {
 /** Guards every step after an await, so one account's data never reaches another's stores. */
 export function assertSessionIsCurrent(session: RecordSession): void {
   if (session !== currentSession) {
-    throw new Error(`The record session of userId ${session.userId} is closed`);
+    throw new UserFacingError(SIGNED_OUT_MESSAGE);
   }
 }
 
