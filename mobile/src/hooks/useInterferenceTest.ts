@@ -21,7 +21,7 @@ export function useInterferenceTest(reading: Reading | null): InterferenceTest {
     await driver?.startInterferenceTest?.();
     setStartedAt(Date.now());
   }, 'Could not start the test');
-  const isWithinTimeout = useClockValue((nowMs) => nowMs - startedAt < TEST_TIMEOUT_MS);
+  const isWithinTimeout = useClockValue((nowMs) => Math.abs(nowMs - startedAt) < TEST_TIMEOUT_MS);
 
   if (!reading || !driver?.startInterferenceTest) {
     return { startTest: null, isTesting: false };

@@ -17,10 +17,15 @@ export const CONNECTED_LINK: Link = {
   expectedOutage: null,
 };
 
+/** Absolute, so setting the clock back cannot prolong an outage. */
+function getOutageAgeMs({ requestedAt }: ExpectedOutage, nowMs: number): number {
+  return Math.abs(nowMs - requestedAt);
+}
+
 export function applyPollFailure(link: Link, nowMs: number): Link {
   const { linkState, expectedOutage: outage } = link;
   const failureCount = link.failureCount + 1;
-  if (outage && nowMs - outage.requestedAt < OUTAGE_TIMEOUTS_MS[outage.linkState]) {
+  if (outage && getOutageAgeMs(outage, nowMs) < OUTAGE_TIMEOUTS_MS[outage.linkState]) {
     return { linkState: outage.linkState, failureCount, expectedOutage: outage };
   }
   const isLost = failureCount >= LOSS_FAILURE_COUNT;
@@ -31,7 +36,7 @@ export function applyPollSuccess(link: Link, bootId: string | null, nowMs: numbe
   const { linkState, expectedOutage: outage } = link;
   const isOutagePending =
     outage !== null &&
-    nowMs - outage.requestedAt < OUTAGE_START_TIMEOUT_MS &&
+    getOutageAgeMs(outage, nowMs) < OUTAGE_START_TIMEOUT_MS &&
     bootId === outage.bootId &&
     (linkState === 'connected' || linkState === 'rebooting');
   return isOutagePending ? { linkState, failureCount: 0, expectedOutage: outage } : CONNECTED_LINK;

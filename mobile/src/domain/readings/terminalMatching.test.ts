@@ -1,4 +1,4 @@
-import { isOtherTerminal, isSameTerminal } from './terminalMatching';
+import { findTerminalJob, isOtherTerminal, isSameTerminal } from './terminalMatching';
 
 test.each([
   ['the same serial on another SSID', ['A', 'Two'], ['A', 'One'], true, false],
@@ -28,3 +28,15 @@ test.each([
     expect(isSameTerminal(record, { ...record, ...changes })).toBe(expected);
   },
 );
+
+test.each([
+  ['commissioning', 'latest'],
+  ['reported', undefined],
+])('with the latest job %s, a terminal with no serial belongs to job %s', (state, expectedId) => {
+  const jobs = [
+    { id: 'older', state: 'failed', editSequence: 1 },
+    { id: 'latest', state, editSequence: 2 },
+  ];
+
+  expect(findTerminalJob(jobs, null)?.id).toBe(expectedId);
+});

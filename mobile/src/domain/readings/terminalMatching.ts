@@ -1,6 +1,6 @@
 import type { Installation } from '../../types/job.types';
 import type { TerminalRecord } from '../../types/link.types';
-import { findJobInProgress, findLatestJob } from '../jobs/jobQueries';
+import { findLatestJob } from '../jobs/jobQueries';
 
 const MAX_VISIT_GAP_MS = 15 * 60_000;
 
@@ -36,14 +36,19 @@ export function isOtherTerminal(
   );
 }
 
-/** A terminal that reports no serial is taken to belong to the job in progress. */
+/**
+ * A terminal that reports no serial is taken to belong to the latest job until that is reported. An
+ * older unfinished job is for another site.
+ */
 export function findTerminalJob(
   jobs: readonly Installation[],
   serial: string | null,
 ): Installation | undefined {
-  return serial === null
-    ? findJobInProgress(jobs)
-    : findLatestJob(jobs, (job) => job.terminalSerial === serial);
+  if (serial !== null) {
+    return findLatestJob(jobs, (job) => job.terminalSerial === serial);
+  }
+  const latestJob = findLatestJob(jobs);
+  return latestJob?.state === 'reported' ? undefined : latestJob;
 }
 
 /**
