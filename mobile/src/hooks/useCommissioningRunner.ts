@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { getUserMessage } from '../domain/errors';
+import { listMissingPreparation } from '../domain/jobs/jobRequirements';
 import { startCommissioningRunner } from '../store/commissioningRunner';
 import type { CommissioningRun } from '../types/commissioning.types';
 import type { Installation } from '../types/job.types';
@@ -15,7 +16,8 @@ export function useCommissioningRunner(
   onFinished: (run: CommissioningRun) => void,
 ): string | null {
   const [saveProblem, setSaveProblem] = useState<string | null>(null);
-  const isActive = useIsFocused() && job.state === 'commissioning';
+  const isReady = listMissingPreparation(job).length === 0;
+  const isActive = useIsFocused() && isReady && job.state === 'commissioning';
   useScreenAwake(isActive);
 
   const handleProgress = useEffectEvent((run: CommissioningRun) => {

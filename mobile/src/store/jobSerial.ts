@@ -1,6 +1,7 @@
 import { haveSerialsChanged, type JobSerials } from '../domain/jobs/serials';
 import type { Installation } from '../types/job.types';
 import type { ValueSource } from '../types/reading.types';
+import { stageTerminalMeasurementRemoval } from './alignmentStore';
 import { confirmSetupChange, stageJobUpdate } from './jobStore';
 import { runTransaction } from './records/transaction';
 import { stageWarrantySerialChange } from './warrantyStore';
@@ -25,6 +26,9 @@ export async function changeJobSerials(
       'setupChanged',
       'preparationEdited',
     ]);
+    if (serials.terminalSerial !== job.terminalSerial) {
+      stageTerminalMeasurementRemoval(transaction, job.id);
+    }
     for (const field of ['terminalSerial', 'secondSerial'] as const) {
       const [previousSerial, serial] = [job[field], serials[field]];
       if (previousSerial !== null && serial !== null && serial !== previousSerial) {

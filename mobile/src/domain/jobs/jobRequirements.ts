@@ -1,4 +1,5 @@
 import type { Installation, JobState, WizardPage, WizardStep } from '../../types/job.types';
+import { getSecondSerialRule } from './serials';
 
 export interface Requirement {
   label: string;
@@ -15,6 +16,11 @@ const PREPARATION_REQUIREMENTS: Requirement[] = [
   },
   { label: 'Select the antenna', page: 'Antenna', isMet: (job) => job.antenna !== null },
   { label: 'Enter the serial number', page: 'Serial', isMet: (job) => job.terminalSerial !== null },
+  {
+    label: 'Enter the second antenna’s serial',
+    page: 'Serial',
+    isMet: (job) => job.secondSerial !== null || getSecondSerialRule(job) !== 'required',
+  },
 ];
 
 const BLOCKAGE_REQUIREMENT: Requirement = {

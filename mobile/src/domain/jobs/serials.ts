@@ -22,7 +22,7 @@ const SECOND_SERIAL_SCHEMAS: Record<SecondSerialRule, z.ZodType<string | null, s
   required: serialSchema,
 };
 
-export function getSecondSerialRule({ antenna }: Installation): SecondSerialRule {
+export function getSecondSerialRule({ antenna }: Pick<Installation, 'antenna'>): SecondSerialRule {
   if (antenna?.antennaType === 'flatDual') {
     return 'required';
   }

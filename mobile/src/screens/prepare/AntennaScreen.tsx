@@ -10,29 +10,13 @@ import { useJob } from '../../hooks/useJob';
 import { useJobTerminalIdentity } from '../../hooks/useJobTerminalIdentity';
 import { useRecordList } from '../../hooks/useRecords';
 import { useSaveAndContinue } from '../../hooks/useSaveAndContinue';
-import { confirmSetupChange, jobStore, updateJob } from '../../store/jobStore';
-import type { Installation } from '../../types/job.types';
+import { changeJobAntenna } from '../../store/jobAntenna';
+import { jobStore } from '../../store/jobStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import { WizardScreen } from '../jobs/WizardScreen';
 import { CatalogueChoices } from './CatalogueChoices';
 
 const MAX_MODEL_LENGTH = 60;
-
-async function saveAntenna(
-  job: Installation,
-  antenna: NonNullable<Installation['antenna']>,
-): Promise<boolean> {
-  // Correcting the model's name alone does not void a commissioning result.
-  if (antenna.antennaType === job.antenna?.antennaType && antenna.ppType === job.antenna.ppType) {
-    await updateJob(job.id, { antenna });
-    return true;
-  }
-  const isConfirmed = await confirmSetupChange(job, 'the antenna');
-  if (isConfirmed) {
-    await updateJob(job.id, { antenna }, ['setupChanged', 'preparationEdited']);
-  }
-  return isConfirmed;
-}
 
 export function AntennaScreen({ route }: ScreenProps<'Antenna'>): ReactElement {
   const job = useJob(route.params.installationId);
@@ -54,7 +38,8 @@ export function AntennaScreen({ route }: ScreenProps<'Antenna'>): ReactElement {
       ppType === identity.ppType;
     const source = isAsReported ? 'terminal' : 'keyboard';
     const isSaved =
-      input === job.antenna || (await saveAntenna(job, { model, antennaType, ppType, source }));
+      input === job.antenna ||
+      (await changeJobAntenna(job, { model, antennaType, ppType, source }));
     if (isSaved) {
       releaseGuard();
     }
