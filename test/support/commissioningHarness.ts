@@ -42,7 +42,7 @@ export async function startCommissioningHarness() {
   stopMonitoring();
   jest.useFakeTimers();
   await AsyncStorage.clear();
-  const ports = createMemoryStoragePorts();
+  const ports = { ...createMemoryStoragePorts(), wifi: { getInfo: async () => ({ ssid: null }) } };
   registerPorts(ports);
   await openRecordSession('user-1');
   await saveRecord(jobStore, JOB_ID, buildJob({ state: 'commissioning' }));

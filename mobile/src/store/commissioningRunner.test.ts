@@ -3,16 +3,18 @@ import {
   saveJobBlockage,
   startCommissioningHarness,
 } from '../../../test/support/commissioningHarness';
-import { buildStatus } from '../../../test/support/readingFixtures';
+import { buildIdentity, buildStatus } from '../../../test/support/readingFixtures';
 import { buildSector } from '../../../test/support/skyFixtures';
 import { getCurrentCheck } from '../domain/commissioning/commissioningRun';
 import { TerminalError } from '../services/terminal/terminalError';
 import { startCommissioningRunner } from './commissioningRunner';
-import { getCommissioningRun, restartCommissioning } from './commissioningStore';
+import { confirmCheck, getCommissioningRun, restartCommissioning } from './commissioningStore';
 import { uploadEphemeris } from './ephemerisStore';
 import { loadJobRecords, updateJob } from './jobStore';
 import { requireJob } from './jobTerminal';
 import { openRecordSession } from './records/recordSession';
+import { updateSettings } from './settingsStore';
+import { startMonitoring } from './terminalStore';
 import { getZoneConfirmation, sendZones } from './zoneConfirmationStore';
 
 let driver;
@@ -122,4 +124,42 @@ test('a setup change voids the run and the zone confirmation', async () => {
   await runForSeconds(5);
   await updateJob(JOB_ID, {}, ['setupChanged']);
   expect([getCommissioningRun(JOB_ID), getZoneConfirmation(JOB_ID)]).toEqual([null, null]);
+});
+
+describe('a run that resumes while it waits for service', () => {
+  beforeEach(async () => {
+    reportStatus({ serviceRegistered: false });
+    await runForSeconds(5);
+    reportStatus({});
+  });
+
+  test('sends the zones again when the terminal has lost them', async () => {
+    await driver.zones.setZones({ sectors: [], transmissionProhibited: false });
+    await runForSeconds(5);
+    expect((await driver.zones.getZones()).sectors).toHaveLength(1);
+  });
+
+  test('does not rewrite zones that still read back', async () => {
+    expect(await runForSeconds(5)).toBe('commissioned');
+    expect(driver.zones.setZones).toHaveBeenCalledTimes(1);
+  });
+});
+
+test.each([
+  ['terminal-1', 'commissioned'],
+  ['terminal-2', 'commissioning'],
+])('with the serial confirmed on terminal-1, a run on %s is %s', async (terminalId, expected) => {
+  async function connectWithoutSerial(lastTerminalId, serviceRegistered) {
+    reportStatus({ terminalSerial: null, serviceRegistered });
+    await updateSettings({ lastTerminalId });
+    startMonitoring({ driver, identity: buildIdentity({ serial: null }) });
+  }
+  await connectWithoutSerial('terminal-1', false);
+  await runForSeconds(2);
+  await confirmCheck(JOB_ID, 'terminal');
+  await runForSeconds(5);
+
+  await connectWithoutSerial(terminalId, true);
+
+  expect(await runForSeconds(5)).toBe(expected);
 });

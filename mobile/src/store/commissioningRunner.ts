@@ -17,7 +17,7 @@ import { requireJob, requireJobDriver } from './jobTerminal';
 import { getRecord } from './records/recordStore';
 import { saveRunSnapshot } from './terminalSnapshotStore';
 import { pollNow, requestFastPolling, subscribeToReadings } from './terminalStore';
-import { sendZones } from './zoneConfirmationStore';
+import { sendZones, verifyZoneConfirmation } from './zoneConfirmationStore';
 
 /** Waiting time is saved in steps, so a 15-minute wait is not a disk write each second. */
 const WAIT_SAVE_INTERVAL_MS = 5000;
@@ -35,6 +35,8 @@ interface RunnerState {
   runningCheckId: CheckId | null;
   previousReadingAt: number | null;
   unsavedObservedMs: number;
+  /** The terminal went unobserved, and may have been reset or given other zones meanwhile. */
+  wasInterrupted: boolean;
   /** The boot in which this runner started a north calibration. */
   calibrationBootId: string | null;
   isProcessing: boolean;
@@ -92,6 +94,10 @@ async function processReading(
   if (!getCommissioningRun(installationId)) {
     await restartCommissioning(installationId);
   }
+  if (state.wasInterrupted) {
+    await verifyZoneConfirmation(installationId);
+    state.wasInterrupted = false;
+  }
   const observedMs = state.unsavedObservedMs - (state.unsavedObservedMs % WAIT_SAVE_INTERVAL_MS);
   const run = await applyLiveReading(installationId, observedMs);
   if (!run) {
@@ -115,7 +121,9 @@ async function handleReading(
   reading: Reading,
   listeners: RunnerListeners,
 ): Promise<void> {
-  state.unsavedObservedMs += getObservedMs(state.previousReadingAt, reading.at);
+  const observedMs = getObservedMs(state.previousReadingAt, reading.at);
+  state.unsavedObservedMs += observedMs;
+  state.wasInterrupted ||= observedMs === 0;
   state.previousReadingAt = reading.at;
   if (state.isProcessing) {
     return;
@@ -150,6 +158,7 @@ export function startCommissioningRunner(
     runningCheckId: null,
     previousReadingAt: null,
     unsavedObservedMs: 0,
+    wasInterrupted: true,
     calibrationBootId: null,
     isProcessing: false,
   };

@@ -1,4 +1,4 @@
-import { isEqual, union } from 'es-toolkit';
+import { isEqual, union, without } from 'es-toolkit';
 import {
   addObservedTime,
   createRun,
@@ -18,6 +18,7 @@ import { loadJobRecords, stageJobUpdate } from './jobStore';
 import { requireJob } from './jobTerminal';
 import { createRecordStore, getRecord } from './records/recordStore';
 import { runTransaction } from './records/transaction';
+import { confirmJobTerminal, getTerminalMatch } from './terminalSnapshotStore';
 import { pollNow, selectLiveReading, useTerminalStore } from './terminalStore';
 import {
   confirmZonesEnteredByHand,
@@ -63,6 +64,13 @@ export function updateRun(
   });
 }
 
+/** A serial that the installer confirmed holds only for the terminal that was connected then. */
+function dropStaleConfirmation(run: CommissioningRun): CommissioningRun {
+  return getTerminalMatch(run.installationId) === 'unconfirmed'
+    ? { ...run, installerConfirmedIds: without(run.installerConfirmedIds, 'terminal') }
+    : run;
+}
+
 /** Evaluates the run against the live reading. Without one the run stays as it is. */
 export function applyLiveReading(
   installationId: string,
@@ -74,7 +82,7 @@ export function applyLiveReading(
     if (!reading || !state.identity) {
       return run;
     }
-    return evaluateRun(addObservedTime(run, observedMs), {
+    return evaluateRun(addObservedTime(dropStaleConfirmation(run), observedMs), {
       job: requireJob(installationId),
       identity: state.identity,
       reading,
@@ -89,6 +97,9 @@ export function applyLiveReading(
 
 /** Takes effect at the next reading, and only while the terminal does not report the check. */
 export async function confirmCheck(installationId: string, checkId: CheckId): Promise<void> {
+  if (checkId === 'terminal') {
+    await confirmJobTerminal(installationId);
+  }
   if (checkId === 'zones') {
     await confirmZonesEnteredByHand(installationId);
   } else {

@@ -1,4 +1,5 @@
 import type { TerminalZones } from '@boresight/shared/sector';
+import { attemptAsync } from 'es-toolkit';
 import {
   areZonesEqual,
   MISSING_BLOCKAGE_MESSAGE,
@@ -9,9 +10,10 @@ import { zoneConfirmationSchema, type Verifier } from '../types/commissioning.ty
 import type { Installation } from '../types/job.types';
 import { blockageStore } from './blockageStore';
 import { createCurrentRecordSelectors } from './currentJobRecord';
-import { loadJobRecords, stageJobUpdate } from './jobStore';
+import { jobStore, loadJobRecords, stageJobUpdate } from './jobStore';
 import { requireJob, requireJobDriver } from './jobTerminal';
-import { createRecordStore, getRecord } from './records/recordStore';
+import { loadRecords } from './records/recordSession';
+import { createRecordStore, getRecord, listRecords } from './records/recordStore';
 import { deleteRecord, runTransaction } from './records/transaction';
 
 export const zoneConfirmationStore = createRecordStore({
@@ -33,6 +35,22 @@ function getSavedZones(installationId: string, maxCount?: number): TerminalZones
     throw new UserFacingError(MISSING_BLOCKAGE_MESSAGE);
   }
   return getTerminalZones(config, maxCount);
+}
+
+/** A terminal holds one set of zones, so `zones` replaces what any job with its serial confirmed. */
+async function deleteReplacedConfirmations(job: Installation, zones: TerminalZones): Promise<void> {
+  const jobIds = listRecords(jobStore)
+    .filter(({ terminalSerial }) => terminalSerial === job.terminalSerial)
+    .map(({ id }) => id);
+  await loadRecords(zoneConfirmationStore, jobIds);
+  await runTransaction((transaction) => {
+    for (const jobId of jobIds) {
+      const confirmation = transaction.getRecord(zoneConfirmationStore, jobId);
+      if (confirmation && (jobId === job.id || !areZonesEqual(confirmation.zones, zones))) {
+        transaction.deleteRecord(zoneConfirmationStore, jobId);
+      }
+    }
+  });
 }
 
 /** `job` is the revision that `zones` came from, so an edit in the meantime voids the record. */
@@ -65,7 +83,7 @@ export async function sendZones(installationId: string): Promise<void> {
   }
   const zones = getSavedZones(installationId, zoneCalls.maxCount);
   // From here until the read-back, the terminal's zones are unknown.
-  await deleteRecord(zoneConfirmationStore, installationId);
+  await deleteReplacedConfirmations(job, zones);
   await zoneCalls.setZones(zones);
   if (!areZonesEqual(zones, await zoneCalls.getZones())) {
     throw new UserFacingError(
@@ -75,6 +93,23 @@ export async function sendZones(installationId: string): Promise<void> {
   await saveConfirmation(job, zones, 'terminal');
 }
 
+/** Deletes a confirmation by the terminal unless the same zones still read back. */
+export async function verifyZoneConfirmation(installationId: string): Promise<void> {
+  const confirmation = getZoneConfirmation(installationId);
+  if (confirmation?.verifiedBy !== 'terminal') {
+    return;
+  }
+  const [, terminalZones] = await attemptAsync(async () =>
+    requireJobDriver(requireJob(installationId)).zones?.getZones(),
+  );
+  if (!terminalZones || !areZonesEqual(confirmation.zones, terminalZones)) {
+    await deleteRecord(zoneConfirmationStore, installationId);
+  }
+}
+
 export async function confirmZonesEnteredByHand(installationId: string): Promise<void> {
-  await saveConfirmation(requireJob(installationId), getSavedZones(installationId), 'installer');
+  const job = requireJob(installationId);
+  const zones = getSavedZones(installationId);
+  await deleteReplacedConfirmations(job, zones);
+  await saveConfirmation(job, zones, 'installer');
 }

@@ -72,6 +72,7 @@ test.each([
       identity: buildIdentity({ antennas: [{ serial: 'UT12345678' }, { serial: 'UT00000003' }] }),
     },
   ],
+  ['terminal', 'finds no second antenna', { job: { ...JOB, secondSerial: 'UT12345679' } }],
   ['antenna', 'reports a fault', { reading: { antennaHealthy: false } }],
   ['antenna', 'too hot, at 70.1 °C', { reading: { temperatureC: 70.1, antennaHealthy: null } }],
   [
@@ -156,6 +157,10 @@ test('a reading that changes no verdict leaves the run equal, so it is not saved
 
 test.each([
   ['terminal', { identity: buildIdentity({ serial: null }) }],
+  [
+    'terminal',
+    { job: { ...JOB, secondSerial: 'UT12345679' }, identity: buildIdentity({ antennaType: null }) },
+  ],
   ['antenna', { reading: { antennaHealthy: null } }],
   ['antenna', { reading: { temperatureC: null } }],
   ['level', { reading: { antennas: [] } }],
@@ -198,4 +203,17 @@ test('a terminal without a serial does not inherit the checks of one with a seri
   const waitingRun = evaluateWith({ reading: { serviceRegistered: false } });
   const { checks } = evaluateWith({ identity: buildIdentity({ serial: null }) }, waitingRun);
   expect(checks.filter(({ status }) => status === 'passed')).toEqual([]);
+});
+
+test('a finished run quotes its last reading', () => {
+  const waitingRun = evaluateWith({ reading: { serviceRegistered: false, temperatureC: 38 } });
+  const { checks } = evaluateWith({ reading: { temperatureC: 65 } }, waitingRun);
+  expect(checks.find(({ id }) => id === 'antenna').detail).toBe('Healthy, but warm at 65.0 °C');
+});
+
+test('a waiting run names the ephemeris that was uploaded last', () => {
+  const reading = { serviceRegistered: false };
+  const ephemerisUpload = { status: 'done', fileName: 'newer.csv', verifiedBy: 'terminal' };
+  const { checks } = evaluateWith({ reading, ephemerisUpload }, evaluateWith({ reading }));
+  expect(checks.find(({ id }) => id === 'ephemeris').detail).toBe('newer.csv');
 });

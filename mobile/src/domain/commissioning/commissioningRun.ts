@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import {
   checkIdSchema,
   type CheckId,
@@ -61,8 +62,10 @@ export function getCurrentCheck({
 }
 
 /** A partial reading undoes no observation. A serial that disappears means another terminal. */
-function staysPassedWhenUnreported({ id, status, verifiedBy }: CheckResult): boolean {
-  return status === 'passed' && (id !== 'terminal' || verifiedBy === 'installer');
+function staysPassedWhenUnreported(run: CommissioningRun, check: CheckResult): boolean {
+  const { id, status, verifiedBy } = check;
+  const isConfirmed = verifiedBy === 'installer' && run.installerConfirmedIds.includes(id);
+  return status === 'passed' && (id !== 'terminal' || isConfirmed);
 }
 
 function evaluateCheck(
@@ -78,7 +81,9 @@ function evaluateCheck(
     case 'passed': {
       const { verifiedBy = 'terminal' } = verdict;
       const isUnchanged = previous.status === 'passed' && previous.verifiedBy === verifiedBy;
-      return isUnchanged ? previous : { ...result, status: 'passed', verifiedBy, finishedAt };
+      return isUnchanged
+        ? { ...previous, detail: verdict.detail }
+        : { ...result, status: 'passed', verifiedBy, finishedAt };
     }
     case 'failed':
       return { ...result, status: 'failed', finishedAt };
@@ -89,13 +94,20 @@ function evaluateCheck(
         : { ...result, status: 'running' };
     }
     case 'unobservable':
-      if (staysPassedWhenUnreported(previous)) {
+      if (staysPassedWhenUnreported(run, previous)) {
         return previous;
       }
       return run.installerConfirmedIds.includes(id)
         ? { id, status: 'passed', verifiedBy: 'installer', detail: UNREPORTED_DETAIL, finishedAt }
         : { ...result, status: 'needsConfirmation' };
   }
+}
+
+/** A passed check quotes a live value, whose drift is no progress. A new ephemeris file is. */
+function omitLiveValues(checks: readonly CheckResult[]): CheckResult[] {
+  return checks.map((check) =>
+    check.status === 'passed' && check.id !== 'ephemeris' ? { ...check, detail: '' } : check,
+  );
 }
 
 /**
@@ -107,6 +119,9 @@ export function evaluateRun(run: CommissioningRun, inputs: CheckInputs): Commiss
   for (const previous of run.checks) {
     const isBlocked = getCurrentCheck({ checks }) !== undefined;
     checks.push(isBlocked ? createPendingCheck(previous.id) : evaluateCheck(run, previous, inputs));
+  }
+  if (isEqual(omitLiveValues(checks), omitLiveValues(run.checks))) {
+    return run;
   }
   const currentCheck = getCurrentCheck({ checks });
   const isFinished = currentCheck === undefined || currentCheck.status === 'failed';

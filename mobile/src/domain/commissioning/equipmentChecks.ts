@@ -1,5 +1,6 @@
 import { isNotNil } from 'es-toolkit';
 import type { Attitude } from '../../types/alignment.types';
+import type { TerminalIdentity } from '../../types/terminal.types';
 import { formatCelsius, formatDegrees } from '../format/units';
 import { describeLevelCorrections } from '../readings/levelGuidance';
 import { evaluateLevel, getAttitude } from '../readings/levelRule';
@@ -18,6 +19,30 @@ export function findSerialMismatch({
     : null;
 }
 
+function evaluateSecondAntenna(identity: TerminalIdentity, expectedSerial: string): CheckVerdict {
+  // A terminal that does not report its antenna type does not list its antennas either.
+  if (identity.antennaType !== null && identity.antennas.length < 2) {
+    return {
+      outcome: 'failed',
+      detail: `The terminal finds no second antenna, but this job lists ${expectedSerial}. Check that antenna’s cables, or correct the job in step 1.`,
+    };
+  }
+  const serial = identity.antennas.find((antenna) => antenna.serial !== identity.serial)?.serial;
+  if (!serial) {
+    return {
+      outcome: 'unobservable',
+      detail: `This terminal does not report its second antenna’s serial. Check that the label or the terminal’s own page shows ${expectedSerial}.`,
+    };
+  }
+  if (serial !== expectedSerial) {
+    return {
+      outcome: 'failed',
+      detail: `The second antenna is ${serial}, but this job lists ${expectedSerial}. Check its label, then correct the job’s serial number.`,
+    };
+  }
+  return { outcome: 'passed', detail: `Serials ${identity.serial} and ${serial}` };
+}
+
 export function evaluateTerminalCheck({ job, identity }: CheckInputs): CheckVerdict {
   if (identity.serial === null) {
     return {
@@ -29,15 +54,9 @@ export function evaluateTerminalCheck({ job, identity }: CheckInputs): CheckVerd
   if (mismatch) {
     return { outcome: 'failed', detail: mismatch };
   }
-  const secondSerial =
-    identity.antennas.find(({ serial }) => serial !== identity.serial)?.serial ?? null;
-  if (job.secondSerial !== null && isOtherSerial(secondSerial, job.secondSerial)) {
-    return {
-      outcome: 'failed',
-      detail: `The second antenna is ${secondSerial}, but this job lists ${job.secondSerial}. Check its label, then correct the job’s serial number.`,
-    };
-  }
-  return { outcome: 'passed', detail: `Serial ${identity.serial}` };
+  return job.secondSerial === null
+    ? { outcome: 'passed', detail: `Serial ${identity.serial}` }
+    : evaluateSecondAntenna(identity, job.secondSerial);
 }
 
 export function evaluateAntennaCheck({ reading }: CheckInputs): CheckVerdict {
