@@ -55,12 +55,18 @@ test('an edit leaves the saved config as it is', async () => {
 });
 
 test.each([
-  ['changed zones', { elMaxDeg: 50 }, 1],
-  ['unchanged zones', { distanceM: 12 }, 0],
+  ['changed zones', { elMaxDeg: 50 }, 2],
+  ['unchanged zones', { distanceM: 12 }, 1],
 ])('setupRevision after saving %s', async (_name, changes, expected) => {
   await saveSectors([WALL]);
   await saveSectors([{ ...WALL, ...changes }]);
   expect(getRecord(jobStore, JOB.id).setupRevision).toBe(expected);
+});
+
+test('saving returns a commissioned job whose config was lost to commissioning', async () => {
+  await saveRecord(jobStore, JOB.id, { ...JOB, state: 'commissioned' });
+  await saveSectors([WALL]);
+  expect(getRecord(jobStore, JOB.id)).toMatchObject({ state: 'commissioning', setupRevision: 1 });
 });
 
 test('a sector that is added to an unopened job joins its saved sectors', async () => {

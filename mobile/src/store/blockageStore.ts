@@ -83,8 +83,14 @@ function stageConfig(
     blockedPct: calculateBlockedPct(values.sectors, values.minElevationDeg),
     savedAt: Date.now(),
   });
-  const event = previous && haveZonesChanged(previous, values) ? 'setupChanged' : 'blockageSaved';
-  stageJobUpdate(transaction, installationId, {}, [event]);
+  // An unreadable config also reads as absent, and the terminal may still hold its zones.
+  const isChanged = !previous || haveZonesChanged(previous, values);
+  stageJobUpdate(
+    transaction,
+    installationId,
+    {},
+    isChanged ? ['setupChanged', 'blockageSaved'] : ['blockageSaved'],
+  );
 }
 
 /** Turns the draft into the saved config. The caller has obtained any confirmations. */
