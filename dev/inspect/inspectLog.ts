@@ -8,21 +8,21 @@ import { restoreDecimal } from '@boresight/mobile/src/domain/logs/table/logTable
 import { readLog } from '@boresight/mobile/src/services/logs/logReader.service';
 import { CHARTED_CHANNELS, type ParsedLog } from '@boresight/mobile/src/types/log.types';
 import { count, extent } from 'd3-array';
-import { open } from 'node:fs/promises';
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 
 export async function readLogFile(filePath: string, onProgress?: () => void): Promise<ParsedLog> {
-  const file = await open(filePath);
+  const descriptor = openSync(filePath, 'r');
   try {
     const source = {
-      sizeBytes: (await file.stat()).size,
+      sizeBytes: fstatSync(descriptor).size,
       async readRange(offset: number, length: number) {
-        const { buffer, bytesRead } = await file.read(new Uint8Array(length), 0, length, offset);
-        return buffer.subarray(0, bytesRead);
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
       },
     };
     return await readLog(source, { onProgress });
   } finally {
-    await file.close();
+    closeSync(descriptor);
   }
 }
 

@@ -4,7 +4,7 @@ import { processInBatches, type IncrementalTask } from '../incrementalTask';
 const BLOCK_SIZE = 16;
 
 /** Its `min` exceeds its `max` until a value is added. */
-export function createEmptyExtent(): Extent {
+function createEmptyExtent(): Extent {
   return { min: Infinity, max: -Infinity };
 }
 

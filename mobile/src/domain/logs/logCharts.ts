@@ -21,7 +21,7 @@ export const CHANNEL_FORMATS: Record<
 
 type LineStyle = Pick<ChartLine, 'unit' | 'color' | 'minSpan'> & Pick<TimeChartSpec, 'thresholds'>;
 
-export const LINE_STYLES: Record<ChartedChannel, LineStyle> = {
+const LINE_STYLES: Record<ChartedChannel, LineStyle> = {
   sinrDb: {
     unit: 'dB',
     color: 'action',

@@ -15,7 +15,7 @@ const SMOOTHING_WINDOW_MS = 10_000;
 const USUAL_LEVEL_QUANTILE = 0.75;
 
 /** Stands for a missing SINR in means. */
-export const NO_SIGNAL_DB = -12;
+const NO_SIGNAL_DB = -12;
 export const SIGNIFICANT_DROP_DB = 4;
 
 /** At most one row a second, without handover dips. */
