@@ -11,7 +11,7 @@ import {
   type BlockageValues,
   type SitePosition,
 } from '../types/blockage.types';
-import { isJobLoaded, jobStore, loadJobRecords, stageJobUpdate } from './jobStore';
+import { isJobLoaded, JobDeletedError, jobStore, loadJobRecords, stageJobUpdate } from './jobStore';
 import { createRecordStore, getRecord } from './records/recordStore';
 import type { Transaction } from './records/transaction';
 import { runSkyTransaction } from './skyTransaction';
@@ -54,7 +54,7 @@ async function runBlockageTransaction(
   }
   await runSkyTransaction([blockageStore, blockageDraftStore], installationId, (transaction) => {
     if (!transaction.getRecord(jobStore, installationId)) {
-      throw new Error(`No job has installationId ${installationId}`);
+      throw new JobDeletedError();
     }
     stageChanges(transaction);
   });
