@@ -1,6 +1,7 @@
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { JOB, startReportHarness } from '../../../test/support/reportHarness';
 import { listPhotos } from '../domain/report/reportPhotos';
+import { deleteJob } from './jobDeletion';
 import { importFromLibrary, resumePendingImport } from './photoImportStore';
 import { openRecordSession } from './records/recordSession';
 import { getReport } from './reportStore';
@@ -58,4 +59,10 @@ test('a pick that was open when Android killed the app is added at the next star
   await resumePendingImport();
 
   expect(getReport(JOB.id).photoKeys).toHaveLength(1);
+});
+
+test('an import into a job that was deleted meanwhile ends, and leaves no file', async () => {
+  launchImageLibraryAsync.mockImplementation(() => deleteJob(JOB.id).then(() => PICKER_RESULT));
+  await importFromLibrary(JOB.id, null);
+  expect(ports.mediaStore.bytesByKey.size).toBe(0);
 });

@@ -11,7 +11,7 @@ import {
 import { createTaskQueue } from '../services/taskQueue.service';
 import { MAX_PHOTO_COUNT, photoRequestSchema, type PhotoRequest } from '../types/report.types';
 import { showDialog, showToast } from './dialogStore';
-import { loadJobRecords } from './jobStore';
+import { jobStore, loadJobRecords } from './jobStore';
 import { createRecordStore, getRecord } from './records/recordStore';
 import { deleteRecord, saveRecord } from './records/transaction';
 import { getPhotoCapacity, savePhoto } from './reportPhotoStore';
@@ -55,6 +55,10 @@ async function importPhoto(request: PhotoRequest, photo: PickedPhoto): Promise<I
   } catch (error) {
     if (error instanceof UnreadablePhotoError) {
       return 'unreadable';
+    }
+    if (!getRecord(jobStore, request.installationId)) {
+      // The job was deleted, or its user signed out.
+      return 'cancelled';
     }
     const actionId = await showDialog({
       title: 'Could not save the photo',

@@ -1,6 +1,7 @@
 import { buildReportPhoto } from '../../../test/support/reportFixtures';
 import { JOB, receiveReading, startReportHarness } from '../../../test/support/reportHarness';
 import { createPhotoFields } from '../domain/report/reportPhotos';
+import { deleteJob } from './jobDeletion';
 import { requireJob } from './jobTerminal';
 import { readMedia } from './mediaQueueStore';
 import { generateReport } from './reportGeneration';
@@ -65,4 +66,13 @@ test('an edit during printing is kept, and leaves the report a draft', async () 
     status: 'draft',
     revisions: [{ number: 1 }],
   });
+});
+
+test('a job that is deleted during printing leaves no PDF behind', async () => {
+  ports.printer.printToFile.mockImplementationOnce(async (markup) => {
+    await deleteJob(JOB.id);
+    return ports.printer.printToFile(markup);
+  });
+  await expect(generateReport(JOB.id)).rejects.toThrow();
+  expect(ports.mediaStore.bytesByKey.size).toBe(0);
 });

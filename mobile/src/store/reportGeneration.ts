@@ -15,10 +15,10 @@ import type { PrintedPhoto, ReportContent } from '../types/reportContent.types';
 import { useAccountStore } from './accountStore';
 import { stageJobUpdate } from './jobStore';
 import { requireJob } from './jobTerminal';
-import { createMediaKey, readMedia, saveMedia } from './mediaQueueStore';
+import { createMediaKey, readMedia } from './mediaQueueStore';
+import { saveMediaWithRecords } from './mediaTransaction';
 import { getPaperSize } from './paperSizeStore';
 import { waitForPhotoImports } from './photoImportStore';
-import { runTransaction } from './records/transaction';
 import { getReportRecords } from './reportRecords';
 import { stageReportUpdate } from './reportStore';
 import { refreshTerminalSnapshot } from './terminalSnapshotStore';
@@ -62,14 +62,14 @@ async function collectContent(installationId: string): Promise<ReportContent> {
   };
 }
 
-function saveRevision(content: ReportContent, pdfKey: string, sizeBytes: number): Promise<void> {
+function saveRevision(content: ReportContent, pdfKey: string, bytes: Uint8Array): Promise<void> {
   const { job, report: printedReport, revisionNumber, snapshot, generatedAt } = content;
   const revision = {
     id: createId(),
     number: revisionNumber,
     pdfKey,
     fileName: createReportFileName(printedReport.siteName, revisionNumber),
-    sizeBytes,
+    sizeBytes: bytes.length,
     terminalSerial: job.terminalSerial ?? '',
     secondSerial: job.secondSerial,
     outcome: getReportOutcome(job),
@@ -77,14 +77,15 @@ function saveRevision(content: ReportContent, pdfKey: string, sizeBytes: number)
     jobFingerprint: createJobFingerprint(content),
     generatedAt,
   };
-  return runTransaction((transaction) => {
+  return saveMediaWithRecords({ key: pdfKey, mime: PDF_MIME, bytes }, (transaction) => {
     stageReportUpdate(transaction, job.id, (report) => ({
       pdfKey,
       revisions: [...report.revisions, revision],
       // An edit made while the PDF was printing is not in it.
       status: report === printedReport ? 'generated' : 'draft',
     }));
-    if (revision.outcome === 'commissioned') {
+    const isSameSetup = requireJob(job.id).setupRevision === job.setupRevision;
+    if (revision.outcome === 'commissioned' && isSameSetup) {
       stageJobUpdate(transaction, job.id, {}, ['reportGenerated']);
     }
   });
@@ -96,7 +97,6 @@ export function generateReport(installationId: string): Promise<void> {
     const pdfKey = createMediaKey('reports', 'pdf');
     const content = await collectContent(installationId);
     const bytes = await printPdf(renderReportDocument(content), PAGE_LAYOUTS[content.paperSize]);
-    await saveMedia({ key: pdfKey, mime: PDF_MIME, bytes });
-    await saveRevision(content, pdfKey, bytes.length);
+    await saveRevision(content, pdfKey, bytes);
   });
 }

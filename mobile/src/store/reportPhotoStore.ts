@@ -13,20 +13,31 @@ import {
   type PhotoRequest,
   type ReportPhoto,
 } from '../types/report.types';
-import { createMediaKey, deleteMedia, saveMedia } from './mediaQueueStore';
-import { getReport, updateReport } from './reportStore';
+import { createMediaKey, deleteMedia } from './mediaQueueStore';
+import { saveMediaWithRecords } from './mediaTransaction';
+import { runTransaction, type Transaction } from './records/transaction';
+import { getReport, stageReportUpdate } from './reportStore';
 
-/** A file is deleted only after the record that no longer names it is on disk. */
-async function updatePhotos(
+type PhotoUpdate = (photos: ReportPhoto[]) => ReportPhoto[];
+
+/** Returns the keys that the report no longer names, to be deleted after the commit. */
+function stagePhotos(
+  transaction: Transaction,
   installationId: string,
-  getNextPhotos: (photos: ReportPhoto[]) => ReportPhoto[],
-): Promise<void> {
-  let previousKeys: string[] = [];
-  const { photoKeys } = await updateReport(installationId, (report) => {
-    previousKeys = report.photoKeys;
-    return createPhotoFields(getNextPhotos(listPhotos(report)));
-  });
-  await Promise.allSettled(difference(previousKeys, photoKeys).map(deleteMedia));
+  getNextPhotos: PhotoUpdate,
+): string[] {
+  const previousKeys = getReport(installationId).photoKeys;
+  const { photoKeys } = stageReportUpdate(transaction, installationId, (report) =>
+    createPhotoFields(getNextPhotos(listPhotos(report))),
+  );
+  return difference(previousKeys, photoKeys);
+}
+
+async function updatePhotos(installationId: string, getNextPhotos: PhotoUpdate): Promise<void> {
+  const removedKeys = await runTransaction((transaction) =>
+    stagePhotos(transaction, installationId, getNextPhotos),
+  );
+  await Promise.allSettled(removedKeys.map(deleteMedia));
 }
 
 /** How many photos `request` can store. A retake always has room for one. */
@@ -40,8 +51,10 @@ export async function savePhoto(request: PhotoRequest, sourceUri: string): Promi
   const key = createMediaKey('photos', 'jpg');
   const { bytes, widthPx, heightPx } = await compressPhoto(sourceUri);
   const photo = { id, key, subject, caption: '', origin, widthPx, heightPx, addedAt: Date.now() };
-  await saveMedia({ key, mime: PHOTO_MIME, bytes });
-  await updatePhotos(installationId, (photos) => insertPhoto(photos, photo));
+  const replacedKeys = await saveMediaWithRecords({ key, mime: PHOTO_MIME, bytes }, (transaction) =>
+    stagePhotos(transaction, installationId, (photos) => insertPhoto(photos, photo)),
+  );
+  await Promise.allSettled(replacedKeys.map(deleteMedia));
 }
 
 export function describePhoto(

@@ -50,7 +50,11 @@ function createTerminalFact<Value>(
 
 export function listEquipmentFacts({ job, snapshot }: ReportRecords): ReportFact[] {
   const { antenna, cnxType, terminalSerial, secondSerial } = job;
-  const serialSource = job.serialSource ?? 'keyboard';
+  // `serialSource` describes the first serial only.
+  const isSecondSerialReported = snapshot?.identity.antennas.some(
+    ({ serial }) => serial === secondSerial,
+  );
+  const secondSource = isSecondSerialReported ? 'terminal' : 'keyboard';
   const antennaLabel =
     antenna && ANTENNA_TYPES[antenna.antennaType].label + (antenna.ppType ? ', PP type' : '');
   return [
@@ -58,8 +62,8 @@ export function listEquipmentFacts({ job, snapshot }: ReportRecords): ReportFact
     antenna?.model
       ? createFact('Model', antenna.model, antenna.source)
       : createFact('Model', snapshot?.identity.model, 'terminal'),
-    createFact('Serial number', terminalSerial, serialSource),
-    ...(secondSerial ? [createFact('Second serial', secondSerial, serialSource)] : []),
+    createFact('Serial number', terminalSerial, job.serialSource ?? 'keyboard'),
+    ...(secondSerial ? [createFact('Second serial', secondSerial, secondSource)] : []),
     createFact('Software', snapshot?.identity.swVersion, 'terminal', NOT_REPORTED),
     createFact('Connection box', cnxType && CONNECTION_BOX_TYPES[cnxType].label, 'keyboard'),
   ];
