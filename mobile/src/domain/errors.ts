@@ -4,6 +4,10 @@ export class UserFacingError extends Error {}
 const DISK_FULL_PATTERN =
   /ENOSPC|SQLITE_FULL|disk is full|no space|enough space|out of space|quota/i;
 
+export function isDiskFullError(error: unknown): boolean {
+  return DISK_FULL_PATTERN.test(String(error));
+}
+
 /** Text for the user. Technical messages are never shown. */
 export function getUserMessage(
   error: unknown,
@@ -12,7 +16,7 @@ export function getUserMessage(
   if (error instanceof UserFacingError) {
     return error.message;
   }
-  if (DISK_FULL_PATTERN.test(String(error))) {
+  if (isDiskFullError(error)) {
     return 'This phone is out of storage. Free some space, then try again.';
   }
   return fallback;
