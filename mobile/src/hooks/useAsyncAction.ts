@@ -1,5 +1,10 @@
 import { useRef, useState } from 'react';
+import { useAccountStore } from '../store/accountStore';
 import { showErrorDialog } from '../store/dialogStore';
+
+function getUserId(): string | undefined {
+  return useAccountStore.getState().user?.id;
+}
 
 /**
  * Wraps a user's action. A second call while it runs is ignored, so a double tap acts once.
@@ -22,10 +27,14 @@ export function useAsyncAction<Args extends unknown[]>(
     }
     isRunningRef.current = true;
     setIsRunning(true);
+    const userId = getUserId();
     try {
       await action(...args);
     } catch (error) {
-      handleError(error);
+      // An action can outlive a sign-out. Its failure must not reach the next account.
+      if (getUserId() === userId || getUserId() === undefined) {
+        handleError(error);
+      }
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);
