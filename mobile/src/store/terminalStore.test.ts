@@ -11,7 +11,7 @@ import { openRecordSession } from './records/recordSession';
 import { updateSettings } from './settingsStore';
 import { changeWifiSettings, rebootTerminal } from './terminalCommands';
 import { connectTerminal, disconnectTerminal, startTerminalSession } from './terminalConnection';
-import { requestFastPolling, useTerminalStore } from './terminalStore';
+import { requestFastPolling, selectNeedsPassword, useTerminalStore } from './terminalStore';
 
 jest.mock('../services/terminal/connect.service');
 jest.mock('./accountStore', () => ({ getCurrentRole: () => 'advanced' }));
@@ -246,4 +246,14 @@ describe('reconnection', () => {
     expect(useTerminalStore.getState()).toMatchObject({ identity: null, reading: null });
     expect(listRecentPoints()).toEqual([]);
   });
+});
+
+test('a lost link asks for the password once a terminal challenges the poll', async () => {
+  await connectAndSettle();
+  driver.getStatus.mockImplementation(refusePoll);
+  await advanceSeconds(30);
+  driver.getStatus.mockRejectedValue(new TerminalError('passwordRejected'));
+  await advanceSeconds(5);
+
+  expect(selectNeedsPassword(useTerminalStore.getState())).toBe(true);
 });

@@ -72,6 +72,11 @@ export function selectLiveDriver({ linkState, driver }: TerminalState): Terminal
   return linkState === 'connected' ? driver : null;
 }
 
+/** True when retrying cannot restore the link, because the user has to enter a password. */
+export function selectNeedsPassword({ linkState, linkErrors }: TerminalState): boolean {
+  return linkState === 'lost' && linkErrors.at(-1)?.needsPassword === true;
+}
+
 export function subscribeToReadings(listener: (reading: Reading) => void): Unsubscribe {
   return useTerminalStore.subscribe(({ reading }, previousState) => {
     if (reading && reading !== previousState.reading) {
@@ -101,7 +106,8 @@ export function requestFastPolling(): Unsubscribe {
 }
 
 export function recordLinkError(error: unknown): void {
-  const linkError = { at: Date.now(), message: getUserMessage(error) };
+  const needsPassword = hasErrorCode(error, 'passwordRequired', 'passwordRejected');
+  const linkError = { at: Date.now(), message: getUserMessage(error), needsPassword };
   useTerminalStore.setState(({ linkErrors }) => ({
     linkErrors: [...linkErrors, linkError].slice(-MAX_LINK_ERROR_COUNT),
   }));

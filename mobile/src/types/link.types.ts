@@ -27,6 +27,8 @@ export interface LinkError {
   at: number;
   /** In the user's words. */
   message: string;
+  /** A device responded, but asked for a password or rejected it. */
+  needsPassword: boolean;
 }
 
 export interface TerminalCredentials {

@@ -4,7 +4,7 @@ import { AppText } from '../../components/base/AppText';
 import { Icon } from '../../components/base/Icon';
 import { Touchable } from '../../components/base/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useTerminalStore } from '../../store/terminalStore';
+import { selectNeedsPassword, useTerminalStore } from '../../store/terminalStore';
 import { SPACE, usePalette } from '../../theme';
 import type { LinkState } from '../../types/link.types';
 import type { StateAppearance } from '../../types/theme.types';
@@ -16,11 +16,19 @@ const STRIP_APPEARANCES: Partial<Record<LinkState, StateAppearance>> = {
   otherTerminal: { label: 'A different terminal is answering', tone: 'caution', icon: 'shuffle' },
 };
 
+const PASSWORD_APPEARANCE: StateAppearance = {
+  label: 'Enter the terminal’s password',
+  tone: 'caution',
+  icon: 'lock',
+};
+
 /** Shown on every screen while the link is down. It opens Connect. */
 export function LinkStrip(): ReactElement | null {
   const navigation = useAppNavigation();
   const palette = usePalette();
-  const appearance = useTerminalStore(({ linkState }) => STRIP_APPEARANCES[linkState]);
+  const appearance = useTerminalStore((state) =>
+    selectNeedsPassword(state) ? PASSWORD_APPEARANCE : STRIP_APPEARANCES[state.linkState],
+  );
   if (!appearance) {
     return null;
   }
