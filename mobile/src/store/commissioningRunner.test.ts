@@ -8,13 +8,18 @@ import { buildSector } from '../../../test/support/skyFixtures';
 import { getCurrentCheck } from '../domain/commissioning/commissioningRun';
 import { TerminalError } from '../services/terminal/terminalError';
 import { startCommissioningRunner } from './commissioningRunner';
-import { confirmCheck, getCommissioningRun, restartCommissioning } from './commissioningStore';
+import {
+  confirmAndRestartCommissioning,
+  confirmCheck,
+  getCommissioningRun,
+  restartCommissioning,
+} from './commissioningStore';
 import { uploadEphemeris } from './ephemerisStore';
 import { loadJobRecords, updateJob } from './jobStore';
 import { requireJob } from './jobTerminal';
 import { openRecordSession } from './records/recordSession';
 import { updateSettings } from './settingsStore';
-import { startMonitoring } from './terminalStore';
+import { startMonitoring, stopMonitoring } from './terminalStore';
 import { getZoneConfirmation, sendZones } from './zoneConfirmationStore';
 
 let driver;
@@ -162,4 +167,21 @@ test.each([
   await connectWithoutSerial(terminalId, true);
 
   expect(await runForSeconds(5)).toBe(expected);
+});
+
+test.each([
+  ['no terminal', stopMonitoring, 'not connected'],
+  [
+    'another terminal',
+    () => {
+      reportStatus({ terminalSerial: 'UT00000002' });
+      startMonitoring({ driver, identity: buildIdentity({ serial: 'UT00000002' }) });
+    },
+    'is UT00000002',
+  ],
+])('commissioning again with %s keeps the passed run', async (_, leaveSite, expectedCause) => {
+  await runForSeconds(5);
+  leaveSite();
+  await expect(confirmAndRestartCommissioning(JOB_ID)).rejects.toThrow(expectedCause);
+  expect(requireJob(JOB_ID).state).toBe('commissioned');
 });

@@ -5,6 +5,9 @@ import {
   evaluateRun,
   getCurrentCheck,
 } from '../domain/commissioning/commissioningRun';
+import { getJobTitle } from '../domain/jobs/jobQueries';
+import { isStepComplete } from '../domain/jobs/jobRequirements';
+import { isJobCommissioned } from '../domain/jobs/jobStateMachine';
 import {
   commissioningRunSchema,
   type CheckId,
@@ -13,9 +16,10 @@ import {
 import { getAlignment } from './alignmentStore';
 import { blockageStore } from './blockageStore';
 import { createCurrentRecordSelectors } from './currentJobRecord';
+import { requestConfirmation } from './dialogStore';
 import { getEphemerisUpload } from './ephemerisStore';
 import { loadJobRecords, stageJobUpdate } from './jobStore';
-import { requireJob } from './jobTerminal';
+import { requireJob, requireJobDriver } from './jobTerminal';
 import { createRecordStore, getRecord } from './records/recordStore';
 import { runTransaction } from './records/transaction';
 import { confirmJobTerminal, getTerminalMatch } from './terminalSnapshotStore';
@@ -126,4 +130,25 @@ export async function restartCommissioning(installationId: string): Promise<void
       transaction.deleteRecord(zoneConfirmationStore, installationId);
     }
   });
+}
+
+/**
+ * A restart discards results that only the job's own terminal can give again, so it throws unless
+ * that terminal is connected. Resolves to false when the user keeps a passed run.
+ */
+export async function confirmAndRestartCommissioning(installationId: string): Promise<boolean> {
+  const job = requireJob(installationId);
+  requireJobDriver(job);
+  const isConfirmed =
+    !isJobCommissioned(job) ||
+    (await requestConfirmation({
+      title: 'Commission again?',
+      message: `${getJobTitle(job)} goes back to commissioning until every check passes again. Reports that you already generated are kept.`,
+      confirmLabel: 'Run the checks',
+    }));
+  // An earlier state has no run to restart.
+  if (isConfirmed && isStepComplete(job, 2)) {
+    await restartCommissioning(installationId);
+  }
+  return isConfirmed;
 }

@@ -1,14 +1,11 @@
 import { noop } from 'es-toolkit';
 import { UserFacingError } from '../domain/errors';
 import { formatCount, formatDegrees } from '../domain/format/units';
-import { getJobTitle } from '../domain/jobs/jobQueries';
-import { isJobCommissioned } from '../domain/jobs/jobStateMachine';
 import type { Installation } from '../types/job.types';
 import type { TerminalDriver } from '../types/terminal.types';
 import type { RecoveryActionId, RecoveryResult } from '../types/troubleshooting.types';
-import { restartCommissioning } from './commissioningStore';
+import { confirmAndRestartCommissioning } from './commissioningStore';
 import { shareDiagnostics } from './diagnostics';
-import { requestConfirmation } from './dialogStore';
 import { getEphemerisFiles, readEphemerisFile } from './ephemerisFileStore';
 import { confirmEphemerisFile, uploadEphemeris } from './ephemerisStore';
 import { requireJobDriver } from './jobTerminal';
@@ -96,25 +93,10 @@ const calibrateNorth: RecoveryHandler = async (job) => {
   return { message: `True north is calibrated. Offset: ${formatDegrees(offsetDeg)}.` };
 };
 
-const repeatCommissioning: RecoveryHandler = async (supportJob) => {
-  const job = requireSupportJob(supportJob);
-  requireJobDriver(job);
-  if (isJobCommissioned(job)) {
-    const isConfirmed = await requestConfirmation({
-      title: 'Commission again?',
-      message: `${getJobTitle(job)} goes back to commissioning until every check passes again.`,
-      confirmLabel: 'Run the checks',
-    });
-    if (!isConfirmed) {
-      return {};
-    }
-  }
-  // An earlier state has no run to restart. The page says what such a job lacks.
-  if (job.state !== 'draft' && job.state !== 'positioning') {
-    await restartCommissioning(job.id);
-  }
-  return { jobPage: 'Commissioning' };
-};
+const repeatCommissioning: RecoveryHandler = async (job) =>
+  (await confirmAndRestartCommissioning(requireSupportJob(job).id))
+    ? { jobPage: 'Commissioning' }
+    : {};
 
 const rebootAndWait: RecoveryHandler = async (job) => {
   if (!requireDriver(job).rebootTerminal) {

@@ -18,11 +18,10 @@ import { useJobBlockage } from '../../hooks/useSky';
 import { useWizardNavigation } from '../../hooks/useWizardNavigation';
 import { playSuccessHaptic } from '../../services/haptics.service';
 import {
+  confirmAndRestartCommissioning,
   confirmCheck,
-  restartCommissioning,
   useCommissioningRun,
 } from '../../store/commissioningStore';
-import { requestConfirmation } from '../../store/dialogStore';
 import { useTerminalStore } from '../../store/terminalStore';
 import type { CheckId, CommissioningRun } from '../../types/commissioning.types';
 import type { ScreenProps } from '../../types/navigation.types';
@@ -58,7 +57,7 @@ export function CommissioningScreen({ route }: ScreenProps<'Commissioning'>): Re
   const { phase, ...summary } = summarizeRun(job, check, isConnected);
 
   const [retryRun] = useAsyncAction(
-    () => restartCommissioning(installationId),
+    () => confirmAndRestartCommissioning(installationId),
     'Could not start again',
   );
   const [confirmCurrentCheck, isConfirming] = useAsyncAction(
@@ -86,33 +85,21 @@ export function CommissioningScreen({ route }: ScreenProps<'Commissioning'>): Re
     }
   }
 
-  async function confirmAndRestart(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Commission again?',
-      message:
-        'These results are replaced, and the terminal must be connected. Reports that you already generated are kept.',
-      confirmLabel: 'Run the checks again',
-    });
-    if (isConfirmed) {
-      retryRun();
-    }
-  }
-
   const saveProblem = useCommissioningRunner(job, announceResult);
 
   function getMainAction(): Partial<ButtonProps> {
     if (phase === 'passed') {
       return { label: 'Continue to report', isDisabled: isConfirming };
     }
-    if (phase === 'failed') {
-      return { label: 'Retry', icon: 'refresh-cw', onPress: retryRun };
-    }
-    if (phase === 'paused') {
+    if (!isConnected) {
       return {
         label: 'Connect terminal',
         icon: 'wifi',
         onPress: () => navigation.navigate('Connect'),
       };
+    }
+    if (phase === 'failed') {
+      return { label: 'Retry', icon: 'refresh-cw', onPress: retryRun };
     }
     if (check?.status === 'needsConfirmation') {
       const label = CONFIRMATION_LABELS[check.id];
@@ -163,9 +150,7 @@ export function CommissioningScreen({ route }: ScreenProps<'Commissioning'>): Re
       {phase !== 'passed' && (
         <Button label="Report a failed visit" variant="plain" onPress={() => openPage('Report')} />
       )}
-      {phase === 'passed' && (
-        <Button label="Commission again" variant="plain" onPress={confirmAndRestart} />
-      )}
+      {phase === 'passed' && <Button label="Commission again" variant="plain" onPress={retryRun} />}
     </WizardScreen>
   );
 }
