@@ -1,8 +1,11 @@
+import { noop } from 'es-toolkit';
 import { UserFacingError } from '../domain/errors';
 import { isLinkError, TerminalError } from '../services/terminal/terminalError';
 import type { ExpectedOutage } from '../types/link.types';
 import type { TerminalDriver, WifiSettings } from '../types/terminal.types';
 import { requestConfirmation } from './dialogStore';
+import { getLastTerminal } from './terminalConnection';
+import { saveTerminalRecord } from './terminalRecordStore';
 import { pollNow, selectLiveDriver, useTerminalStore } from './terminalStore';
 
 export function requireLiveDriver(): TerminalDriver {
@@ -78,5 +81,11 @@ export async function changeWifiSettings(settings: WifiSettings): Promise<boolea
   if (!setWifiSettings) {
     throw new TerminalError('notFound');
   }
-  return sendDisruptiveCommand('rejoining', () => setWifiSettings(settings));
+  const isAcknowledged = await sendDisruptiveCommand('rejoining', () => setWifiSettings(settings));
+  const terminal = getLastTerminal();
+  if (isAcknowledged && terminal) {
+    // The saved password is sent only on the SSID of this record.
+    await saveTerminalRecord({ ...terminal, ssid: settings.ssid }).catch(noop);
+  }
+  return isAcknowledged;
 }

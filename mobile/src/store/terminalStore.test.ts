@@ -149,7 +149,7 @@ describe('loss', () => {
   test.each([
     ['rebooting', 85, rebootTerminal],
     ['lost', 95, rebootTerminal],
-    ['rejoining', 295, changeWifiSettings],
+    ['rejoining', 295, () => changeWifiSettings({ ssid: 'Site-Office' })],
   ])('a requested outage is %s after %i s', async (expectedState, seconds, sendCommand) => {
     driver.getStatus.mockImplementation(refusePoll);
     await sendCommand();
@@ -230,6 +230,15 @@ describe('reconnection', () => {
     await launchApp();
 
     expect(connectToTerminal.mock.lastCall[0].password).toBe('');
+  });
+
+  test('sends the saved password on a Wi-Fi that the app renamed', async () => {
+    await changeWifiSettings({ ssid: 'Site-Office', passphrase: 'long-passphrase' });
+    ssid = 'Site-Office';
+
+    await launchApp();
+
+    expect(connectToTerminal.mock.lastCall[0].password).toBe('roof-key');
   });
 
   test('does not reconnect after Disconnect', async () => {
