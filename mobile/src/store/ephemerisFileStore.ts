@@ -1,4 +1,4 @@
-import { differenceBy, uniqBy } from 'es-toolkit';
+import { difference, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 import { getUrlFileName } from '../domain/ephemeris/downloadUrl';
@@ -9,10 +9,11 @@ import { pickEphemerisDocument } from '../services/ephemerisPicker.service';
 import { shareBytesAsFile } from '../services/fileSharing.service';
 import { UserFacingError } from '../domain/errors';
 import { ephemerisFileSchema, type EphemerisFile } from '../types/ephemeris.types';
-import { createMediaKey, deleteMedia, readMedia, saveMedia } from './mediaQueueStore';
+import { createMediaKey, deleteMedia, readMedia } from './mediaQueueStore';
+import { saveMediaWithRecords } from './mediaTransaction';
 import { assertSessionIsCurrent, getRecordSession } from './records/recordSession';
 import { createRecordStore, getRecord } from './records/recordStore';
-import { runTransaction } from './records/transaction';
+import { runTransaction, type Transaction } from './records/transaction';
 
 const RECORD_ID = 'recent';
 const MIME = 'application/octet-stream';
@@ -20,12 +21,16 @@ const MIME = 'application/octet-stream';
 const MAX_FILE_COUNT = 3;
 const NO_FILES: EphemerisFile[] = [];
 
+function listMediaKeys(files: EphemerisFile[]): string[] {
+  return files.map(({ mediaKey }) => mediaKey);
+}
+
 const ephemerisFileStore = createRecordStore({
   name: 'ephemerisFiles',
   version: 1,
   schema: z.array(ephemerisFileSchema),
   scope: 'account',
-  listMediaKeys: (files) => files.map(({ mediaKey }) => mediaKey),
+  listMediaKeys,
 });
 
 /** The selected file comes first. */
@@ -37,14 +42,17 @@ export function useEphemerisFiles(): EphemerisFile[] {
   return useStore(ephemerisFileStore, getEphemerisFiles);
 }
 
+/** Returns the media keys of the files that drop off the list. */
+function stageSelection(transaction: Transaction, file: EphemerisFile): string[] {
+  const previousFiles = getEphemerisFiles();
+  const files = uniqBy([file, ...previousFiles], ({ sha256 }) => sha256).slice(0, MAX_FILE_COUNT);
+  transaction.putRecord(ephemerisFileStore, RECORD_ID, files);
+  return difference(listMediaKeys(previousFiles), listMediaKeys(files));
+}
+
+/** `file` is one of `getEphemerisFiles()`. */
 export async function selectEphemerisFile(file: EphemerisFile): Promise<void> {
-  const removedFiles = await runTransaction((transaction) => {
-    const previousFiles = getEphemerisFiles();
-    const files = uniqBy([file, ...previousFiles], ({ sha256 }) => sha256).slice(0, MAX_FILE_COUNT);
-    transaction.putRecord(ephemerisFileStore, RECORD_ID, files);
-    return differenceBy(previousFiles, files, ({ mediaKey }) => mediaKey);
-  });
-  await Promise.allSettled(removedFiles.map(({ mediaKey }) => deleteMedia(mediaKey)));
+  await runTransaction((transaction) => stageSelection(transaction, file));
 }
 
 /** Throws a `UserFacingError`, and keeps the selection, when the reader rejects `content`. */
@@ -56,15 +64,12 @@ export async function importEphemerisFile(
   const { summary, bytes } = readEphemeris(content);
   const mediaKey = createMediaKey('ephemeris', 'dat');
   const sha256 = await computeSha256Hex(bytes);
-  await saveMedia({ key: mediaKey, mime: MIME, bytes });
-  await selectEphemerisFile({
-    fileName,
-    sizeBytes: bytes.length,
-    mediaKey,
-    sha256,
-    summary,
-    sourceUrl,
-  });
+  const file = { fileName, sizeBytes: bytes.length, mediaKey, sha256, summary, sourceUrl };
+  const unusedKeys = await saveMediaWithRecords(
+    { key: mediaKey, mime: MIME, bytes },
+    (transaction) => stageSelection(transaction, file),
+  );
+  await Promise.allSettled(unusedKeys.map(deleteMedia));
 }
 
 export async function pickEphemerisFile(): Promise<void> {
