@@ -19,7 +19,7 @@ import type { Installation } from '../../types/job.types';
 async function confirmAndDeleteJob(job: Installation): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: 'Delete this installation?',
-    message: `${getJobTitle(job)} goes from this phone, with its zones, photos and reports. This cannot be undone.`,
+    message: `${getJobTitle(job)} goes from this phone, with its zones, photos and reports, even one that is waiting to upload. This cannot be undone.`,
     confirmLabel: 'Delete installation',
     isDestructive: true,
   });
