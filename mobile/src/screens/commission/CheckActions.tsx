@@ -4,17 +4,9 @@ import { Button } from '../../components/base/Button';
 import { ProgressBar } from '../../components/base/ProgressBar';
 import { WIZARD_PAGES } from '../../constants/wizard';
 import { CHECK_TIMEOUTS_MS } from '../../domain/commissioning/commissioningRun';
-import type { CheckId, CheckResult } from '../../types/commissioning.types';
+import type { CheckResult } from '../../types/commissioning.types';
 import type { WizardPage } from '../../types/job.types';
 import { TerminalPageButton } from './TerminalPageButton';
-
-/** The wizard page on which the installer corrects a failed check. */
-const CORRECTION_PAGES: Partial<Record<CheckId, WizardPage>> = {
-  terminal: 'Serial',
-  level: 'Alignment',
-  zones: 'BlockageSettings',
-  ephemeris: 'Ephemeris',
-};
 
 /** Help is offered long before a 15-minute allowance runs out. */
 const TROUBLESHOOT_AFTER_MS = 30_000;
@@ -26,6 +18,7 @@ function formatMinutesAndSeconds(durationMs: number): string {
 
 interface CheckActionsProps {
   check: CheckResult;
+  correctionPage: WizardPage | undefined;
   waitedMs: number;
   onOpenPage: (page: WizardPage) => void;
   onTroubleshoot: () => void;
@@ -34,12 +27,12 @@ interface CheckActionsProps {
 /** What the installer can see and do about the run's current check. */
 export function CheckActions({
   check,
+  correctionPage: page,
   waitedMs,
   onOpenPage,
   onTroubleshoot,
 }: CheckActionsProps): ReactNode {
   const timeoutMs = CHECK_TIMEOUTS_MS[check.id];
-  const page = CORRECTION_PAGES[check.id];
   const correctionButton = page && (
     <Button
       label={WIZARD_PAGES[page].title}

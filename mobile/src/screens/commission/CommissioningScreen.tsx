@@ -8,6 +8,7 @@ import { CommissioningProgress } from '../../components/commission/Commissioning
 import { ManualZoneValues } from '../../components/commission/ManualZoneValues';
 import { CHECK_LABELS } from '../../domain/commissioning/checkLabels';
 import { getCurrentCheck, PENDING_CHECKS } from '../../domain/commissioning/commissioningRun';
+import { getCorrectionPage } from '../../domain/commissioning/correctionPage';
 import { summarizeRun } from '../../domain/commissioning/runSummary';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -130,6 +131,7 @@ export function CommissioningScreen({ route }: ScreenProps<'Commissioning'>): Re
         {check && phase !== 'paused' && (
           <CheckActions
             check={check}
+            correctionPage={getCorrectionPage(check, config)}
             waitedMs={run?.waitedMs[check.id] ?? 0}
             onOpenPage={openPage}
             onTroubleshoot={() => openTroubleshooting(check.id)}

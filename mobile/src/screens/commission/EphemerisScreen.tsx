@@ -8,13 +8,13 @@ import { ProgressBar } from '../../components/base/ProgressBar';
 import { EphemerisFileCard } from '../../components/commission/EphemerisFileCard';
 import { UploadStatusBanner } from '../../components/commission/UploadStatusBanner';
 import { findSerialMismatch } from '../../domain/commissioning/equipmentChecks';
-import { isEphemerisStepDone } from '../../domain/ephemeris/ephemerisStep';
+import { getValidUpload, isEphemerisStepDone } from '../../domain/ephemeris/ephemerisStep';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useJob } from '../../hooks/useJob';
 import { useSaveAndContinue } from '../../hooks/useSaveAndContinue';
-import { restartCommissioning } from '../../store/commissioningStore';
+import { restartCommissioning, useCommissioningRun } from '../../store/commissioningStore';
 import {
   pickEphemerisFile,
   shareEphemerisFile,
@@ -49,7 +49,8 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
   const navigation = useAppNavigation();
   const job = useJob(installationId);
   const [file] = useEphemerisFiles();
-  const upload = useEphemerisUpload(installationId);
+  const run = useCommissioningRun(installationId);
+  const upload = getValidUpload(useEphemerisUpload(installationId), run);
   const { fraction } = useUploadProgressStore();
   const nowMs = useCurrentTime(AGE_REFRESH_INTERVAL_MS);
   const driver = useTerminalStore(selectLiveDriver);
