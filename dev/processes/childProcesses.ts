@@ -17,7 +17,10 @@ interface BackgroundProcessOptions extends Pick<SpawnOptions, 'cwd' | 'env'> {
   signal?: AbortSignal;
 }
 
-/** Aborts on Ctrl-C, `kill` or a closed terminal, and leaves the exit to the caller's clean-up. */
+/**
+ * Aborts on Ctrl-C, `kill` or a closed terminal, and leaves the exit to the caller's clean-up. Run
+ * the caller with `node --import tsx`: the tsx command kills a script that is slow to react.
+ */
 export function createShutdownSignal(): AbortSignal {
   const controller = new AbortController();
   for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
@@ -58,6 +61,7 @@ export function startBackgroundProcess(
   }
 
   signal?.addEventListener('abort', stop);
+  process.once('exit', stop);
   return new Promise((resolve, reject) => {
     function handleOutput(text: string): void {
       output = (output + text).slice(-RETAINED_OUTPUT_LENGTH);

@@ -4,7 +4,7 @@ import { runWithEmulators } from './runWithEmulators';
 
 async function main([command, ...args]: string[]): Promise<void> {
   if (!command) {
-    throw new SetupError('Usage: tsx test/emulators/withEmulators.ts COMMAND [ARGUMENT...]');
+    throw new SetupError('Usage: withEmulators.ts COMMAND [ARGUMENT...]');
   }
   const signal = createShutdownSignal();
   process.exitCode = await runWithEmulators(() => runCommand(command, args, { signal }), signal);

@@ -11,17 +11,18 @@ import { listBundledSources, listFiles } from '../../support/bundledSources';
 const OUTPUT_DIRECTORY = resolveProjectPath('dev/dist');
 const INPUT_HASH_PATH = path.join(OUTPUT_DIRECTORY, 'inputs.sha256');
 
-/** Hashes what the last export was made from. A new module changes the file that imports it. */
+/** What the last export was made from. A new module changes the file that imports it. */
+function listInputPaths(): string[] {
+  const configFiles = ['package-lock.json', 'dev/app.json', 'dev/public/index.html'];
+  const assets = listFiles(resolveProjectPath('mobile/assets'));
+  const inputs = [...listBundledSources(OUTPUT_DIRECTORY), ...configFiles, ...assets];
+  return inputs.map((input) => resolveProjectPath(input)).filter(existsSync);
+}
+
 function computeInputHash(): string {
-  const inputPaths = [
-    ...listBundledSources(OUTPUT_DIRECTORY),
-    'package-lock.json',
-    'dev/app.json',
-    'dev/public/index.html',
-  ].map((source) => resolveProjectPath(source));
   const hash = createHash('sha256');
-  for (const inputPath of [...inputPaths, ...listFiles(resolveProjectPath('mobile/assets'))]) {
-    hash.update(inputPath).update(existsSync(inputPath) ? readFileSync(inputPath) : '');
+  for (const inputPath of listInputPaths()) {
+    hash.update(inputPath).update(readFileSync(inputPath));
   }
   return hash.digest('hex');
 }
@@ -31,12 +32,16 @@ export function exportWebApp(): void {
   if (existsSync(INPUT_HASH_PATH) && readFileSync(INPUT_HASH_PATH, 'utf8') === computeInputHash()) {
     return;
   }
+  const startedAtMs = Date.now();
   const args = ['export', '--platform', 'web', '--no-minify', '--source-maps'];
   execFileSync(process.execPath, [EXPO_CLI_PATH, ...args], {
     ...EXPO_CLI_OPTIONS,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  writeFileSync(INPUT_HASH_PATH, computeInputHash());
+  // A file that was edited during the export may be missing from it.
+  if (listInputPaths().every((inputPath) => statSync(inputPath).mtimeMs < startedAtMs)) {
+    writeFileSync(INPUT_HASH_PATH, computeInputHash());
+  }
 }
 
 export function createExportRouter(): Router {
