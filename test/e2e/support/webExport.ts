@@ -1,7 +1,7 @@
 import express, { type Router } from 'express';
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { APP_PATH } from '../../../dev/devApi';
 import { resolveProjectPath } from '../../../dev/processes/projectPaths';
