@@ -6,7 +6,7 @@ export interface Credentials {
 }
 
 /** What the app's page exposes to the panel and to tests. */
-export interface AppBridge {
+interface AppBridge {
   ports: AppPorts;
   signIn(credentials: Credentials): Promise<void>;
 }
