@@ -2,7 +2,7 @@ import { antennaTypeSchema } from '@boresight/shared/equipment';
 import { z } from 'zod';
 import { valueSourceSchema } from './reading.types';
 
-export const jobStateSchema = z.enum([
+const jobStateSchema = z.enum([
   'draft',
   'positioning',
   'commissioning',

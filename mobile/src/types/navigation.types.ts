@@ -33,7 +33,7 @@ export type AppNavigation = NativeStackNavigationProp<RouteParams>;
 
 /** One subject's part of the signed-in app. */
 export interface RouteGroup<Params> {
-  screens: { [Name in keyof Params & RouteName]?: ComponentType<ScreenProps<Name>> };
+  screens: { [Name in keyof Params & RouteName]: ComponentType<ScreenProps<Name>> };
   /** Mounted once for each signed-in user. It starts and stops the subject's background work. */
   Lifecycle?: ComponentType;
   /** Rendered under the header of every screen. */

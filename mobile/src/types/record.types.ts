@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import type { RecordFileStore } from './ports.types';
 
 /** The subset of AsyncStorage that records use. */
-export interface KeyValueStore {
+interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   setItem(key: string, value: string): Promise<void>;
