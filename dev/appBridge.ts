@@ -8,6 +8,7 @@ export interface Credentials {
 /** What the app's page exposes to the panel and to tests. */
 interface AppBridge {
   ports: AppPorts;
+  routeNames: string[];
   signIn(credentials: Credentials): Promise<void>;
 }
 

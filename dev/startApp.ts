@@ -1,4 +1,5 @@
 import { createApp } from '@boresight/mobile/src/createApp';
+import { SIGNED_IN_GROUPS, SIGNED_OUT_GROUPS } from '@boresight/mobile/src/navigation/routeGroups';
 import { signIn } from '@boresight/mobile/src/store/accountStore';
 import type { AppPorts } from '@boresight/mobile/src/types/ports.types';
 import { prepareZXingModule } from 'barcode-detector';
@@ -11,6 +12,7 @@ import { simulateDisk } from './device/simulatedDisk';
 import { simulateNetwork } from './device/simulatedNetwork';
 import { simulatePermissions } from './device/simulatedPermissions';
 import { simulatePosition } from './device/simulatedPosition';
+import { simulateTextSize } from './device/simulatedTextSize';
 import { browserFiles } from './ports/browserFiles';
 import { BrowserPdfView } from './ports/BrowserPdfView';
 import { browserPrinter } from './ports/browserPrinter';
@@ -49,12 +51,16 @@ export function startApp(devConfig: DevConfig): void {
   simulatePermissions();
   simulatePosition();
   simulateCamera();
+  simulateTextSize();
   // expo-camera's barcode reader would otherwise come from a CDN.
   prepareZXingModule({ overrides: { locateFile: () => DEV_API_PATHS.barcodeReader } });
   // react-native-circular-progress causes this warning in a browser only.
   LogBox.ignoreLogs(['transform-origin']);
 
   const ports = createBrowserPorts(devConfig);
-  window.appBridge = { ports, signIn };
+  const routeNames = [...SIGNED_OUT_GROUPS, ...SIGNED_IN_GROUPS].flatMap(({ screens }) =>
+    Object.keys(screens),
+  );
+  window.appBridge = { ports, routeNames, signIn };
   registerRootComponent(createApp(ports));
 }

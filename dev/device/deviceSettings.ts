@@ -29,6 +29,8 @@ export const deviceSettingsSchema = z.object({
     .nullable()
     .catch(DEFAULT_POSITION),
   ...sensorSettingsSchema.shape,
+  /** The system's text size, as a multiple of the normal one. */
+  fontScale: z.number().positive().catch(1),
   isDiskFull: z.boolean().catch(false),
   /** Read once at start-up, like the build's configuration. */
   hasMigrationNotice: z.boolean().catch(false),

@@ -95,6 +95,15 @@ export const DEVICE_CHOICE_GROUPS: ChoiceGroup<DeviceSettings>[] = [
     ],
   },
   {
+    title: 'Display',
+    choices: [
+      {
+        label: 'Text size',
+        options: { '100%': { fontScale: 1 }, '130%': { fontScale: 1.3 }, '200%': { fontScale: 2 } },
+      },
+    ],
+  },
+  {
     title: 'Storage and build',
     footnote: 'The notice is a build setting: restart the app after changing it.',
     choices: [
