@@ -13,9 +13,9 @@ export const TARGET_SIZE = { standard: 48, primary: 56 } as const;
 
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.45;
-export const MAX_CONTENT_WIDTH = 860;
+export const MAX_CONTENT_WIDTH = { oneColumn: 600, twoColumns: 1040 } as const;
 
-const WIDTH_BREAKPOINTS = { regular: 400, wide: 700 } as const;
+const WIDTH_BREAKPOINTS = { regular: 320, wide: 700 } as const;
 
 export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
@@ -58,11 +58,20 @@ export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
 }
 
 /** Large text counts as a narrower window, so layouts drop columns instead of clipping. */
-export function useWidthBand(): 'compact' | 'regular' | 'wide' {
+export function useWidthBand(): 'narrow' | 'regular' | 'wide' {
   const { width, fontScale } = useWindowDimensions();
   const effectiveWidth = width / Math.max(fontScale, 1);
   if (effectiveWidth >= WIDTH_BREAKPOINTS.wide) {
     return 'wide';
   }
-  return effectiveWidth >= WIDTH_BREAKPOINTS.regular ? 'regular' : 'compact';
+  return effectiveWidth >= WIDTH_BREAKPOINTS.regular ? 'regular' : 'narrow';
+}
+
+/** True for large text on a phone. Decoration then gives its room to the text. */
+export function useIsNarrow(): boolean {
+  return useWidthBand() === 'narrow';
+}
+
+export function useListColumnCount(): number {
+  return useWidthBand() === 'wide' ? 2 : 1;
 }

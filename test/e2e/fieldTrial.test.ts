@@ -1,4 +1,5 @@
-import { completeCommissioning, openEphemerisPage } from './support/commissionFlow';
+import { openRow } from './support/cloudFlow';
+import { completeCommissioning, openEphemerisPage, pickEphemeris } from './support/commissionFlow';
 import { expect, test } from './support/fixtures';
 import {
   expectScreen,
@@ -6,6 +7,7 @@ import {
   getField,
   getVisibleText,
   openDockItem,
+  openWizardPage,
   prepareJob,
 } from './support/jobFlow';
 import { generateReport } from './support/reportFlow';
@@ -123,4 +125,38 @@ test('emptying the caches keeps the PDF', async ({ app, page }) => {
   await page.getByRole('button', { name: /^Harbour office/ }).click();
   await getButton(page, 'View PDF').click();
   await expect(page.getByRole('img', { name: 'Page 1 of' })).toBeVisible();
+});
+
+test('a double tap on Continue advances one page', async ({ page }) => {
+  await page.clock.install();
+  await prepareJob(page);
+  await openWizardPage(page, 'Safety measures');
+  await getButton(page, 'Continue').hover();
+  // No time passes for the app between the two taps.
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await getButton(page, 'Continue').click();
+  await expectScreen(page, 'Select antenna');
+  await getButton(page, 'Continue').click({ force: true });
+  await page.clock.resume();
+
+  await getButton(page, 'Previous page').click();
+  await expectScreen(page, 'Safety measures');
+});
+
+test('an ephemeris kept before the job is uploaded on site with no internet', async ({
+  app,
+  page,
+  terminal,
+}) => {
+  await openRow(page, 'Ephemeris file');
+  await pickEphemeris(app);
+  await getButton(page, 'Done').click();
+  await app.setDevice({ internet: 'offline' });
+
+  await openEphemerisPage(page);
+  await getButton(page, 'Upload and commission').click();
+
+  await expectScreen(page, 'Terminal commissioned');
+  expect(terminal.getState().ephemerisFileName).toBe('ltef.csv');
 });

@@ -4,7 +4,7 @@ import { AppText } from '../components/base/AppText';
 import { Icon } from '../components/base/Icon';
 import { Touchable } from '../components/base/Touchable';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { createStyleHook, SPACE, TARGET_SIZE } from '../theme';
+import { createStyleHook, SPACE, TARGET_SIZE, useIsNarrow } from '../theme';
 import type { RouteName } from '../types/navigation.types';
 import type { IconName } from '../types/theme.types';
 
@@ -21,9 +21,11 @@ export function isDockRoute(name: string): name is DockRoute {
   return DOCK_ITEMS.some((item) => item.route === name);
 }
 
+/** With large text, the active item shows only its label and the others only their icons. */
 export function Dock({ activeRoute }: { activeRoute: DockRoute }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
 
   // Home stays at the bottom of the stack, so Android's Back returns there before it exits.
   function openRoute(route: DockRoute): void {
@@ -43,14 +45,19 @@ export function Dock({ activeRoute }: { activeRoute: DockRoute }): ReactElement 
             <Touchable
               key={route}
               role="tab"
+              aria-label={route}
               aria-selected={isActive}
               onPress={() => openRoute(route)}
               style={[styles.item, isActive && styles.activeItem]}
             >
-              <Icon name={icon} color={color} size={22} />
-              <AppText variant="caption" color={color} style={styles.label}>
-                {route}
-              </AppText>
+              {!(isNarrow && isActive) && (
+                <Icon name={icon} color={color} size={isNarrow ? 28 : 22} />
+              )}
+              {(!isNarrow || isActive) && (
+                <AppText variant="caption" color={color} style={styles.label}>
+                  {route}
+                </AppText>
+              )}
             </Touchable>
           );
         })}
@@ -68,7 +75,6 @@ const useStyles = createStyleHook((palette) => ({
   },
   capsule: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     width: '100%',
     maxWidth: 480,
     padding: SPACE.x1,

@@ -20,7 +20,7 @@ export async function openSettingsRow(page: Page, title: string) {
 export async function submitWarranty(page: Page, overrides = {}) {
   const { serial, installDate, site, company } = { ...WARRANTY_FIELDS, ...overrides };
   await openSettingsRow(page, 'Warranties');
-  await getButton(page, 'Register a warranty').click();
+  await getButton(page, 'Register warranty').click();
   await getField(page, 'Serial number').fill(serial);
   await getField(page, 'Install date').fill(installDate);
   await getField(page, 'Site').fill(site);

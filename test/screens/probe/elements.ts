@@ -3,10 +3,11 @@ export const TOLERANCE_PX = 1.5;
 
 export const TOAST_SELECTOR = '[role="status"]:not([aria-label])';
 
-/** Rendered elements of the topmost screen, sheet or popup. */
+/** Rendered elements of the topmost screen, sheet or popup, icons included. */
 export function queryActiveElements(selector: string): HTMLElement[] {
   return Array.from(document.body.querySelectorAll<HTMLElement>(selector)).filter(
-    (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'),
+    (element) =>
+      element.checkVisibility() && !element.parentElement.closest('[aria-hidden="true"]'),
   );
 }
 

@@ -7,7 +7,7 @@ import {
   TOLERANCE_PX,
 } from './elements';
 
-const WORD_PATTERN = /[^\s\-–/]+/g;
+const WORD_PATTERN = /https?:\S+|[^\s\-–/]+/g;
 /** Longer words are addresses and file names, which may wrap anywhere. */
 const MAX_UNBROKEN_WORD_LENGTH = 15;
 const RAW_VALUE_PATTERN = /\b(undefined|null|NaN|Infinity|\w+Error|ENOSPC)\b|\[object |Error:/;
@@ -96,13 +96,16 @@ function* findOverlaps(runs: TextRun[]) {
   }
 }
 
-function* auditPlaceholder(input: HTMLInputElement) {
+/** A long value scrolls within its field. A short value or a placeholder must fit. */
+function* auditInput(input: HTMLInputElement) {
+  const isScrollingAllowed = input.value.length > MAX_UNBROKEN_WORD_LENGTH;
+  const text = input.value || input.placeholder;
   const { fontSize, fontFamily, paddingLeft, paddingRight } = getComputedStyle(input);
   const context = new OffscreenCanvas(1, 1).getContext('2d');
   context.font = `${fontSize} ${fontFamily}`;
   const availableWidth = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
-  if (context.measureText(input.placeholder).width > availableWidth + TOLERANCE_PX) {
-    yield `Clipped placeholder: "${input.placeholder}"`;
+  if (!isScrollingAllowed && context.measureText(text).width > availableWidth + TOLERANCE_PX) {
+    yield `Clipped text in a field: "${text}"`;
   }
 }
 
@@ -113,6 +116,8 @@ export function auditText(): string[] {
   return [
     ...runs.flatMap((run) => [...auditTextRun(run)]),
     ...findOverlaps(runs.filter(({ element }) => !element.closest(TOAST_SELECTOR))),
-    ...queryActiveElements('input[placeholder]').flatMap((input) => [...auditPlaceholder(input)]),
+    ...queryActiveElements('input:not([type="password"])').flatMap((input) => [
+      ...auditInput(input),
+    ]),
   ];
 }

@@ -7,7 +7,10 @@ async function expireSession(app) {
   await app.kill();
   await app.page.evaluate(
     () =>
-      new Promise((resolve) => (indexedDB.deleteDatabase('keychain').onsuccess = () => resolve())),
+      new Promise(
+        (resolve) =>
+          (indexedDB.deleteDatabase('firebaseLocalStorageDb').onsuccess = () => resolve()),
+      ),
   );
   await app.launch();
 }

@@ -94,6 +94,33 @@ export const LOG_STATES: ScreenState[] = [
     expectedText: 'Likely obstruction',
   },
   {
+    id: 'LogAnalysis.loading',
+    reach: async ({ app, page }) => {
+      await app.launch();
+      await breakPort(page, 'mediaStore', 'get', 'hang');
+      await openDockItem(page, 'Logs');
+      await pressButtons(page, 'tracking-dropouts.csv');
+      await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+    },
+    expectedText: 'Log analysis',
+  },
+  {
+    id: 'LogAnalysis.error',
+    reach: async ({ page }) => {
+      await breakPort(page, 'mediaStore', 'get', 'reject');
+      await pressButtons(page, 'Back', 'tracking-dropouts.csv');
+    },
+    expectedText: 'Could not open this log',
+  },
+  {
+    id: 'TerminalLogs.error',
+    reach: async ({ page }) => {
+      await page.route('**/logs', (route) => route.abort());
+      await pressButtons(page, 'Back', 'Logs on the terminal');
+    },
+    expectedText: 'Could not list the logs',
+  },
+  {
     id: 'Logs.full',
     reach: ({ page }) => pressButtons(page, 'Back'),
     expectedText: 'On this phone',

@@ -148,8 +148,8 @@ export const MONITOR_STATES: ScreenState[] = [
     reach: async ({ page, terminal }) => {
       await pressButtons(page, 'Switch to it');
       await getVisibleText(page, /^UT55550000$/).waitFor();
+      await pressButtons(page, 'Settings', 'Disconnect', 'Disconnect now', 'Back');
       terminal.setControls({ mode: 'hughes', serviceFault: 'none' });
-      await pressButtons(page, 'Settings', 'Disconnect', 'Back');
       await connectTerminal(page);
     },
     expectedText: 'Not reported',

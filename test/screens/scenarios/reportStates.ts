@@ -6,6 +6,7 @@ import {
   launchToReport,
   pickPhotos,
 } from '../../e2e/support/reportFlow';
+import { getRow } from '../../e2e/support/skyFlow';
 import { createPhotoFile } from '../../support/photoFixtures';
 import { breakPort, fillFields, pressButtons, restorePorts } from '../support/actions';
 import type { ScreenState } from '../support/scenario';
@@ -20,7 +21,7 @@ export const REPORT_STATES: ScreenState[] = [
   { id: 'Report.empty', reach: ({ app }) => launchToReport(app), expectedText: 'Before you leave' },
   {
     id: 'ReportReadings.full',
-    reach: ({ page }) => pressButtons(page, 'Readings and sky'),
+    reach: ({ page }) => getRow(page, 'Readings and sky').click(),
     expectedText: 'Blockage zones',
   },
   {

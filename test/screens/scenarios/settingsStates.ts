@@ -30,7 +30,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   },
   {
     id: 'WarrantyForm.empty',
-    reach: ({ page }) => pressButtons(page, 'Register a warranty'),
+    reach: ({ page }) => pressButtons(page, 'Register warranty'),
     expectedText: 'Customer company',
   },
   {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADIUS, SPACE, usePalette } from '../../theme';
+import { RADIUS, SPACE, useIsNarrow, usePalette } from '../../theme';
 import type { IconName, Tone } from '../../types/theme.types';
 import { AppText } from './AppText';
 import { Button, IconButton, type ButtonProps } from './Button';
@@ -34,15 +34,24 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactElement {
   const palette = usePalette();
+  const isNarrow = useIsNarrow();
+  const toneIcon = <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />;
+  const dismissButton = onDismiss && <IconButton label="Dismiss" icon="x" onPress={onDismiss} />;
   return (
     <Card edgeTone={tone} style={[styles.banner, { backgroundColor: palette[`${tone}Tint`] }]}>
+      {isNarrow && (
+        <Row isSpread>
+          {toneIcon}
+          {dismissButton}
+        </Row>
+      )}
       <Row style={styles.content}>
-        <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
+        {!isNarrow && toneIcon}
         <Column gap="x1" isFlexible role={tone === 'fault' ? 'alert' : undefined}>
           {title !== undefined && <AppText variant="strong">{title}</AppText>}
           <AppText variant="caption">{message}</AppText>
         </Column>
-        {onDismiss && <IconButton label="Dismiss" icon="x" onPress={onDismiss} />}
+        {!isNarrow && dismissButton}
       </Row>
       {action && <Button variant="secondary" {...action} />}
     </Card>

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { createStyleHook, RADIUS, SPACE, TARGET_SIZE, usePalette } from '../../theme';
+import { createStyleHook, RADIUS, SPACE, TARGET_SIZE, useIsNarrow, usePalette } from '../../theme';
 import type { ColorRole, IconName } from '../../types/theme.types';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Grid } from './Layout';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
@@ -22,7 +23,7 @@ export interface ButtonProps {
   icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
-  /** Shares a row's width with its siblings. */
+  /** Fills the rest of a row, or its cell of a `ButtonRow`. */
   isFlexible?: boolean;
 }
 
@@ -37,20 +38,36 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const labelColor = LABEL_COLORS[variant];
+  const isNarrow = useIsNarrow();
+  const labelColor = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
   return (
     <Touchable
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isOpaqueWhenDisabled
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], isFlexible && styles.flexible]}
+      style={[
+        styles.button,
+        styles[variant],
+        isDisabled && styles.disabled,
+        isFlexible && styles.flexible,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[labelColor]} />}
-      {icon && !isBusy && <Icon name={icon} color={labelColor} />}
+      {icon && !isBusy && !isNarrow && <Icon name={icon} color={labelColor} />}
       <AppText variant="strong" color={labelColor} isCentered>
         {label}
       </AppText>
     </Touchable>
+  );
+}
+
+/** Buttons of equal width, which stack when large text leaves no room. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Grid columnCount={Children.toArray(children).length} gap="x2">
+      {children}
+    </Grid>
   );
 }
 
@@ -99,7 +116,8 @@ const useStyles = createStyleHook((palette) => ({
   secondary: { borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.card },
   plain: { paddingHorizontal: SPACE.x2 },
   destructive: { borderWidth: 1, borderColor: palette.fault, backgroundColor: palette.card },
-  flexible: { flex: 1 },
+  disabled: { borderColor: palette.divider, backgroundColor: palette.inset },
+  flexible: { flexGrow: 1, flexShrink: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
   outlinedIconButton: { minWidth: TARGET_SIZE.primary, alignSelf: 'stretch' },
 }));

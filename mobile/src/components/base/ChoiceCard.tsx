@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyleHook, RADIUS, SPACE } from '../../theme';
+import { createStyleHook, RADIUS, SPACE, useIsNarrow } from '../../theme';
 import type { Drawing } from '../../types/drawing.types';
 import { DrawingView } from '../charts/DrawingView';
 import { AppText } from './AppText';
@@ -24,6 +24,7 @@ export function ChoiceCard({
   onSelect,
 }: ChoiceCardProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       role="radio"
@@ -33,7 +34,7 @@ export function ChoiceCard({
       onPress={() => onSelect()}
       style={[styles.card, isSelected && styles.selected]}
     >
-      {drawing && (
+      {drawing && !isNarrow && (
         <View style={styles.drawing}>
           <DrawingView drawing={drawing} />
         </View>
@@ -59,6 +60,7 @@ export function ChoiceCard({
 
 const useStyles = createStyleHook((palette) => ({
   card: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.x3,

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook, RADIUS, SPACE } from '../../theme';
+import { createStyleHook, RADIUS, SPACE, useIsNarrow } from '../../theme';
 import type { DialogContent } from '../../types/dialog.types';
 import { AppText } from './AppText';
 import { TONE_ICONS } from './Banner';
 import { Button } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconTile } from './Icon';
 import { Column } from './Layout';
 
@@ -25,6 +26,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   return (
     <View
       accessibilityViewIsModal
@@ -33,28 +35,30 @@ export function Dialog({
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <IconTile name={icon ?? TONE_ICONS[tone]} tone={tone} size={44} />
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
             {title}
           </AppText>
           <AppText color="textSecondary">{message}</AppText>
-          <Column gap="x2" style={styles.actions}>
-            {actions.map((action, index) => {
-              const variant = index === 0 ? 'primary' : 'secondary';
-              return (
-                <Button
-                  key={action.id}
-                  label={action.label}
-                  variant={action.isDestructive ? 'destructive' : variant}
-                  onPress={() => onClose(action.id)}
-                />
-              );
-            })}
-            <Button
-              label={dismissLabel}
-              variant={actions.length === 0 ? 'primary' : 'plain'}
-              onPress={() => onClose(null)}
-            />
-          </Column>
+          <DoubleTapGuard>
+            <Column gap="x2" style={styles.actions}>
+              {actions.map((action, index) => {
+                const variant = index === 0 ? 'primary' : 'secondary';
+                return (
+                  <Button
+                    key={action.id}
+                    label={action.label}
+                    variant={action.isDestructive ? 'destructive' : variant}
+                    onPress={() => onClose(action.id)}
+                  />
+                );
+              })}
+              <Button
+                label={dismissLabel}
+                variant={actions.length === 0 ? 'primary' : 'secondary'}
+                onPress={() => onClose(null)}
+              />
+            </Column>
+          </DoubleTapGuard>
         </ScrollView>
       </View>
     </View>

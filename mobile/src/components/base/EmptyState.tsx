@@ -36,6 +36,9 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps): Reac
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 440,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.x2,

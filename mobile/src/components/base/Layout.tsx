@@ -1,7 +1,7 @@
 import { chunk, range } from 'es-toolkit';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { SPACE } from '../../theme';
+import { SPACE, useIsNarrow } from '../../theme';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof SPACE;
@@ -24,17 +24,21 @@ export function Row({ isSpread, style, ...layoutProps }: RowProps): ReactElement
   return <Column {...layoutProps} style={[styles.row, isSpread && styles.spread, style]} />;
 }
 
-interface GridProps {
+interface GridProps extends Pick<LayoutProps, 'gap'> {
   columnCount: number;
   children: ReactNode;
 }
 
-/** Cells of equal width. A child with `flexGrow: 1` fills the height of its row. */
-export function Grid({ columnCount, children }: GridProps): ReactElement {
+/**
+ * Cells of equal width, in one column when large text leaves no room. A child with `flexGrow: 1`
+ * fills the height of its row.
+ */
+export function Grid({ columnCount: maxColumnCount, gap, children }: GridProps): ReactElement {
+  const columnCount = useIsNarrow() ? 1 : maxColumnCount;
   return (
-    <Column>
+    <Column gap={gap}>
       {chunk(Children.toArray(children), columnCount).map((cells, rowIndex) => (
-        <Row key={rowIndex} style={styles.gridRow}>
+        <Row key={rowIndex} gap={gap} style={styles.gridRow}>
           {range(columnCount).map((columnIndex) => (
             <View key={columnIndex} style={styles.flexible}>
               {cells[columnIndex]}

@@ -5,6 +5,14 @@ import { AppText } from './AppText';
 import { Card, Divider } from './Card';
 import { Column } from './Layout';
 
+export function SectionTitle({ title }: { title: string }): ReactElement {
+  return (
+    <AppText role="heading" variant="overline" color="action" style={styles.label}>
+      {title}
+    </AppText>
+  );
+}
+
 interface SectionProps {
   title?: string;
   footnote?: string;
@@ -14,11 +22,7 @@ interface SectionProps {
 export function Section({ title, footnote, children }: SectionProps): ReactElement {
   return (
     <Column gap="x2">
-      {title !== undefined && (
-        <AppText role="heading" variant="overline" color="action" style={styles.label}>
-          {title}
-        </AppText>
-      )}
+      {title !== undefined && <SectionTitle title={title} />}
       {children}
       {footnote !== undefined && (
         <AppText variant="caption" color="textSecondary" style={styles.label}>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../theme';
+import { SPACE, useIsNarrow } from '../../theme';
 import type { IconName, Tone } from '../../types/theme.types';
 import { AppText } from './AppText';
 import { Icon, IconTile } from './Icon';
@@ -16,15 +16,18 @@ interface RowContentProps {
   tone?: Tone;
   /** A machine value, in monospace. */
   value?: string;
+  isDisabled?: boolean;
 }
 
-function RowContent({ label, hint, icon, tone, value }: RowContentProps): ReactElement {
+function RowContent({ label, hint, icon, tone, value, isDisabled }: RowContentProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  const labelColor = tone === 'fault' ? 'fault' : 'text';
   return (
     <>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && !isNarrow && <IconTile name={icon} tone={isDisabled ? 'neutral' : tone} />}
       <View style={styles.text}>
         <Row isSpread>
-          <AppText color={tone === 'fault' ? 'fault' : 'text'}>{label}</AppText>
+          <AppText color={isDisabled ? 'textSecondary' : labelColor}>{label}</AppText>
           {value !== undefined && <AppText variant="mono">{value}</AppText>}
         </Row>
         {hint !== undefined && (
@@ -41,15 +44,9 @@ interface ListRowProps extends RowContentProps {
   onPress?: () => void;
   /** Replaces the chevron. It may be a control only when the row has no `onPress`. */
   accessory?: ReactNode;
-  isDisabled?: boolean;
 }
 
-export function ListRow({
-  onPress,
-  accessory,
-  isDisabled,
-  ...content
-}: ListRowProps): ReactElement {
+export function ListRow({ onPress, accessory, ...content }: ListRowProps): ReactElement {
   if (!onPress) {
     return (
       <View style={styles.row}>
@@ -58,10 +55,16 @@ export function ListRow({
       </View>
     );
   }
+  const chevron = !content.isDisabled && <Icon name="chevron-right" color="outline" />;
   return (
-    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      disabled={content.isDisabled}
+      isOpaqueWhenDisabled
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       <RowContent {...content} />
-      {accessory === undefined ? <Icon name="chevron-right" color="outline" /> : accessory}
+      {accessory === undefined ? chevron : accessory}
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook, MAX_CONTENT_WIDTH, SPACE, TARGET_SIZE } from '../../theme';
+import { createStyleHook, MAX_CONTENT_WIDTH, SPACE, TARGET_SIZE, useIsNarrow } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 
@@ -25,6 +25,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for content that scrolls itself, such as a FlashList. */
   isScrollable?: boolean;
+  /** Keeps a form or a short text at a readable width on a tablet. */
+  isSingleColumn?: boolean;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -36,12 +38,22 @@ export function Screen({
   toolbar,
   footer,
   isScrollable = true,
+  isSingleColumn,
   scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { onBack, statusStrip, dock } = useContext(ScreenChromeContext);
+  const isNarrow = useIsNarrow();
+  const contentColumn = [styles.column, isSingleColumn && styles.singleColumn];
+  // With large text the fixed header would leave little room, so the subtitle scrolls away.
+  const isSubtitleInContent = isNarrow && isScrollable;
+  const subtitleText = subtitle !== undefined && (
+    <AppText variant="caption" color="textSecondary">
+      {subtitle}
+    </AppText>
+  );
   return (
     <View style={[styles.page, { paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>
       <KeyboardAvoidingView behavior="padding" style={[styles.flexible, { paddingTop: top }]}>
@@ -49,14 +61,10 @@ export function Screen({
           <View style={[styles.column, styles.header]}>
             {onBack && <IconButton label="Back" icon="arrow-left" onPress={onBack} />}
             <View style={[styles.flexible, !onBack && styles.rootTitle]}>
-              <AppText role="heading" variant="title">
+              <AppText role="heading" variant={isNarrow ? 'strong' : 'title'}>
                 {title}
               </AppText>
-              {subtitle !== undefined && (
-                <AppText variant="caption" color="textSecondary">
-                  {subtitle}
-                </AppText>
-              )}
+              {!isSubtitleInContent && subtitleText}
             </View>
             {headerActions}
           </View>
@@ -68,16 +76,17 @@ export function Screen({
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content]}
+            contentContainerStyle={[contentColumn, styles.content]}
           >
+            {isSubtitleInContent && subtitleText}
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.column, styles.flexible]}>{children}</View>
+          <View style={[contentColumn, styles.flexible]}>{children}</View>
         )}
         {footer ? (
-          <View style={!dock && styles.footerBackground}>
-            <View style={[styles.column, styles.footer]}>{footer}</View>
+          <View style={styles.footerBorder}>
+            <View style={[styles.column, styles.singleColumn, styles.footer]}>{footer}</View>
           </View>
         ) : null}
       </KeyboardAvoidingView>
@@ -91,10 +100,11 @@ const useStyles = createStyleHook((palette) => ({
   flexible: { flex: 1 },
   column: {
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: MAX_CONTENT_WIDTH.twoColumns,
     alignSelf: 'center',
     paddingHorizontal: SPACE.x4,
   },
+  singleColumn: { maxWidth: MAX_CONTENT_WIDTH.oneColumn },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -105,6 +115,6 @@ const useStyles = createStyleHook((palette) => ({
   rootTitle: { paddingLeft: SPACE.x3 },
   toolbar: { gap: SPACE.x2, paddingTop: SPACE.x1, paddingBottom: SPACE.x2 },
   content: { flexGrow: 1, gap: SPACE.x4, paddingTop: SPACE.x2, paddingBottom: SPACE.x6 },
-  footerBackground: { borderTopWidth: 1, borderColor: palette.divider },
+  footerBorder: { borderTopWidth: 1, borderColor: palette.divider },
   footer: { gap: SPACE.x2, paddingVertical: SPACE.x3 },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook, RADIUS, SPACE } from '../../theme';
+import { createStyleHook, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
@@ -69,7 +69,7 @@ const useStyles = createStyleHook((palette) => ({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 600,
+    maxWidth: MAX_CONTENT_WIDTH.oneColumn,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     borderTopWidth: 1,

@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import {
   createStyleHook,
   MONOSPACE_FONT,
@@ -9,6 +9,7 @@ import {
   TEXT_STYLES,
   usePalette,
 } from '../../theme';
+import type { IconName } from '../../types/theme.types';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -21,6 +22,9 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   error?: string;
   unit?: string;
+  icon?: IconName;
+  /** A control at the end of the box. */
+  accessory?: ReactNode;
   isMonospace?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -31,6 +35,8 @@ export function TextField({
   hint,
   error,
   unit,
+  icon,
+  accessory,
   isMonospace,
   secureTextEntry,
   onFocus,
@@ -48,6 +54,11 @@ export function TextField({
         gap="x1"
         style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}
       >
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} color="textSecondary" />
+          </View>
+        )}
         <TextInput
           {...inputProps}
           aria-label={label}
@@ -73,6 +84,7 @@ export function TextField({
             {unit}
           </AppText>
         )}
+        {accessory}
         {secureTextEntry && (
           <IconButton
             label={isRevealed ? 'Hide characters' : 'Show characters'}
@@ -123,6 +135,7 @@ const useStyles = createStyleHook((palette) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  icon: { marginLeft: SPACE.x3, marginRight: -SPACE.x2 },
   monospace: { fontFamily: MONOSPACE_FONT },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
   unit: { flexShrink: 0, paddingRight: SPACE.x3 },

@@ -10,12 +10,15 @@ import { DISABLED_OPACITY, PRESSED_OPACITY, TARGET_SIZE } from '../../theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** For a control whose text must stay legible in sun. It then shows the disabled state itself. */
+  isOpaqueWhenDisabled?: boolean;
 }
 
 /** The base of every control: minimum target size, and pressed and disabled feedback. */
 export function Touchable({
   role = 'button',
   style,
+  isOpaqueWhenDisabled,
   ...pressableProps
 }: TouchableProps): ReactElement {
   return (
@@ -26,7 +29,7 @@ export function Touchable({
         styles.target,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled && !isOpaqueWhenDisabled && styles.disabled,
       ]}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
-import { usePalette } from '../../theme';
+import { useIsNarrow, usePalette } from '../../theme';
 import type { Tone } from '../../types/theme.types';
 import { AppText } from '../base/AppText';
 import { Column, Row } from '../base/Layout';
@@ -9,7 +9,6 @@ import { Column, Row } from '../base/Layout';
 const RING_SIZE = 88;
 const RING_WIDTH = 8;
 const ANIMATION_DURATION_MS = 400;
-const MAX_COUNT_FONT_SCALE = 1.3;
 
 interface CommissioningProgressProps {
   passedCount: number;
@@ -29,8 +28,10 @@ export function CommissioningProgress({
   isAnimated,
 }: CommissioningProgressProps): ReactElement {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const Container = useIsNarrow() ? Column : Row;
   return (
-    <Row gap="x4">
+    <Container gap="x4">
       <View
         accessible
         role="progressbar"
@@ -40,7 +41,7 @@ export function CommissioningProgress({
         aria-valuenow={passedCount}
       >
         <AnimatedCircularProgress
-          size={RING_SIZE}
+          size={RING_SIZE * Math.max(fontScale, 1)}
           width={RING_WIDTH}
           rotation={0}
           lineCap="round"
@@ -49,11 +50,7 @@ export function CommissioningProgress({
           tintColor={palette[tone]}
           backgroundColor={palette.divider}
         >
-          {() => (
-            <AppText variant="title" maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}>
-              {`${passedCount}/${checkCount}`}
-            </AppText>
-          )}
+          {() => <AppText variant="title">{`${passedCount}/${checkCount}`}</AppText>}
         </AnimatedCircularProgress>
       </View>
       <Column gap="x1" isFlexible aria-live="polite">
@@ -64,6 +61,6 @@ export function CommissioningProgress({
           {hint}
         </AppText>
       </Column>
-    </Row>
+    </Container>
   );
 }

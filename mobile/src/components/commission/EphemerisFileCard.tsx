@@ -15,6 +15,12 @@ export function describeEphemerisFile({ summary, sizeBytes }: EphemerisFile): st
   return `${origin} · ${formatByteSize(sizeBytes)}`;
 }
 
+export function listEphemerisNotes({ summary }: EphemerisFile, nowMs: number): string[] {
+  return summary.format === 'ltef'
+    ? getEphemerisWarnings(summary, nowMs)
+    : ['Boresight cannot read this format. The terminal will check the file.'];
+}
+
 function formatAgeInDays(ageMs: number): string {
   return ageMs < millisecondsInDay
     ? '<1 day'
@@ -35,24 +41,19 @@ function LabelledValue({ label, value }: { label: string; value: string }): Reac
 interface EphemerisFileCardProps {
   file: EphemerisFile;
   nowMs: number;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function EphemerisFileCard({ file, nowMs, children }: EphemerisFileCardProps): ReactElement {
   const { summary } = file;
-  const notes =
-    summary.format === 'ltef'
-      ? getEphemerisWarnings(summary, nowMs)
-      : ['Boresight cannot read this format. The terminal will check the file.'];
+  const notes = listEphemerisNotes(file, nowMs);
   const tone = notes.length > 0 ? 'caution' : 'good';
   return (
     <Card edgeTone={tone}>
       <Row>
         <IconTile name="file-text" tone={tone} size={44} />
         <Column gap="x1" isFlexible>
-          <AppText variant="heading" numberOfLines={2}>
-            {file.fileName}
-          </AppText>
+          <AppText variant="heading">{file.fileName}</AppText>
           <AppText variant="caption" color="textSecondary">
             {describeEphemerisFile(file)}
           </AppText>

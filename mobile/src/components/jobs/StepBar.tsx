@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { WIZARD_PAGES, WIZARD_STEPS } from '../../constants/wizard';
 import { isStepComplete } from '../../domain/jobs/jobRequirements';
 import { listStepPages } from '../../domain/jobs/wizardPages';
-import { createStyleHook, RADIUS, SPACE } from '../../theme';
+import { createStyleHook, RADIUS, SPACE, useIsNarrow } from '../../theme';
 import type { Installation, WizardPage } from '../../types/job.types';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
@@ -19,12 +19,14 @@ interface StepBarProps {
 /** The wizard's shortcut bar. Each step shows one segment for each of its pages. */
 export function StepBar({ job, currentPage, onOpenPage }: StepBarProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View role="tablist" style={styles.bar}>
       {WIZARD_STEPS.map(({ step, label, firstPage }) => {
         const isCurrent = WIZARD_PAGES[currentPage].step === step;
         const isComplete = isStepComplete(job, step);
         const pages = listStepPages(step);
+        const fullLabel = isComplete || isNarrow ? label : `${step} ${label}`;
         return (
           <Touchable
             key={step}
@@ -41,7 +43,7 @@ export function StepBar({ job, currentPage, onOpenPage }: StepBarProps): ReactEl
                 color={isCurrent ? 'action' : 'textSecondary'}
                 style={styles.label}
               >
-                {isComplete ? label : `${step} ${label}`}
+                {isNarrow && !isCurrent ? step : fullLabel}
               </AppText>
             </Row>
             <View style={styles.segments}>

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { WIZARD_PAGES, WIZARD_STEPS } from '../../constants/wizard';
 import { listStepPages } from '../../domain/jobs/wizardPages';
 import type { WizardPage } from '../../types/job.types';
+import { Icon } from '../base/Icon';
 import { ListGroup } from '../base/ListGroup';
 import { ListRow } from '../base/ListRow';
-import { Pill } from '../base/Pill';
 import { Sheet } from '../base/Sheet';
 
 interface WizardPagesSheetProps {
@@ -32,11 +32,8 @@ export function WizardPagesSheet({
               key={page}
               icon={WIZARD_PAGES[page].icon}
               label={WIZARD_PAGES[page].title}
-              accessory={
-                page === currentPage ? (
-                  <Pill label="Here" tone="action" icon="map-pin" />
-                ) : undefined
-              }
+              hint={page === currentPage ? 'You are here' : undefined}
+              accessory={page === currentPage ? <Icon name="map-pin" color="action" /> : undefined}
               onPress={() => selectPage(page)}
             />
           ))}

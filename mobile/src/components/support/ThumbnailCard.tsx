@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../theme';
+import { RADIUS, SPACE, useIsNarrow } from '../../theme';
 import type { CatalogueEntry } from '../../types/guide.types';
 import type { IconName } from '../../types/theme.types';
 import { AppText } from '../base/AppText';
@@ -21,11 +21,14 @@ export function ThumbnailCard({
   icon,
   onPress,
 }: ThumbnailCardProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Card accessibleName={`${label}. ${summary}`} onPress={onPress} style={styles.card}>
-      <View style={styles.thumbnail}>
-        <DrawingView drawing={drawing} />
-      </View>
+      {!isNarrow && (
+        <View style={styles.thumbnail}>
+          <DrawingView drawing={drawing} />
+        </View>
+      )}
       <Column gap="x1" isFlexible>
         <AppText variant="strong">{label}</AppText>
         <AppText variant="caption" color="textSecondary">
@@ -38,6 +41,6 @@ export function ThumbnailCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACE.x3 },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: SPACE.x3 },
   thumbnail: { width: 80, borderRadius: RADIUS.control, overflow: 'hidden' },
 });

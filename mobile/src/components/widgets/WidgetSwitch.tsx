@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { WIDGETS } from '../../constants/widgets';
-import { SPACE } from '../../theme';
+import { SPACE, useIsNarrow } from '../../theme';
 import type { WidgetPref } from '../../types/widget.types';
 import { AppText } from '../base/AppText';
 import { IconTile } from '../base/Icon';
@@ -28,6 +28,7 @@ export function WidgetSwitch({
   onHeightChange,
 }: WidgetSwitchProps): ReactElement {
   const { label, icon } = WIDGETS[pref.widget];
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       role="switch"
@@ -41,7 +42,7 @@ export function WidgetSwitch({
       onPress={onToggle}
       style={styles.row}
     >
-      <IconTile name={icon} tone={pref.visible ? 'action' : 'neutral'} />
+      {!isNarrow && <IconTile name={icon} tone={pref.visible ? 'action' : 'neutral'} />}
       <AppText
         variant="strong"
         color={pref.visible ? 'text' : 'textSecondary'}

@@ -6,9 +6,9 @@ import { CredentialsForm } from './CredentialsForm';
 
 export function CreateAccountScreen(): ReactElement {
   return (
-    <Screen title="Create account">
+    <Screen title="Create account" isSingleColumn>
       <AppText color="textSecondary">
-        You start as an installer. Your support team can give you advanced access later.
+        You start as an installer. Your support team can make you a senior installer later.
       </AppText>
       <CredentialsForm isNewAccount onSubmit={createAccount} />
     </Screen>

@@ -15,7 +15,7 @@ export function RenewSessionScreen({ navigation }: ScreenProps<'RenewSession'>):
   }
 
   return (
-    <Screen title="Sign in again">
+    <Screen title="Sign in again" isSingleColumn>
       <AppText color="textSecondary">
         Your work is safe on this phone. Uploads wait until you sign in again.
       </AppText>

@@ -28,7 +28,7 @@ export function ResetPasswordScreen({
   );
 
   return (
-    <Screen title="Reset password">
+    <Screen title="Reset password" isSingleColumn>
       {recipient === null ? (
         <>
           <AppText color="textSecondary">

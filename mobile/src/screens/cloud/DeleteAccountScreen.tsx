@@ -67,6 +67,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   return (
     <Screen
       title="Delete account"
+      isSingleColumn
       footer={
         <Button
           label="Delete my account"
@@ -108,7 +109,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <ListRow
           label="Kept for your customers"
           hint="Warranties that were sent stay registered, without your details."
-          icon="shield"
+          icon="award"
           tone="good"
         />
       </ListGroup>

@@ -40,6 +40,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
   return (
     <Screen
       title="Profile"
+      isSingleColumn
       footer={<Button label="Save profile" isBusy={isSaving} onPress={submitForm} />}
     >
       <FormField

@@ -48,6 +48,7 @@ function RoleForm(): ReactElement {
   return (
     <Screen
       title="Roles"
+      isSingleColumn
       footer={<Button label="Set role" isBusy={isSubmitting} onPress={submitForm} />}
     >
       <SessionExpiredBanner />

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import type { ButtonProps } from '../../components/base/Button';
@@ -7,7 +6,8 @@ import { DeliveryCard } from '../../components/outbox/DeliveryCard';
 import { SHARE_APPEARANCES } from '../../constants/deliveryStates';
 import { describeShare, getShareState, type ShareState } from '../../domain/outbox/shareState';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { requestConfirmation, showToast } from '../../store/dialogStore';
+import { copyText } from '../../store/clipboard';
+import { requestConfirmation } from '../../store/dialogStore';
 import { retryItem } from '../../store/outbox/itemDelivery';
 import {
   queueShareRevocation,
@@ -18,8 +18,8 @@ import { createStyleHook, MONOSPACE_FONT, RADIUS, SPACE } from '../../theme';
 import type { ReportShare } from '../../types/outbox.types';
 
 async function copyLink({ link }: ReportShare): Promise<void> {
-  if (link && (await setStringAsync(link.url))) {
-    showToast('Link copied');
+  if (link) {
+    await copyText('Link', link.url);
   }
 }
 

@@ -56,6 +56,7 @@ export function ShareReportScreen({ route }: ScreenProps<'ShareReport'>): ReactE
   return (
     <Screen
       title="Share report"
+      isSingleColumn
       subtitle={`Revision ${revision.number} · ${formatByteSize(revision.sizeBytes)}`}
       footer={
         activeShare || isQueuing ? (

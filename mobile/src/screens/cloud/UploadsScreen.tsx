@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/base/Button';
+import { CardList } from '../../components/base/CardList';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Screen } from '../../components/base/Screen';
 import { DeliveryCard } from '../../components/outbox/DeliveryCard';
-import { DeliveryList } from '../../components/outbox/DeliveryList';
 import { DELIVERY_APPEARANCES } from '../../constants/deliveryStates';
 import { formatCount } from '../../domain/format/units';
 import { sortByUrgency } from '../../domain/outbox/deliveryState';
@@ -75,7 +75,7 @@ export function UploadsScreen(): ReactElement {
         )
       }
     >
-      <DeliveryList
+      <CardList
         header={<SessionExpiredBanner />}
         items={shownEntries}
         renderCard={(entry) => renderEntry(entry, nowMs)}

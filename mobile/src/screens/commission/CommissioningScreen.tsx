@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/base/Banner';
 import { Button, type ButtonProps } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
+import { Panes } from '../../components/base/Panes';
 import { CheckList } from '../../components/commission/CheckList';
 import { CommissioningProgress } from '../../components/commission/CommissioningProgress';
 import { ManualZoneValues } from '../../components/commission/ManualZoneValues';
@@ -121,38 +122,49 @@ export function CommissioningScreen({ route }: ScreenProps<'Commissioning'>): Re
       {saveProblem !== null && (
         <Banner tone="fault" title="Progress not saved" message={saveProblem} />
       )}
-      <Card edgeTone={summary.tone}>
-        <CommissioningProgress
-          {...summary}
-          passedCount={checks.filter(({ status }) => status === 'passed').length}
-          checkCount={checks.length}
-          isAnimated={!isMotionReduced}
-        />
-        {check && phase !== 'paused' && (
-          <CheckActions
-            check={check}
-            correctionPage={getCorrectionPage(check, config)}
-            waitedMs={run?.waitedMs[check.id] ?? 0}
-            onOpenPage={openPage}
-            onTroubleshoot={() => openTroubleshooting(check.id)}
-          />
-        )}
-      </Card>
-      {!isSaved && (
-        <Banner
-          tone="caution"
-          message="The blockage settings have unsaved changes. The terminal gets only what is saved."
-          action={{ label: 'Review the changes', onPress: () => openPage('BlockageSettings') }}
-        />
-      )}
-      {phase === 'needsConfirmation' && check?.id === 'zones' && config && (
-        <ManualZoneValues config={config} />
-      )}
-      <CheckList checks={checks} />
-      {phase !== 'passed' && (
-        <Button label="Report a failed visit" variant="plain" onPress={() => openPage('Report')} />
-      )}
-      {phase === 'passed' && <Button label="Commission again" variant="plain" onPress={retryRun} />}
+      <Panes>
+        <>
+          <Card edgeTone={summary.tone}>
+            <CommissioningProgress
+              {...summary}
+              passedCount={checks.filter(({ status }) => status === 'passed').length}
+              checkCount={checks.length}
+              isAnimated={!isMotionReduced}
+            />
+            {check && phase !== 'paused' && (
+              <CheckActions
+                check={check}
+                correctionPage={getCorrectionPage(check, config)} waitedMs={run?.waitedMs[check.id] ?? 0}
+                onOpenPage={openPage}
+                onTroubleshoot={() => openTroubleshooting(check.id)}
+              />
+            )}
+          </Card>
+          {!isSaved && (
+            <Banner
+              tone="caution"
+              message="The blockage settings have unsaved changes. The terminal gets only what is saved."
+              action={{ label: 'Review the changes', onPress: () => openPage('BlockageSettings') }}
+            />
+          )}
+          {phase === 'needsConfirmation' && check?.id === 'zones' && config && (
+            <ManualZoneValues config={config} />
+          )}
+        </>
+        <>
+          <CheckList checks={checks} />
+          {phase !== 'passed' && (
+            <Button
+              label="Report a failed visit"
+              variant="secondary"
+              onPress={() => openPage('Report')}
+            />
+          )}
+          {phase === 'passed' && (
+            <Button label="Commission again" variant="secondary" onPress={retryRun} />
+          )}
+        </>
+      </Panes>
     </WizardScreen>
   );
 }

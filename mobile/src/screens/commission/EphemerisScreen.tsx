@@ -3,23 +3,19 @@ import { AppText } from '../../components/base/AppText';
 import { Banner } from '../../components/base/Banner';
 import { Button, type ButtonProps } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
-import { EmptyState } from '../../components/base/EmptyState';
 import { ProgressBar } from '../../components/base/ProgressBar';
 import { EphemerisFileCard } from '../../components/commission/EphemerisFileCard';
+import { NoEphemerisState } from '../../components/commission/NoEphemerisState';
 import { UploadStatusBanner } from '../../components/commission/UploadStatusBanner';
 import { findSerialMismatch } from '../../domain/commissioning/equipmentChecks';
 import { getValidUpload, isEphemerisStepDone } from '../../domain/ephemeris/ephemerisStep';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useJob } from '../../hooks/useJob';
 import { useSaveAndContinue } from '../../hooks/useSaveAndContinue';
+import { useSelectedEphemeris } from '../../hooks/useSelectedEphemeris';
 import { restartCommissioning, useCommissioningRun } from '../../store/commissioningStore';
-import {
-  pickEphemerisFile,
-  shareEphemerisFile,
-  useEphemerisFiles,
-} from '../../store/ephemerisFileStore';
+import { shareEphemerisFile } from '../../store/ephemerisFileStore';
 import {
   confirmEphemerisFile,
   confirmEphemerisLoadedByHand,
@@ -35,8 +31,6 @@ import { EphemerisSources } from './EphemerisSources';
 import { runWithRetryDialog } from './retryDialog';
 import { TerminalPageButton } from './TerminalPageButton';
 
-const AGE_REFRESH_INTERVAL_MS = 60_000;
-
 async function uploadAndResume(job: Installation): Promise<void> {
   await uploadEphemeris(job.id);
   if (job.state === 'failed') {
@@ -48,18 +42,16 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
   const { installationId } = route.params;
   const navigation = useAppNavigation();
   const job = useJob(installationId);
-  const [file] = useEphemerisFiles();
+  const { file, nowMs, pickAction } = useSelectedEphemeris();
   const run = useCommissioningRun(installationId);
-  const upload = getValidUpload(useEphemerisUpload(installationId), run);
+const upload = getValidUpload(useEphemerisUpload(installationId), run);
   const { fraction } = useUploadProgressStore();
-  const nowMs = useCurrentTime(AGE_REFRESH_INTERVAL_MS);
   const driver = useTerminalStore(selectLiveDriver);
   const identity = useTerminalStore((state) => state.identity);
   const serialMismatch = driver && identity && findSerialMismatch({ job, identity });
   const isDone = isEphemerisStepDone(job, upload, file);
   const isLoadedByHand = driver !== null && !driver.uploadEphemeris && !serialMismatch;
 
-  const [pickFile, isPicking] = useAsyncAction(pickEphemerisFile, 'This file cannot be used');
   const [shareFile] = useAsyncAction(shareEphemerisFile, 'Could not save a copy');
   const confirmAction = useSaveAndContinue(installationId, 'Ephemeris', async () => {
     await confirmEphemerisLoadedByHand(installationId);
@@ -85,7 +77,7 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
       return { label: 'I have loaded it', ...confirmAction };
     }
     if (!file) {
-      return { label: 'Choose a file', icon: 'folder', onPress: pickFile, isBusy: isPicking };
+      return pickAction;
     }
     if (!driver || serialMismatch) {
       return {
@@ -98,7 +90,12 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
   }
 
   return (
-    <WizardScreen installationId={installationId} page="Ephemeris" action={getMainAction()}>
+    <WizardScreen
+      installationId={installationId}
+      page="Ephemeris"
+      action={getMainAction()}
+      isSingleColumn
+    >
       {serialMismatch !== null && !isDone && (
         <Banner tone="caution" title="A different terminal" message={serialMismatch} />
       )}
@@ -141,15 +138,9 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
           )}
         </EphemerisFileCard>
       )}
-      {!file && !isLoadedByHand && (
-        <EmptyState
-          icon="globe"
-          title="No ephemeris yet"
-          hint="It tells the terminal where the satellites are. Your operator supplies it, usually as ltef.csv."
-        />
-      )}
+      {!file && !isLoadedByHand && <NoEphemerisState />}
       <EphemerisSources
-        onPickFile={file || isLoadedByHand || isDone ? pickFile : undefined}
+        onPickFile={file || isLoadedByHand || isDone ? pickAction.onPress : undefined}
         isDisabled={uploadAction.isBusy}
       />
     </WizardScreen>

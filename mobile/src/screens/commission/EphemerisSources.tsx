@@ -9,7 +9,7 @@ import { EphemerisDownloadSheet } from './EphemerisDownloadSheet';
 interface EphemerisSourcesProps {
   /** Omitted while picking a file is the page's main action. */
   onPickFile?: () => void;
-  isDisabled: boolean;
+  isDisabled?: boolean;
 }
 
 export function EphemerisSources({ onPickFile, isDisabled }: EphemerisSourcesProps): ReactElement {

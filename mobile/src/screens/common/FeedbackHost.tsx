@@ -42,7 +42,7 @@ export function FeedbackHost({ children }: { children: ReactNode }): ReactElemen
   const overlay = (
     <>
       {toast && <Toast message={toast.message} />}
-      {dialog && <Dialog {...dialog.content} onClose={dialog.close} />}
+      {dialog && <Dialog key={dialog.content.title} {...dialog.content} onClose={dialog.close} />}
     </>
   );
   return (

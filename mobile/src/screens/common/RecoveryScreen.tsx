@@ -15,7 +15,7 @@ export function RecoveryScreen({ title, onRetry }: RecoveryScreenProps): ReactEl
         icon="alert-triangle"
         title={title}
         hint="Everything that you saved is still on this phone. If it happens again, restart the app."
-        action={{ label: 'Try again', icon: 'refresh-cw', onPress: onRetry }}
+        action={{ label: 'Retry', icon: 'refresh-cw', onPress: onRetry }}
       />
     </Screen>
   );

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/base/AppText';
 import { Banner } from '../../components/base/Banner';
-import { Button } from '../../components/base/Button';
-import { Column, Row } from '../../components/base/Layout';
+import { Button, ButtonRow } from '../../components/base/Button';
+import { Column } from '../../components/base/Layout';
 import { Sheet } from '../../components/base/Sheet';
 import { isLikelyPartNumber } from '../../domain/jobs/serials';
 import { usePermission } from '../../hooks/usePermission';
@@ -45,10 +45,10 @@ export function SerialScanSheet({ onConfirm, onClose }: SerialScanSheetProps): R
 
   return (
     <Sheet
-      title="Scan the label"
+      title="Scan barcode"
       onClose={onClose}
       footer={
-        <Row gap="x2">
+        <ButtonRow>
           {isScanning && (
             <Button
               label={isTorchOn ? 'Light off' : 'Light on'}
@@ -59,14 +59,14 @@ export function SerialScanSheet({ onConfirm, onClose }: SerialScanSheetProps): R
             />
           )}
           <Button label="Type it instead" variant="secondary" isFlexible onPress={onClose} />
-        </Row>
+        </ButtonRow>
       }
     >
       <PermissionBanner
         name="camera"
         message="Scanning needs the camera. Type the serial number instead."
       />
-      {hasCameraFailed && (
+      {hasCameraFailed && permission.state === 'granted' && (
         <Banner tone="fault" message="The camera did not start. Type the serial number instead." />
       )}
       {isScanning && (
@@ -125,6 +125,6 @@ const useStyles = createStyleHook((palette) => ({
     height: '46%',
     borderWidth: 3,
     borderRadius: RADIUS.group,
-    borderColor: palette.action,
+    borderColor: palette.hiVis,
   },
 }));

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import type { ScrollView } from 'react-native';
 import { Button, IconButton, type ButtonProps } from '../../components/base/Button';
+import { DoubleTapGuard } from '../../components/base/DoubleTapGuard';
 import { Row } from '../../components/base/Layout';
 import { Screen } from '../../components/base/Screen';
 import { MissingRequirements } from '../../components/jobs/MissingRequirements';
@@ -21,6 +22,7 @@ interface WizardScreenProps {
   page: WizardPage;
   /** Overrides parts of the main button, which by default is Continue to the next page. */
   action?: Partial<ButtonProps>;
+  isSingleColumn?: boolean;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -30,6 +32,7 @@ export function WizardScreen({
   installationId,
   page,
   action,
+  isSingleColumn,
   scrollRef,
   children,
 }: WizardScreenProps): ReactElement {
@@ -58,21 +61,24 @@ export function WizardScreen({
         <IconButton label="All pages" icon="list" onPress={() => setIsPageListOpen(true)} />
       }
       toolbar={<StepBar job={job} currentPage={page} onOpenPage={openPage} />}
+      isSingleColumn={isSingleColumn || !isReady}
       scrollRef={scrollRef}
       footer={
         isReady && (
-          <Row gap="x2">
-            {previousPage && (
-              <IconButton
-                label="Previous page"
-                icon="chevron-left"
-                color="action"
-                isOutlined
-                onPress={() => openPage(previousPage)}
-              />
-            )}
-            <Button label="Continue" onPress={openNextPage} {...action} isFlexible />
-          </Row>
+          <DoubleTapGuard>
+            <Row gap="x2">
+              {previousPage && (
+                <IconButton
+                  label="Previous page"
+                  icon="chevron-left"
+                  color="action"
+                  isOutlined
+                  onPress={() => openPage(previousPage)}
+                />
+              )}
+              <Button label="Continue" onPress={openNextPage} {...action} isFlexible />
+            </Row>
+          </DoubleTapGuard>
         )
       }
     >

@@ -7,6 +7,7 @@ import { Card, Divider } from '../../components/base/Card';
 import { FormField } from '../../components/base/FormField';
 import { Icon } from '../../components/base/Icon';
 import { Row } from '../../components/base/Layout';
+import { Panes } from '../../components/base/Panes';
 import { Screen } from '../../components/base/Screen';
 import { NumberedSteps } from '../../components/monitor/NumberedSteps';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -16,7 +17,11 @@ import { getPorts } from '../../services/ports.service';
 import { terminalAddressSchema } from '../../services/terminal/terminalAddress';
 import { hasErrorCode } from '../../services/terminal/terminalError';
 import { NO_CREDENTIALS } from '../../services/terminalCredentials.service';
-import { buildSavedRequest, connectTerminal, getLastTerminal } from '../../store/terminalConnection';
+import {
+  buildSavedRequest,
+  connectTerminal,
+  getLastTerminal,
+} from '../../store/terminalConnection';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { WifiInfo } from '../../types/ports.types';
 import { ConnectFailureCard, type ConnectFailure } from './ConnectFailureCard';
@@ -43,7 +48,11 @@ function ConnectInstructions({ wifiInfo }: { wifiInfo: WifiInfo | null }): React
       <NumberedSteps steps={CONNECT_STEPS} />
       <Divider />
       <Row>
-        <Icon name={wifiInfo?.isConnected === false ? 'wifi-off' : 'wifi'} color="action" size={24} />
+        <Icon
+          name={wifiInfo?.isConnected === false ? 'wifi-off' : 'wifi'}
+          color="action"
+          size={24}
+        />
         <AppText variant="strong">{wifiInfo ? describeWifi(wifiInfo) : 'Checking Wi-Fi…'}</AppText>
       </Row>
     </Card>
@@ -100,34 +109,45 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactElem
     <Screen
       title="Connect terminal"
       scrollRef={scrollRef}
-      footer={<Button label={failure ? 'Retry' : 'Connect'} isBusy={isConnecting} onPress={connect} />}
+      footer={
+        <Button label={failure ? 'Retry' : 'Connect'} isBusy={isConnecting} onPress={connect} />
+      }
     >
-      {failure ? (
-        <ConnectFailureCard {...failure} wifiInfo={wifiInfo} />
-      ) : (
-        <ConnectInstructions wifiInfo={wifiInfo} />
-      )}
-      <FormField
-        {...fieldProps}
-        name="address"
-        label="Terminal address"
-        keyboardType="numbers-and-punctuation"
-        isMonospace
-      />
-      <FormField
-        {...fieldProps}
-        name="password"
-        label="Terminal password"
-        hint="Only if the terminal has one. It stays on this phone."
-        secureTextEntry
-      />
-      {hasErrorCode(failure?.error, 'passwordRequired', 'passwordRejected') && (
-        <FormField {...fieldProps} name="username" label="User name" hint="Leave empty for admin." />
-      )}
-      <AppText variant="caption" color="textSecondary">
-        OneWeb terminals (Intellian, Hughes) connect read-only. That driver is built from public
-        monitoring clients and is untried on hardware.
-      </AppText>
+      <Panes>
+        {failure ? (
+          <ConnectFailureCard {...failure} wifiInfo={wifiInfo} />
+        ) : (
+          <ConnectInstructions wifiInfo={wifiInfo} />
+        )}
+        <>
+          <FormField
+            {...fieldProps}
+            name="address"
+            label="Terminal address"
+            keyboardType="numbers-and-punctuation"
+            isMonospace
+          />
+          <FormField
+            {...fieldProps}
+            name="password"
+            label="Terminal password"
+            hint="Only if the terminal has one. It stays on this phone."
+            secureTextEntry
+          />
+          {hasErrorCode(failure?.error, 'passwordRequired', 'passwordRejected') && (
+            <FormField
+              {...fieldProps}
+              name="username"
+              label="User name"
+              hint="Leave empty for admin."
+            />
+          )}
+          <AppText variant="caption" color="textSecondary">
+            OneWeb terminals (Intellian, Hughes) connect read-only. That driver is built from public
+            monitoring clients and is untried on hardware.
+          </AppText>
+        </>
+      </Panes>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { Button, IconButton } from '../../components/base/Button';
-import { ListGroup, Section } from '../../components/base/ListGroup';
+import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
+import { Panes } from '../../components/base/Panes';
 import { Screen } from '../../components/base/Screen';
 import { JobCard } from '../../components/jobs/JobCard';
 import { findJobInProgress } from '../../domain/jobs/jobQueries';
@@ -11,6 +12,7 @@ import { jobStore } from '../../store/jobStore';
 import { useTerminalStore } from '../../store/terminalStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
+import { EphemerisRow } from '../commission/EphemerisRow';
 import { UnreadableRecordsBanner } from '../jobs/UnreadableRecordsBanner';
 import { MigrationNotice } from './MigrationNotice';
 import { NoTerminalCard } from './NoTerminalCard';
@@ -50,24 +52,31 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <MigrationNotice />
       <UnreadableRecordsBanner />
       <SessionExpiredBanner />
-      {identity ? <TerminalStatusCard identity={identity} /> : <NoTerminalCard />}
-      {jobInProgress && (
-        <Section title="Job in progress">
-          <JobCard job={jobInProgress} onOpen={() => openJob(jobInProgress)} />
-        </Section>
-      )}
+      <Panes>
+        {identity ? <TerminalStatusCard identity={identity} /> : <NoTerminalCard />}
+        {jobInProgress && (
+          <JobCard
+            job={jobInProgress}
+            overline="Job in progress"
+            onOpen={() => openJob(jobInProgress)}
+          />
+        )}
+      </Panes>
       {identity && <WidgetGrid />}
-      {identity && <TerminalDetailLinks />}
-      <ListGroup title="Work">
-        {jobInProgress && <ListRow {...newJobAction} />}
-        <ListRow
-          icon="camera"
-          label="Sky surveys"
-          hint="Compare spots before you drill"
-          onPress={() => navigation.navigate('Surveys')}
-        />
-        <UploadsRow />
-      </ListGroup>
+      <Panes>
+        {identity && <TerminalDetailLinks />}
+        <ListGroup title="Work">
+          {jobInProgress && <ListRow {...newJobAction} />}
+          <ListRow
+            icon="camera"
+            label="Sky surveys"
+            hint="Compare spots before you drill"
+            onPress={() => navigation.navigate('Surveys')}
+          />
+          <EphemerisRow />
+          <UploadsRow />
+        </ListGroup>
+      </Panes>
     </Screen>
   );
 }

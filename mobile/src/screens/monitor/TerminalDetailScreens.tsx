@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Panes } from '../../components/base/Panes';
 import { Screen } from '../../components/base/Screen';
 import { SkeletonCards } from '../../components/base/SkeletonCards';
 import {
@@ -22,12 +23,22 @@ interface ValueGroupsScreenProps {
 function ValueGroupsScreen({ title, groups, staleAge }: ValueGroupsScreenProps): ReactElement {
   const hasTerminal = useTerminalStore(({ identity }) => identity !== null);
   const placeholder = hasTerminal ? <SkeletonCards /> : <NoTerminalCard />;
+  const [firstGroup, ...otherGroups] = (groups ?? []).map((group) => (
+    <CopyableValues key={group.title} {...group} />
+  ));
   return (
     <Screen
       title={title}
       subtitle={staleAge ? `Last reading ${staleAge}` : 'Tap a value to copy it'}
     >
-      {groups?.map((group) => <CopyableValues key={group.title} {...group} />) ?? placeholder}
+      {groups ? (
+        <Panes>
+          {firstGroup}
+          <>{otherGroups}</>
+        </Panes>
+      ) : (
+        placeholder
+      )}
     </Screen>
   );
 }

@@ -39,7 +39,9 @@ export function TerminalStatusCard({ identity }: { identity: TerminalIdentity })
             {getSerialLabel(identity)}
           </AppText>
         </View>
-        {reading && <ServiceChip {...appearance} tone={tone} onPress={() => setIsReasonOpen(true)} />}
+        {reading && (
+          <ServiceChip {...appearance} tone={tone} onPress={() => setIsReasonOpen(true)} />
+        )}
       </Row>
       {alerts.map((alert) => (
         <Row key={alert.label} gap="x2">
@@ -66,6 +68,6 @@ export function TerminalStatusCard({ identity }: { identity: TerminalIdentity })
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACE.x3 },
+  card: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: SPACE.x3 },
   identity: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -5,6 +5,7 @@ import { Button } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
 import { Column, Row } from '../../components/base/Layout';
 import { Section } from '../../components/base/ListGroup';
+import { Panes } from '../../components/base/Panes';
 import { Screen } from '../../components/base/Screen';
 import { SkeletonCards } from '../../components/base/SkeletonCards';
 import { DrawingView } from '../../components/charts/DrawingView';
@@ -14,6 +15,7 @@ import { LARGE_DIAL } from '../../domain/gauges/dial';
 import { summarizeWidget } from '../../domain/widgets/widgetSummaries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useWidgetInputs } from '../../hooks/useWidgetInputs';
+import { useIsNarrow } from '../../theme';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { WidgetId, WidgetInputs, WidgetSummary } from '../../types/widget.types';
 import { TerminalDetailLinks } from './TerminalDetailLinks';
@@ -70,6 +72,7 @@ export function WidgetDetailScreen({ route }: ScreenProps<'WidgetDetail'>): Reac
   const { widgetId } = route.params;
   const { label, explanation } = WIDGETS[widgetId];
   const { inputs, staleAge } = useWidgetInputs();
+  const isNarrow = useIsNarrow();
   if (!inputs) {
     return (
       <Screen title={label}>
@@ -80,30 +83,38 @@ export function WidgetDetailScreen({ route }: ScreenProps<'WidgetDetail'>): Reac
   const summary = summarizeWidget(widgetId, inputs, staleAge, LARGE_DIAL);
   return (
     <Screen title={label}>
-      <Card edgeTone={summary.tone}>
-        <Row gap="x2" style={styles.summary}>
-          <Column gap="x1" style={styles.value}>
-            <AppText variant="reading" selectable>
-              {summary.value}
-            </AppText>
-            <AppText variant="strong" color={summary.tone}>
-              {summary.caption}
-            </AppText>
-          </Column>
-          <View style={styles.picture}>
-            <DrawingView drawing={summary.picture} />
-          </View>
-        </Row>
-        <NextStepButton widgetId={widgetId} inputs={inputs} summary={summary} />
-      </Card>
-      <WidgetHistory widgetId={widgetId} />
-      <Section title="What it means">
-        <Card>
-          <AppText>{explanation}</AppText>
-        </Card>
-      </Section>
-      {widgetId === 'service' && <ServiceStageList reading={inputs.reading} staleAge={staleAge} />}
-      <TerminalDetailLinks />
+      <Panes>
+        <>
+          <Card edgeTone={summary.tone}>
+            <Row gap="x2" style={styles.summary}>
+              <Column gap="x1" style={[styles.value, isNarrow && styles.fullWidth]}>
+                <AppText variant="reading" selectable>
+                  {summary.value}
+                </AppText>
+                <AppText variant="strong" color={summary.tone}>
+                  {summary.caption}
+                </AppText>
+              </Column>
+              <View style={styles.picture}>
+                <DrawingView drawing={summary.picture} />
+              </View>
+            </Row>
+            <NextStepButton widgetId={widgetId} inputs={inputs} summary={summary} />
+          </Card>
+          <WidgetHistory widgetId={widgetId} />
+        </>
+        <>
+          <Section title="What it means">
+            <Card>
+              <AppText>{explanation}</AppText>
+            </Card>
+          </Section>
+          {widgetId === 'service' && (
+            <ServiceStageList reading={inputs.reading} staleAge={staleAge} />
+          )}
+          <TerminalDetailLinks />
+        </>
+      </Panes>
     </Screen>
   );
 }
@@ -111,5 +122,6 @@ export function WidgetDetailScreen({ route }: ScreenProps<'WidgetDetail'>): Reac
 const styles = StyleSheet.create({
   summary: { flexWrap: 'wrap', justifyContent: 'center' },
   value: { flexGrow: 1, flexBasis: 126 },
+  fullWidth: { flexBasis: '100%' },
   picture: { flexGrow: 1, flexBasis: 160, maxWidth: LARGE_DIAL.size },
 });

@@ -5,7 +5,7 @@ import { LevelCard } from '../../components/monitor/LevelCard';
 import { isWithinTolerance } from '../../domain/readings/levelRule';
 import { getAntennaLabel } from '../../domain/readings/terminalLabels';
 import { useArrivalHaptic } from '../../hooks/useArrivalHaptic';
-import { useWidthBand } from '../../theme';
+import { useListColumnCount } from '../../theme';
 import type { AlignmentMeasurement, LevelTarget } from '../../types/alignment.types';
 
 const SOURCE_LABELS = { terminal: 'From the terminal', phone: 'From this phone' } as const;
@@ -21,7 +21,7 @@ export function AlignmentGauges({
   target,
   targetHeadingDeg,
 }: AlignmentGaugesProps): ReactElement {
-  const columnCount = useWidthBand() === 'wide' ? 2 : 1;
+  const columnCount = useListColumnCount();
   useArrivalHaptic(
     level && level.antennas.filter((attitude) => isWithinTolerance(attitude, target)).length,
   );

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { AppText } from '../../components/base/AppText';
 import { FormField } from '../../components/base/FormField';
 import { DECIMAL_INPUT_PROPS } from '../../components/base/inputProps';
+import { Grid } from '../../components/base/Layout';
 import { decimalInputSchema } from '../../domain/format/decimalInput';
 import { useAlignment } from '../../hooks/useAlignment';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -36,17 +37,25 @@ export function LevelTargetSheet({ installationId, onClose }: LevelTargetSheetPr
       onClose={onClose}
     >
       <AppText color="textSecondary">
-        The default is our own. Some panels are pitched on purpose, so use the figures in the
+        Level within 2° is Boresight’s default. Some panels are pitched on purpose, so check the
         maker’s manual.
       </AppText>
-      <FormField {...DECIMAL_INPUT_PROPS} control={control} name="tiltDeg" label="Tilt" unit="°" />
-      <FormField
-        {...DECIMAL_INPUT_PROPS}
-        control={control}
-        name="toleranceDeg"
-        label="Tolerance"
-        unit="°"
-      />
+      <Grid columnCount={2}>
+        <FormField
+          {...DECIMAL_INPUT_PROPS}
+          control={control}
+          name="tiltDeg"
+          label="Tilt"
+          unit="°"
+        />
+        <FormField
+          {...DECIMAL_INPUT_PROPS}
+          control={control}
+          name="toleranceDeg"
+          label="Tolerance"
+          unit="°"
+        />
+      </Grid>
     </FormSheet>
   );
 }

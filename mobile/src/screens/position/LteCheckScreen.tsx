@@ -69,7 +69,12 @@ export function LteCheckScreen({ route }: ScreenProps<'LteCheck'>): ReactElement
   });
 
   return (
-    <WizardScreen installationId={installationId} page="LteCheck" action={continueAction}>
+    <WizardScreen
+      installationId={installationId}
+      page="LteCheck"
+      action={continueAction}
+      isSingleColumn
+    >
       <Card edgeTone={tone}>
         <Column gap="x2" aria-live="polite" style={styles.verdict}>
           <IconTile name={icon} tone={tone} size={64} />

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { ListGroup } from '../../components/base/ListGroup';
 import { SwitchRow } from '../../components/base/ListRow';
+import { Panes } from '../../components/base/Panes';
 import { TextField } from '../../components/base/TextField';
 import { ANTENNA_TYPES } from '../../constants/catalogues/antennaTypes';
 import { suggestAntenna, type AntennaInput } from '../../domain/jobs/antennaSuggestion';
@@ -57,14 +58,6 @@ export function AntennaScreen({ route }: ScreenProps<'Antenna'>): ReactElement {
           ? 'Filled in from the connected terminal.'
           : 'Which antenna are you installing?'}
       </AppText>
-      <TextField
-        label="Model"
-        placeholder="As printed on the label"
-        autoCorrect={false}
-        maxLength={MAX_MODEL_LENGTH}
-        value={input.model}
-        onChangeText={(model) => setEditedInput({ ...input, model })}
-      />
       <CatalogueChoices
         catalogue={ANTENNA_TYPES}
         guideLabel="Assembly guide"
@@ -72,14 +65,24 @@ export function AntennaScreen({ route }: ScreenProps<'Antenna'>): ReactElement {
         selectedKey={antennaType}
         onSelect={(type) => setEditedInput({ ...input, antennaType: type })}
       />
-      <ListGroup>
-        <SwitchRow
-          label="PP type"
-          hint="Switch on if the label or the work order says PP."
-          isOn={ppType}
-          onChange={(isOn) => setEditedInput({ ...input, ppType: isOn })}
+      <Panes>
+        <TextField
+          label="Model"
+          hint="As printed on the label. Optional."
+          autoCorrect={false}
+          maxLength={MAX_MODEL_LENGTH}
+          value={input.model}
+          onChangeText={(model) => setEditedInput({ ...input, model })}
         />
-      </ListGroup>
+        <ListGroup>
+          <SwitchRow
+            label="PP type"
+            hint="Switch on if the label or the work order says PP."
+            isOn={ppType}
+            onChange={(isOn) => setEditedInput({ ...input, ppType: isOn })}
+          />
+        </ListGroup>
+      </Panes>
     </WizardScreen>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ChoiceCard } from '../../components/base/ChoiceCard';
-import { Column } from '../../components/base/Layout';
+import { Column, Grid } from '../../components/base/Layout';
+import { useListColumnCount } from '../../theme';
 import type { CatalogueEntry, GuideId } from '../../types/guide.types';
 import { GuideButton } from './GuideButton';
 
@@ -22,18 +24,29 @@ export function CatalogueChoices<Key extends string>({
   selectedKey,
   onSelect,
 }: CatalogueChoicesProps<Key>): ReactElement {
+  const columnCount = useListColumnCount();
+  const guideButton = selectedKey !== null && (
+    <GuideButton guideId={getGuideId(selectedKey)} label={guideLabel} />
+  );
   return (
     <Column role="radiogroup">
-      {(Object.keys(catalogue) as Key[]).map((key) => (
-        <Column key={key} gap="x2">
-          <ChoiceCard
-            {...catalogue[key]}
-            isSelected={key === selectedKey}
-            onSelect={() => onSelect(key)}
-          />
-          {key === selectedKey && <GuideButton guideId={getGuideId(key)} label={guideLabel} />}
-        </Column>
-      ))}
+      <Grid columnCount={columnCount}>
+        {(Object.keys(catalogue) as Key[]).map((key) => (
+          <Column key={key} gap="x2" style={styles.choice}>
+            <ChoiceCard
+              {...catalogue[key]}
+              isSelected={key === selectedKey}
+              onSelect={() => onSelect(key)}
+            />
+            {columnCount === 1 && key === selectedKey && guideButton}
+          </Column>
+        ))}
+      </Grid>
+      {columnCount > 1 && guideButton}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  choice: { flexGrow: 1 },
+});

@@ -25,7 +25,7 @@ export function SerialScreen({ route }: ScreenProps<'Serial'>): ReactElement {
   });
 
   return (
-    <WizardScreen installationId={job.id} page="Serial" action={continueAction}>
+    <WizardScreen installationId={job.id} page="Serial" action={continueAction} isSingleColumn>
       <DrawingView drawing={SERIAL_LABEL_DRAWING} maxWidth={300} />
       <SerialFields job={job} form={form} onScan={setScannedField} />
       {scannedField && (

@@ -7,7 +7,6 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUnsentCounts } from '../../hooks/useUnsentCounts';
 import { signOut, useAccountStore } from '../../store/accountStore';
 import { requestConfirmation } from '../../store/dialogStore';
-import { UploadsRow } from '../monitor/UploadsRow';
 
 async function confirmAndSignOut(pendingCount: number): Promise<void> {
   const uploadNote =
@@ -38,12 +37,9 @@ export function AccountGroup({ isAdvanced }: { isAdvanced: boolean }): ReactElem
         hint={email}
         onPress={() => navigation.navigate('Profile')}
       />
-      <ListRow icon="award" label="Warranties" onPress={() => navigation.navigate('Warranties')} />
-      <UploadsRow />
       {isAdvanced && (
         <ListRow icon="users" label="Roles" onPress={() => navigation.navigate('Roles')} />
       )}
-      <ListRow icon="hard-drive" label="Storage" onPress={() => navigation.navigate('Storage')} />
       <ListRow
         icon="log-out"
         tone="fault"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/base/AppText';
 import { Card } from '../../components/base/Card';
 import { Grid } from '../../components/base/Layout';
@@ -9,18 +9,15 @@ import { listPpGroups } from '../../domain/readings/valueGroups';
 import { useLatestReading } from '../../hooks/useLatestReading';
 import type { TerminalIdentity } from '../../types/terminal.types';
 
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
-
 export function PpAntennas({ identity }: { identity: TerminalIdentity }): ReactElement {
   const { reading, staleAge } = useLatestReading();
-  const columnCount = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE ? 1 : 2;
   const activeIndex = staleAge ? -1 : reading?.antennas.findIndex(({ carriesLink }) => carriesLink);
   return (
     <Section
       title="Antennas (read-only)"
       footnote={staleAge ? `Last reading ${staleAge}` : undefined}
     >
-      <Grid columnCount={columnCount}>
+      <Grid columnCount={2}>
         {listPpGroups(identity, reading).map(({ title, values }, index) => (
           <Card
             key={title}

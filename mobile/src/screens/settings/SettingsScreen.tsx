@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Section } from '../../components/base/ListGroup';
+import { Panes } from '../../components/base/Panes';
 import { Screen } from '../../components/base/Screen';
 import { SegmentedControl } from '../../components/base/SegmentedControl';
 import { useSettings } from '../../hooks/useSettings';
@@ -11,6 +12,7 @@ import { AccountGroup } from './AccountGroup';
 import { NetworkGroup } from './NetworkGroup';
 import { PpAntennas } from './PpAntennas';
 import { TerminalGroup } from './TerminalGroup';
+import { WorkGroup } from './WorkGroup';
 
 const TAB_OPTIONS = [
   { value: 'general', label: 'General' },
@@ -40,30 +42,35 @@ function GeneralSettings(): ReactElement {
   const settings = useSettings();
   const isAdvanced = useAccountStore(({ user }) => user?.role === 'advanced');
   return (
-    <>
-      <Section
-        title="Statistics collection time"
-        footnote="How often the terminal is read and recorded."
-      >
-        <SegmentedControl
-          label="Statistics collection time"
-          options={INTERVAL_OPTIONS}
-          value={settings.statsIntervalSec}
-          onChange={(statsIntervalSec) => saveSettings({ statsIntervalSec })}
-        />
-      </Section>
-      <Section title="Theme">
-        <SegmentedControl
-          label="Theme"
-          options={THEME_OPTIONS}
-          value={settings.theme}
-          onChange={(theme) => saveSettings({ theme })}
-        />
-      </Section>
-      <TerminalGroup isAdvanced={isAdvanced} />
-      <NetworkGroup isAdvanced={isAdvanced} />
-      <AccountGroup isAdvanced={isAdvanced} />
-    </>
+    <Panes>
+      <>
+        <Section
+          title="Statistics collection time"
+          footnote="How often the terminal is read and recorded."
+        >
+          <SegmentedControl
+            label="Statistics collection time"
+            options={INTERVAL_OPTIONS}
+            value={settings.statsIntervalSec}
+            onChange={(statsIntervalSec) => saveSettings({ statsIntervalSec })}
+          />
+        </Section>
+        <Section title="Theme">
+          <SegmentedControl
+            label="Theme"
+            options={THEME_OPTIONS}
+            value={settings.theme}
+            onChange={(theme) => saveSettings({ theme })}
+          />
+        </Section>
+        <TerminalGroup isAdvanced={isAdvanced} />
+        <NetworkGroup isAdvanced={isAdvanced} />
+      </>
+      <>
+        <WorkGroup />
+        <AccountGroup isAdvanced={isAdvanced} />
+      </>
+    </Panes>
   );
 }
 

@@ -6,6 +6,7 @@ import { Screen } from '../../components/base/Screen';
 import { SkeletonCards } from '../../components/base/SkeletonCards';
 import { formatByteSize } from '../../domain/format/units';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { shareBytesAsFile } from '../../services/fileSharing.service';
 import { getPorts } from '../../services/ports.service';
 import { showToast } from '../../store/dialogStore';
 import { listQueuedCacheUris } from '../../store/mediaQueueStore';
@@ -23,10 +24,8 @@ const UNREADABLE_RECORD_TEXTS: Record<UnreadableRecord['cause'], { label: string
   };
 
 async function shareUnreadableRecords(records: readonly UnreadableRecord[]): Promise<void> {
-  const { files, system } = getPorts();
   const bytes = new TextEncoder().encode(JSON.stringify(records, null, 2));
-  const uri = await files.writeCacheFile('boresight-set-aside.json', bytes, 'application/json');
-  await system.shareFile(uri, 'application/json');
+  await shareBytesAsFile('boresight-set-aside.json', bytes, 'application/json');
 }
 
 export function StorageScreen(): ReactElement {
@@ -52,6 +51,7 @@ export function StorageScreen(): ReactElement {
   return (
     <Screen
       title="Storage"
+      isSingleColumn
       footer={<Button label="Empty caches" icon="wind" isBusy={isEmptying} onPress={emptyCaches} />}
     >
       {usage ? (

@@ -88,7 +88,11 @@ export function WifiSettingsScreen({ navigation }: ScreenProps<'WifiSettings'>):
 
   if (sentSettings) {
     return (
-      <Screen title={TITLE} footer={<Button label="Done" onPress={navigation.goBack} />}>
+      <Screen
+        title={TITLE}
+        isSingleColumn
+        footer={<Button label="Done" onPress={navigation.goBack} />}
+      >
         <RejoinHelp {...sentSettings} />
       </Screen>
     );
@@ -96,6 +100,7 @@ export function WifiSettingsScreen({ navigation }: ScreenProps<'WifiSettings'>):
   return (
     <Screen
       title={TITLE}
+      isSingleColumn
       footer={<Button label="Change Wi-Fi" isBusy={isSending} onPress={submitSettings} />}
     >
       <FormField {...FIELD_PROPS} control={control} name="ssid" label="Network name (SSID)" />

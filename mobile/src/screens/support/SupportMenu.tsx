@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
+import { Panes } from '../../components/base/Panes';
 import { GUIDE_GROUPS, GUIDES } from '../../constants/guides/guides';
 import { UNKNOWN_VALUE } from '../../domain/format/units';
 import { listKeys } from '../../domain/objectKeys';
@@ -89,11 +90,15 @@ function VersionGroup(): ReactElement {
 
 export function SupportMenu(): ReactElement {
   return (
-    <>
-      <ProblemGroup />
-      <GuidesGroup />
-      <VideoGuideList />
-      <VersionGroup />
-    </>
+    <Panes>
+      <>
+        <ProblemGroup />
+        <GuidesGroup />
+      </>
+      <>
+        <VideoGuideList />
+        <VersionGroup />
+      </>
+    </Panes>
   );
 }

@@ -1,13 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
-import { IconButton } from '../../components/base/Button';
-import { Column, Row } from '../../components/base/Layout';
 import { Screen } from '../../components/base/Screen';
-import { TextField } from '../../components/base/TextField';
+import { SearchField } from '../../components/base/SearchField';
 import { SupportMenu } from './SupportMenu';
 import { SupportSearchResults } from './SupportSearchResults';
-
-const MAX_QUERY_LENGTH = 200;
 
 export function SupportScreen(): ReactElement {
   const [query, setQuery] = useState('');
@@ -24,23 +20,12 @@ export function SupportScreen(): ReactElement {
       title="Support"
       scrollRef={scrollRef}
       toolbar={
-        <Row gap="x2">
-          <Column isFlexible>
-            <TextField
-              label="Search support"
-              isLabelHidden
-              placeholder="Search guides and problems"
-              inputMode="search"
-              autoCorrect={false}
-              maxLength={MAX_QUERY_LENGTH}
-              value={query}
-              onChangeText={updateQuery}
-            />
-          </Column>
-          {isSearching && (
-            <IconButton label="Clear search" icon="x" isOutlined onPress={() => updateQuery('')} />
-          )}
-        </Row>
+        <SearchField
+          label="Search support"
+          placeholder="Guides and problems"
+          query={query}
+          onChange={updateQuery}
+        />
       }
     >
       {isSearching ? <SupportSearchResults query={query} /> : <SupportMenu />}

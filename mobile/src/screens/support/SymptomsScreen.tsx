@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Grid } from '../../components/base/Layout';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
 import { Screen } from '../../components/base/Screen';
@@ -7,6 +8,7 @@ import { detectSymptoms } from '../../domain/support/symptomDetection';
 import { groupSymptomIds } from '../../domain/support/troubleshootingTree';
 import { useLatestReading } from '../../hooks/useLatestReading';
 import { useWifiInfo } from '../../hooks/useWifiInfo';
+import { useListColumnCount } from '../../theme';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { Tone } from '../../types/theme.types';
 import type { SymptomId } from '../../types/troubleshooting.types';
@@ -14,6 +16,7 @@ import { LiveStatusRow } from './LiveStatusRow';
 
 export function SymptomsScreen({ navigation }: ScreenProps<'Symptoms'>): ReactElement {
   const { reading, staleAge } = useLatestReading();
+  const columnCount = useListColumnCount();
   const [wifiInfo] = useWifiInfo();
   const isOffWifi = wifiInfo?.isConnected === false;
   const detectedIds = detectSymptoms(staleAge === null ? reading : null, isOffWifi);
@@ -39,11 +42,13 @@ export function SymptomsScreen({ navigation }: ScreenProps<'Symptoms'>): ReactEl
           <ListRow label="No fault in the readings" icon="check-circle" tone="good" />
         )}
       </ListGroup>
-      {groupSymptomIds().map(([group, symptomIds]) => (
-        <ListGroup key={group} title={group}>
-          {symptomIds.map((symptomId) => renderRow(symptomId, 'action'))}
-        </ListGroup>
-      ))}
+      <Grid columnCount={columnCount} gap="x4">
+        {groupSymptomIds().map(([group, symptomIds]) => (
+          <ListGroup key={group} title={group}>
+            {symptomIds.map((symptomId) => renderRow(symptomId, 'action'))}
+          </ListGroup>
+        ))}
+      </Grid>
     </Screen>
   );
 }

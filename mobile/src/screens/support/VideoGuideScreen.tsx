@@ -7,6 +7,7 @@ import { Button } from '../../components/base/Button';
 import { Icon } from '../../components/base/Icon';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
+import { Panes } from '../../components/base/Panes';
 import { Screen } from '../../components/base/Screen';
 import {
   CAPTION_DURATION_S,
@@ -69,29 +70,36 @@ export function VideoGuideScreen({ route }: ScreenProps<'VideoGuide'>): ReactEle
         )
       }
     >
-      {status === 'error' ? (
-        <Banner
-          tone="fault"
-          message="This phone could not play the video. Read its captions below."
-        />
-      ) : (
-        <View style={[styles.frame, { maxWidth }]}>
-          <View style={styles.aspectBox}>
-            {/* Android's default surface view ignores the rounded corners. */}
-            <VideoView player={player} playsInline surfaceType="textureView" style={styles.video} />
-          </View>
-        </View>
-      )}
-      <ListGroup title="Captions">
-        {listCaptions(videoId).map((caption, captionIndex) => (
-          <ListRow
-            key={caption}
-            label={caption}
-            accessory={<Icon name="play" color="action" />}
-            onPress={status === 'error' ? undefined : () => playCaption(captionIndex)}
+      <Panes>
+        {status === 'error' ? (
+          <Banner
+            tone="fault"
+            message="This phone could not play the video. Read its captions below."
           />
-        ))}
-      </ListGroup>
+        ) : (
+          <View style={[styles.frame, { maxWidth }]}>
+            <View style={styles.aspectBox}>
+              {/* Android's default surface view ignores the rounded corners. */}
+              <VideoView
+                player={player}
+                playsInline
+                surfaceType="textureView"
+                style={styles.video}
+              />
+            </View>
+          </View>
+        )}
+        <ListGroup title="Captions">
+          {listCaptions(videoId).map((caption, captionIndex) => (
+            <ListRow
+              key={caption}
+              label={caption}
+              accessory={<Icon name="play" color="action" />}
+              onPress={status === 'error' ? undefined : () => playCaption(captionIndex)}
+            />
+          ))}
+        </ListGroup>
+      </Panes>
     </Screen>
   );
 }

@@ -11,12 +11,15 @@ import { formatDegrees } from '../../domain/format/units';
 import { getCompassAppearance } from '../../domain/orientation/compassAccuracy';
 import { mergeStrokes, rotateSkyline } from '../../domain/orientation/skylineTrace';
 import { NORTH_LABELS } from '../../domain/sky/skyLabels';
-import { SPACE } from '../../theme';
+import { SPACE, useIsNarrow } from '../../theme';
 import type { Skyline, SkySurvey } from '../../types/blockage.types';
-import type { SkyDirection , SweepDraft } from '../../types/sweep.types';
+import type { SkyDirection, SweepDraft } from '../../types/sweep.types';
 import type { CompassSample } from '../../types/ports.types';
 import { SweepDisc } from './SweepDisc';
 import { SweepPanel } from './SweepPanel';
+
+/** With large text it follows the angles, which would otherwise be out of view. */
+const FOOTING_WARNING = 'Keep your feet still while you aim.';
 
 interface SweepReadoutProps {
   sky: SkySurvey;
@@ -69,6 +72,7 @@ export function SweepReadout({
     [activeStroke, sweep.strokes, turnDeg],
   );
   const compassAppearance = getCompassAppearance(compass);
+  const isNarrow = useIsNarrow();
 
   return (
     <SweepPanel>
@@ -76,7 +80,7 @@ export function SweepReadout({
         <IconButton label="Back" icon="arrow-left" onPress={onClose} />
         <Icon name="alert-triangle" color="caution" />
         <AppText variant="caption" color="caution">
-          Never stand by a powered antenna. Keep your feet still while you aim.
+          Never stand by a powered antenna.{!isNarrow && ` ${FOOTING_WARNING}`}
         </AppText>
       </Row>
       <Row style={styles.instruments}>
@@ -102,6 +106,11 @@ export function SweepReadout({
         </Column>
         <SweepDisc sky={sky} skyline={skyline} aim={correctedAim} />
       </Row>
+      {isNarrow && (
+        <AppText variant="caption" color="caution" isCentered>
+          {FOOTING_WARNING}
+        </AppText>
+      )}
     </SweepPanel>
   );
 }

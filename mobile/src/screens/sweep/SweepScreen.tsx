@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Banner } from '../../components/base/Banner';
 import { Button } from '../../components/base/Button';
+import { EmptyState } from '../../components/base/EmptyState';
 import { Screen } from '../../components/base/Screen';
 import { usePermission } from '../../hooks/usePermission';
 import { usePositionLookup } from '../../hooks/usePositionLookup';
@@ -48,6 +48,7 @@ export function SweepScreen({ navigation, route }: ScreenProps<'Sweep'>): ReactE
     return (
       <Screen
         title="Sky sweep"
+        isSingleColumn
         footer={<Button label="Type the sectors instead" onPress={navigation.goBack} />}
       >
         <PermissionBanner
@@ -55,11 +56,10 @@ export function SweepScreen({ navigation, route }: ScreenProps<'Sweep'>): ReactE
           message="The sweep needs the camera. You can type each obstruction instead."
         />
         {tracer.isUnavailable && (
-          <Banner
-            tone="caution"
+          <EmptyState
             icon="compass"
             title="No motion sensors"
-            message="This phone cannot tell where its camera points. You can type each obstruction instead."
+            hint="This phone cannot tell where its camera points. You can type each obstruction instead."
           />
         )}
       </Screen>

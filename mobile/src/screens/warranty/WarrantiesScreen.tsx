@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { Button } from '../../components/base/Button';
+import { CardList } from '../../components/base/CardList';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Screen } from '../../components/base/Screen';
-import { DeliveryList } from '../../components/outbox/DeliveryList';
 import { sortByUrgency } from '../../domain/outbox/deliveryState';
 import { useRecordList } from '../../hooks/useRecords';
 import { warrantyStore } from '../../store/warrantyStore';
@@ -13,32 +13,30 @@ import { WarrantyCard } from './WarrantyCard';
 export function WarrantiesScreen({ navigation }: ScreenProps<'Warranties'>): ReactElement {
   const records = useRecordList(warrantyStore);
   const warranties = useMemo(() => sortByUrgency(records), [records]);
-  const isEmpty = warranties.length === 0;
   return (
     <Screen
       title="Warranties"
-      isScrollable={isEmpty}
+      isScrollable={false}
       footer={
         <Button
-          label="Register a warranty"
+          label="Register warranty"
           icon="plus"
           onPress={() => navigation.navigate('WarrantyForm')}
         />
       }
     >
-      {isEmpty ? (
-        <EmptyState
-          icon="shield"
-          title="No warranties yet"
-          hint="Register one here or from a job’s report, with or without internet."
-        />
-      ) : (
-        <DeliveryList
-          header={<SessionExpiredBanner />}
-          items={warranties}
-          renderCard={(warranty) => <WarrantyCard warranty={warranty} />}
-        />
-      )}
+      <CardList
+        header={<SessionExpiredBanner />}
+        items={warranties}
+        renderCard={(warranty) => <WarrantyCard warranty={warranty} />}
+        emptyState={
+          <EmptyState
+            icon="award"
+            title="No warranties yet"
+            hint="Register one here or from a job’s report, with or without internet."
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -61,12 +61,13 @@ export function WarrantyForm({
   return (
     <Screen
       title={title}
+      isSingleColumn
       footer={<Button label="Submit warranty" isBusy={isSubmitting} onPress={submitForm} />}
     >
       <Column gap="x2">
         <FormField {...SERIAL_INPUT_PROPS} control={control} name="serial" label="Serial number" />
         <Button
-          label="Scan the label"
+          label="Scan barcode"
           icon="maximize"
           variant="secondary"
           onPress={() => setIsScanning(true)}

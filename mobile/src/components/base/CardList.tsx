@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACE, useListColumnCount } from '../../theme';
+
+const HALF_GAP = SPACE.x3 / 2;
+
+interface CardListProps<Item> {
+  items: readonly Item[];
+  renderCard: (item: Item) => ReactElement;
+  header?: ReactElement;
+  emptyState?: ReactNode;
+}
+
+/** A recycling list of cards, for a `Screen` that is not scrollable. */
+export function CardList<Item extends { id: string }>({
+  items,
+  renderCard,
+  header,
+  emptyState,
+}: CardListProps<Item>): ReactElement {
+  const columnCount = useListColumnCount();
+  if (items.length === 0) {
+    return (
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.empty}
+      >
+        {header}
+        {emptyState}
+      </ScrollView>
+    );
+  }
+  return (
+    <View style={styles.list}>
+      <FlashList
+        data={items}
+        numColumns={columnCount}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        // A new item is inserted at the top and must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, paddingVertical: HALF_GAP },
+  list: { flex: 1, marginHorizontal: -HALF_GAP },
+  header: { padding: HALF_GAP, paddingBottom: 0 },
+  cell: { padding: HALF_GAP },
+});

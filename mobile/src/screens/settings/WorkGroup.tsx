@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { ListGroup } from '../../components/base/ListGroup';
+import { ListRow } from '../../components/base/ListRow';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { EphemerisRow } from '../commission/EphemerisRow';
+import { UploadsRow } from '../monitor/UploadsRow';
+
+export function WorkGroup(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <ListGroup title="Work">
+      <ListRow icon="award" label="Warranties" onPress={() => navigation.navigate('Warranties')} />
+      <EphemerisRow />
+      <UploadsRow />
+      <ListRow icon="hard-drive" label="Storage" onPress={() => navigation.navigate('Storage')} />
+    </ListGroup>
+  );
+}
