@@ -65,4 +65,20 @@ export const SUPPORT_STATES: ScreenState[] = [
     reach: ({ page }) => page.getByRole('button').nth(1).click(),
     expectedText: 'maker',
   },
+  {
+    id: 'PdfViewer.manual',
+    reach: async ({ page }) => {
+      await pressButtons(page, 'Back', 'Back', 'Installer’s manual');
+      await page.getByRole('img', { name: 'Page 1 of' }).waitFor();
+    },
+    expectedText: 'Send or open in another app',
+  },
+  {
+    id: 'VideoGuide.full',
+    reach: async ({ page }) => {
+      await pressButtons(page, 'Back');
+      await page.getByRole('button', { name: 'seconds' }).first().click();
+    },
+    expectedText: 'Captions',
+  },
 ];

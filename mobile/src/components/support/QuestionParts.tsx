@@ -2,8 +2,7 @@ import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import type { AnsweredQuestion, Question } from '../../types/troubleshooting.types';
 import { AppText } from '../base/AppText';
-import { Button } from '../base/Button';
-import { Row } from '../base/Layout';
+import { Button, ButtonRow } from '../base/Button';
 import { ListGroup } from '../base/ListGroup';
 import { ListRow } from '../base/ListRow';
 import { IconList } from './IconList';
@@ -22,10 +21,10 @@ export function QuestionCard({ question }: { question: Question }): ReactElement
 
 export function AnswerButtons({ onAnswer }: { onAnswer: (isYes: boolean) => void }): ReactElement {
   return (
-    <Row>
+    <ButtonRow>
       <Button label="Yes" isFlexible onPress={() => onAnswer(true)} />
       <Button label="No" isFlexible onPress={() => onAnswer(false)} />
-    </Row>
+    </ButtonRow>
   );
 }
 

@@ -1,21 +1,18 @@
-import { delay, noop } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { IconButton } from '../../components/base/Button';
+import { DoubleTapGuard } from '../../components/base/DoubleTapGuard';
 import { Screen } from '../../components/base/Screen';
 import { SkeletonCards } from '../../components/base/SkeletonCards';
 import { AnswerButtons, AnswerHistory, QuestionCard } from '../../components/support/QuestionParts';
 import { SYMPTOMS } from '../../constants/troubleshooting/symptoms';
 import { deriveFindings } from '../../domain/support/findings';
 import { getSymptomId, isDecision, traverseTree } from '../../domain/support/troubleshootingTree';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { readObservations } from '../../store/supportObservations';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { Findings } from '../../types/troubleshooting.types';
 import { LiveStatusRow } from './LiveStatusRow';
 import { RemedyDetails, RemedyMainAction } from './RemedyDetails';
-
-const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export function TroubleshootingScreen({ route }: ScreenProps<'Troubleshooting'>): ReactElement {
   const { jobId } = route.params;
@@ -35,12 +32,6 @@ export function TroubleshootingScreen({ route }: ScreenProps<'Troubleshooting'>)
     setUserAnswers(answers);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
-
-  // The next buttons appear at the same position, so the footer ignores a second tap.
-  const [submitAnswer, isFooterLocked] = useAsyncAction(async (isYes: boolean) => {
-    updateAnswers([...userAnswers, isYes]);
-    await delay(DOUBLE_TAP_INTERVAL_MS);
-  }, noop);
 
   function restartDiagnosis(): void {
     setFindings(null);
@@ -65,13 +56,13 @@ export function TroubleshootingScreen({ route }: ScreenProps<'Troubleshooting'>)
       }
       toolbar={<LiveStatusRow />}
       footer={
-        <View style={isFooterLocked && styles.locked}>
+        <DoubleTapGuard key={userAnswers.length}>
           {isDecision(node) ? (
-            <AnswerButtons onAnswer={submitAnswer} />
+            <AnswerButtons onAnswer={(isYes) => updateAnswers([...userAnswers, isYes])} />
           ) : (
             <RemedyMainAction remedy={node} jobId={jobId} />
           )}
-        </View>
+        </DoubleTapGuard>
       }
     >
       {isDecision(node) ? (
@@ -86,7 +77,3 @@ export function TroubleshootingScreen({ route }: ScreenProps<'Troubleshooting'>)
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  locked: { pointerEvents: 'none' },
-});

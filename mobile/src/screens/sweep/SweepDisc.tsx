@@ -32,9 +32,11 @@ export function SweepDisc({ sky, skyline, aim }: SweepDiscProps): ReactElement {
   const uncheckedWidthDeg = getUncheckedWidthDeg(sweptSky);
   return (
     <View style={styles.container}>
-      <SkyDisc sky={sweptSky} size={DISC_SIZE} drawOverlay={drawOverlay} />
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        {aim && <DrawingView drawing={drawAimMarker(aim)} />}
+      <View>
+        <SkyDisc sky={sweptSky} size={DISC_SIZE} drawOverlay={drawOverlay} />
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          {aim && <DrawingView drawing={drawAimMarker(aim)} />}
+        </View>
       </View>
       <AppText
         variant="caption"
@@ -48,5 +50,5 @@ export function SweepDisc({ sky, skyline, aim }: SweepDiscProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { width: DISC_SIZE },
+  container: { alignItems: 'center' },
 });
