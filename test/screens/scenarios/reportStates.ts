@@ -6,7 +6,6 @@ import {
   launchToReport,
   pickPhotos,
 } from '../../e2e/support/reportFlow';
-import { getRow } from '../../e2e/support/skyFlow';
 import { createPhotoFile } from '../../support/photoFixtures';
 import { breakPort, fillFields, pressButtons, restorePorts } from '../support/actions';
 import type { ScreenState } from '../support/scenario';
@@ -21,7 +20,7 @@ export const REPORT_STATES: ScreenState[] = [
   { id: 'Report.empty', reach: ({ app }) => launchToReport(app), expectedText: 'Before you leave' },
   {
     id: 'ReportReadings.full',
-    reach: ({ page }) => getRow(page, 'Readings and sky').click(),
+    reach: ({ page }) => pressButtons(page, 'Readings and sky'),
     expectedText: 'Blockage zones',
   },
   {

@@ -7,6 +7,7 @@ import type { EphemerisFile } from '../../types/ephemeris.types';
 import { AppText } from '../base/AppText';
 import { Card } from '../base/Card';
 import { Icon, IconTile } from '../base/Icon';
+import { LabelledValue } from '../base/LabelledValue';
 import { Column, Grid, Row } from '../base/Layout';
 
 export function describeEphemerisFile({ summary, sizeBytes }: EphemerisFile): string {
@@ -25,17 +26,6 @@ function formatAgeInDays(ageMs: number): string {
   return ageMs < millisecondsInDay
     ? '<1 day'
     : formatCount(Math.floor(ageMs / millisecondsInDay), 'day');
-}
-
-function LabelledValue({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <Column gap="x1">
-      <AppText variant="overline" color="textSecondary">
-        {label}
-      </AppText>
-      <AppText variant="reading">{value}</AppText>
-    </Column>
-  );
 }
 
 interface EphemerisFileCardProps {

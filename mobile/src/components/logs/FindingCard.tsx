@@ -3,7 +3,7 @@ import { formatDateTime } from '../../domain/format/dates';
 import type { Finding } from '../../types/logAnalysis.types';
 import type { IconName } from '../../types/theme.types';
 import { AppText } from '../base/AppText';
-import { Button } from '../base/Button';
+import { Button, ButtonRow } from '../base/Button';
 import { Card } from '../base/Card';
 import { IconTile } from '../base/Icon';
 import { Column, Row } from '../base/Layout';
@@ -47,12 +47,12 @@ export function FindingCard({
           </Column>
         </Row>
         <AppText>{detail}</AppText>
-        <Row gap="x2">
+        <ButtonRow>
           <Button label="Show on charts" variant="secondary" isFlexible onPress={onShowOnCharts} />
           {kind === 'blockage' && (
             <Button label="Show on sky" variant="secondary" isFlexible onPress={onShowOnSky} />
           )}
-        </Row>
+        </ButtonRow>
       </Column>
     </Card>
   );

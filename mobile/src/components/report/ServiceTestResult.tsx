@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import {
   createServiceChartSpec,
   listServiceFigures,
@@ -11,6 +10,7 @@ import type { ServiceTest } from '../../types/serviceTest.types';
 import { AppText } from '../base/AppText';
 import { Card } from '../base/Card';
 import { EmptyState } from '../base/EmptyState';
+import { LabelledValue } from '../base/LabelledValue';
 import { Grid } from '../base/Layout';
 import { TimeChart } from '../charts/TimeChart';
 
@@ -43,16 +43,8 @@ export function ServiceTestResult({ test }: { test: ServiceTest }): ReactElement
       </Card>
       <Card>
         <Grid columnCount={columnCount}>
-          {listServiceFigures(summary).map(({ label, value, note }) => (
-            <View key={label} accessible role="group" aria-label={`${label}: ${value}, ${note}`}>
-              <AppText variant="overline" color="textSecondary">
-                {label}
-              </AppText>
-              <AppText variant="reading">{value}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {note}
-              </AppText>
-            </View>
+          {listServiceFigures(summary).map((figure) => (
+            <LabelledValue key={figure.label} {...figure} />
           ))}
         </Grid>
       </Card>

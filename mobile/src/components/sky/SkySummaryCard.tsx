@@ -4,7 +4,7 @@ import { formatDateTime } from '../../domain/format/dates';
 import { formatPercent } from '../../domain/format/units';
 import { formatPosition, formatTimeShare, NORTH_LABELS } from '../../domain/sky/skyLabels';
 import { assessSky } from '../../domain/sky/verdict';
-import { SPACE } from '../../theme';
+import { SPACE, useIsNarrow } from '../../theme';
 import type { SkySurvey } from '../../types/blockage.types';
 import { AppText } from '../base/AppText';
 import { Card, Divider } from '../base/Card';
@@ -31,6 +31,7 @@ export function SkySummaryCard({
   onPress,
 }: SkySummaryCardProps): ReactElement {
   const { blockedPct, forecast, verdict } = useMemo(() => assessSky(sky), [sky]);
+  const isNarrow = useIsNarrow();
   const figure = forecast
     ? `${formatTimeShare(forecast.timeBlockedPct)} of time blocked`
     : `${formatPercent(blockedPct)} of sky blocked`;
@@ -49,7 +50,7 @@ export function SkySummaryCard({
           {blockedPct !== null && <AppText variant="caption">{figure}</AppText>}
           {note !== undefined && <AppText variant="caption">{note}</AppText>}
         </Column>
-        <SkyDisc sky={sky} size={104} />
+        {!isNarrow && <SkyDisc sky={sky} size={104} />}
       </Row>
       <Divider />
       <Row isSpread>
@@ -65,6 +66,6 @@ export function SkySummaryCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.x2, marginTop: SPACE.x1, marginBottom: SPACE.x2, paddingVertical: SPACE.x3 },
+  card: { gap: SPACE.x2, paddingVertical: SPACE.x3 },
   text: { alignItems: 'flex-start' },
 });

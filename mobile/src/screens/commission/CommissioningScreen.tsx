@@ -134,7 +134,8 @@ export function CommissioningScreen({ route }: ScreenProps<'Commissioning'>): Re
             {check && phase !== 'paused' && (
               <CheckActions
                 check={check}
-                correctionPage={getCorrectionPage(check, config)} waitedMs={run?.waitedMs[check.id] ?? 0}
+                correctionPage={getCorrectionPage(check, config)}
+                waitedMs={run?.waitedMs[check.id] ?? 0}
                 onOpenPage={openPage}
                 onTroubleshoot={() => openTroubleshooting(check.id)}
               />

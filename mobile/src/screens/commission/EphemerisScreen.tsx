@@ -44,7 +44,7 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
   const job = useJob(installationId);
   const { file, nowMs, pickAction } = useSelectedEphemeris();
   const run = useCommissioningRun(installationId);
-const upload = getValidUpload(useEphemerisUpload(installationId), run);
+  const upload = getValidUpload(useEphemerisUpload(installationId), run);
   const { fraction } = useUploadProgressStore();
   const driver = useTerminalStore(selectLiveDriver);
   const identity = useTerminalStore((state) => state.identity);

@@ -13,7 +13,6 @@ import { requestConfirmation, showToast } from '../../store/dialogStore';
 import { deleteJob } from '../../store/jobDeletion';
 import { jobStore } from '../../store/jobStore';
 import type { Installation } from '../../types/job.types';
-import type { ScreenProps } from '../../types/navigation.types';
 
 async function confirmAndDeleteJob(job: Installation): Promise<void> {
   const isConfirmed = await requestConfirmation({
@@ -28,7 +27,7 @@ async function confirmAndDeleteJob(job: Installation): Promise<void> {
   }
 }
 
-export function InstallationsScreen({ navigation }: ScreenProps<'Installations'>): ReactElement {
+export function InstallationsScreen(): ReactElement {
   const jobs = useRecordList(jobStore);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);

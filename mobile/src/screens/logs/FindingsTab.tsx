@@ -1,8 +1,10 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/base/EmptyState';
+import { Grid } from '../../components/base/Layout';
 import { FindingCard } from '../../components/logs/FindingCard';
 import { formatTotalDuration } from '../../domain/logs/logLabels';
+import { useListColumnCount } from '../../theme';
 import type { Finding, LogAnalysis } from '../../types/logAnalysis.types';
 
 /** Claims only what the log has the columns to show. */
@@ -26,15 +28,20 @@ export function FindingsTab({
   onShowOnCharts,
   onShowOnSky,
 }: FindingsTabProps): ReactNode {
+  const columnCount = useListColumnCount();
   if (analysis.findings.length === 0) {
     return <EmptyState icon="check-circle" title="No findings" hint={describeChecks(analysis)} />;
   }
-  return analysis.findings.map((finding, index) => (
-    <FindingCard
-      key={index}
-      finding={finding}
-      onShowOnCharts={() => onShowOnCharts(finding)}
-      onShowOnSky={onShowOnSky}
-    />
-  ));
+  return (
+    <Grid columnCount={columnCount}>
+      {analysis.findings.map((finding, index) => (
+        <FindingCard
+          key={index}
+          finding={finding}
+          onShowOnCharts={() => onShowOnCharts(finding)}
+          onShowOnSky={onShowOnSky}
+        />
+      ))}
+    </Grid>
+  );
 }

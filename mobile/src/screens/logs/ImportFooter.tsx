@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../components/base/AppText';
 import { Button, type ButtonProps } from '../../components/base/Button';
-import { Card } from '../../components/base/Card';
-import { Row } from '../../components/base/Layout';
 import { ProgressBar } from '../../components/base/ProgressBar';
 import { cancelLogImport, useLogImportStore } from '../../store/logImportStore';
 
@@ -14,15 +12,12 @@ export function ImportFooter(buttonProps: ButtonProps): ReactElement {
     return <Button {...buttonProps} />;
   }
   return (
-    <Card>
-      <Row isSpread>
-        <AppText variant="strong" numberOfLines={1}>
-          {progressPct < 100 ? `Reading ${fileName}` : 'Saving the log'}
-        </AppText>
-        <AppText variant="mono">{progressPct}%</AppText>
-      </Row>
+    <>
+      <AppText variant="caption">
+        {progressPct < 100 ? `Reading ${fileName}: ${progressPct}%` : 'Saving the log'}
+      </AppText>
       <ProgressBar label="Importing the log" fraction={progressPct / 100} />
       <Button label="Cancel import" variant="secondary" onPress={cancelLogImport} />
-    </Card>
+    </>
   );
 }

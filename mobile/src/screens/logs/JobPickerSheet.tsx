@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { EmptyState } from '../../components/base/EmptyState';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
+import { SearchField } from '../../components/base/SearchField';
 import { Sheet } from '../../components/base/Sheet';
-import { TextField } from '../../components/base/TextField';
 import { formatDateTime } from '../../domain/format/dates';
 import { getJobTitle, searchJobs } from '../../domain/jobs/jobQueries';
 import type { Installation } from '../../types/job.types';
@@ -22,12 +22,11 @@ export function JobPickerSheet({ jobs, onSelect, onClose }: JobPickerSheetProps)
   return (
     <Sheet title="Choose an installation" onClose={onClose}>
       {jobs.length > MAX_LISTED_JOBS && (
-        <TextField
-          label="Search by site, serial or ticket"
-          inputMode="search"
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
+        <SearchField
+          label="Search installations"
+          placeholder="Site, serial or ticket"
+          query={query}
+          onChange={setQuery}
         />
       )}
       {listedJobs.length === 0 ? (

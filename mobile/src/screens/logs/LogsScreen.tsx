@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { orderBy } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/base/AppText';
+import { CardList } from '../../components/base/CardList';
 import { EmptyState } from '../../components/base/EmptyState';
-import { ListGroup } from '../../components/base/ListGroup';
+import { Column } from '../../components/base/Layout';
+import { ListGroup, SectionTitle } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
 import { Screen } from '../../components/base/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -14,7 +13,6 @@ import { pickLogInputs } from '../../services/logs/logFiles.service';
 import { logStore } from '../../store/logStore';
 import { terminalRecordStore } from '../../store/terminalRecordStore';
 import { selectLiveDriver, useTerminalStore } from '../../store/terminalStore';
-import { SPACE } from '../../theme';
 import type { ScreenProps } from '../../types/navigation.types';
 import { ImportFooter } from './ImportFooter';
 import { ImportedLogCard, ReadingsCard } from './LogListCards';
@@ -51,15 +49,13 @@ export function LogsScreen({ navigation }: ScreenProps<'Logs'>): ReactElement {
         />
       }
     >
-      <FlashList
-        data={items}
-        keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) =>
+      <CardList
+        items={items}
+        renderCard={(item) =>
           'importedAt' in item ? <ImportedLogCard log={item} /> : <ReadingsCard terminal={item} />
         }
-        ListHeaderComponent={
-          <View style={styles.header}>
+        header={
+          <Column gap="x4">
             <ListGroup>
               <ListRow
                 icon="download"
@@ -68,29 +64,17 @@ export function LogsScreen({ navigation }: ScreenProps<'Logs'>): ReactElement {
                 onPress={() => navigation.navigate('TerminalLogs')}
               />
             </ListGroup>
-            {items.length > 0 && (
-              <AppText role="heading" variant="overline" color="action" style={styles.heading}>
-                On this phone
-              </AppText>
-            )}
-          </View>
+            {items.length > 0 && <SectionTitle title="On this phone" />}
+          </Column>
         }
-        ListEmptyComponent={
-          <View style={styles.empty}>
-            <EmptyState
-              icon="activity"
-              title="No logs yet"
-              hint="Open one from the terminal or from a file. Boresight charts it, and looks for outages, overheating and obstructions."
-            />
-          </View>
+        emptyState={
+          <EmptyState
+            icon="activity"
+            title="No logs yet"
+            hint="Open one from the terminal or from a file. Boresight charts it, and looks for outages, overheating and obstructions."
+          />
         }
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACE.x4, paddingVertical: SPACE.x2 },
-  heading: { paddingHorizontal: SPACE.x1 },
-  empty: { paddingTop: 64 },
-});

@@ -5,6 +5,7 @@ import { Card } from '../../components/base/Card';
 import { EmptyState } from '../../components/base/EmptyState';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
+import { Panes } from '../../components/base/Panes';
 import { Legend } from '../../components/charts/Legend';
 import { SkyChart } from '../../components/charts/SkyChart';
 import { getJobTitle } from '../../domain/jobs/jobQueries';
@@ -43,37 +44,41 @@ export function SkyTab(props: LogJob & { analysis: LogAnalysis }): ReactElement 
   const openPicker = (): void => setIsPickerOpen(true);
   return (
     <>
-      <Card>
-        <SkyChart
-          sky={{ sectors, minElevationDeg: sky.minElevationDeg }}
-          drawOverlay={(projection) => drawSkySignal(projection, analysis)}
-        />
-        <Legend entries={legendEntries} />
-      </Card>
-      {analysis.suspectedSectors.map((suspected, index) => (
-        <SuspectedSectorCard
-          key={index}
-          {...suspected}
-          job={job}
-          jobSectors={sectors}
-          onChooseJob={openPicker}
-        />
-      ))}
-      {!hasSuspectedSectors && (
-        <Banner
-          tone="neutral"
-          title="No obstruction found"
-          message="No direction is weak pass after pass. A log of several hours gives the surest answer."
-        />
-      )}
-      <ListGroup footnote={isMagnetic ? MAGNETIC_NOTE : undefined}>
-        <ListRow
-          icon="clipboard"
-          label="Compare with installation"
-          hint={job ? getJobTitle(job) : 'None chosen'}
-          onPress={openPicker}
-        />
-      </ListGroup>
+      <Panes>
+        <Card>
+          <SkyChart
+            sky={{ sectors, minElevationDeg: sky.minElevationDeg }}
+            drawOverlay={(projection) => drawSkySignal(projection, analysis)}
+          />
+          <Legend entries={legendEntries} />
+        </Card>
+        <>
+          {analysis.suspectedSectors.map((suspected, index) => (
+            <SuspectedSectorCard
+              key={index}
+              {...suspected}
+              job={job}
+              jobSectors={sectors}
+              onChooseJob={openPicker}
+            />
+          ))}
+          {!hasSuspectedSectors && (
+            <Banner
+              tone="neutral"
+              title="No obstruction found"
+              message="No direction is weak pass after pass. A log of several hours gives the surest answer."
+            />
+          )}
+          <ListGroup footnote={isMagnetic ? MAGNETIC_NOTE : undefined}>
+            <ListRow
+              icon="clipboard"
+              label="Compare with installation"
+              hint={job ? getJobTitle(job) : 'None chosen'}
+              onPress={openPicker}
+            />
+          </ListGroup>
+        </>
+      </Panes>
       {isPickerOpen && (
         <JobPickerSheet jobs={jobs} onSelect={selectJob} onClose={() => setIsPickerOpen(false)} />
       )}

@@ -37,18 +37,7 @@ function LogSelection({ logCalls, entries }: LogSelectionProps): ReactElement {
       title={TITLE}
       subtitle={serial ?? undefined}
       isScrollable={false}
-      toolbar={
-        <Row isSpread>
-          <AppText variant="caption" color="textSecondary">
-            Several join into one timeline.
-          </AppText>
-          <Button
-            label={isAllSelected ? 'Select none' : 'Select all'}
-            variant="plain"
-            onPress={() => setSelection(isAllSelected ? [] : entries)}
-          />
-        </Row>
-      }
+      isSingleColumn
       footer={
         <ImportFooter
           label={inputs.length > 1 ? `Download ${inputs.length} logs` : 'Download log'}
@@ -60,6 +49,18 @@ function LogSelection({ logCalls, entries }: LogSelectionProps): ReactElement {
     >
       <FlashList
         data={entries}
+        ListHeaderComponent={
+          <Row isSpread>
+            <AppText variant="caption" color="textSecondary">
+              Several join into one timeline.
+            </AppText>
+            <Button
+              label={isAllSelected ? 'Select none' : 'Select all'}
+              variant="plain"
+              onPress={() => setSelection(isAllSelected ? [] : entries)}
+            />
+          </Row>
+        }
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
           <TerminalLogRow

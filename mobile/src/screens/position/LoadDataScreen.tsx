@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/base/Banner';
+import { CardList } from '../../components/base/CardList';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Screen } from '../../components/base/Screen';
 import { SkeletonCards } from '../../components/base/SkeletonCards';
@@ -69,21 +69,22 @@ export function LoadDataScreen({ navigation, route }: ScreenProps<'LoadData'>): 
       }
     >
       {!sources && error === null && <SkeletonCards />}
-      {sources?.length === 0 && (
-        <EmptyState
-          icon="download"
-          title="Nothing to load yet"
-          hint="Earlier jobs with this serial, the connected terminal’s zones and your sky surveys appear here."
-          action={{ label: 'Back to pre-setup', variant: 'secondary', onPress: navigation.goBack }}
-        />
-      )}
-      {sources && sources.length > 0 && (
-        <FlashList
-          data={sources}
-          keyExtractor={(source) => source.id}
-          // The terminal's values arrive last, and are inserted at the top.
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item: source }) => (
+      {sources && (
+        <CardList
+          items={sources}
+          emptyState={
+            <EmptyState
+              icon="download"
+              title="Nothing to load yet"
+              hint="Earlier jobs with this serial, the connected terminal’s zones and your sky surveys appear here."
+              action={{
+                label: 'Back to pre-setup',
+                variant: 'secondary',
+                onPress: navigation.goBack,
+              }}
+            />
+          }
+          renderCard={(source) => (
             <SkySummaryCard
               sky={source.values}
               overline={SOURCE_KIND_LABELS[source.kind]}

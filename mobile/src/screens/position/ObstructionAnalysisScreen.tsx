@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/base/Banner';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
-import { Column, Grid } from '../../components/base/Layout';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
+import { Panes } from '../../components/base/Panes';
 import { Screen } from '../../components/base/Screen';
 import { SegmentedControl } from '../../components/base/SegmentedControl';
 import { SkyChart } from '../../components/charts/SkyChart';
@@ -15,7 +15,6 @@ import { isSkyUnsurveyed } from '../../domain/sky/skySurvey';
 import { findZoneProblem, getMeasuredHeadingDeg } from '../../domain/sky/zones';
 import { useJobBlockage } from '../../hooks/useSky';
 import { useZoneConfirmation } from '../../store/zoneConfirmationStore';
-import { useWidthBand } from '../../theme';
 import type { ScreenProps } from '../../types/navigation.types';
 import { MissingPositionBanner } from '../sky/MissingPositionBanner';
 import { SectorList } from '../sky/SectorList';
@@ -35,7 +34,6 @@ export function ObstructionAnalysisScreen({
   const { installationId } = route.params;
   const { draft, isSaved } = useJobBlockage(installationId);
   const confirmation = useZoneConfirmation(installationId);
-  const isWide = useWidthBand() === 'wide';
   const headingDeg = getMeasuredHeadingDeg(draft);
   const [frame, setFrame] = useState<'north' | 'yaw'>(headingDeg === null ? 'north' : 'yaw');
   const isYawFrameKnown = findZoneProblem(draft, 'yaw') === null;
@@ -76,14 +74,18 @@ export function ObstructionAnalysisScreen({
       {frame === 'yaw' && headingDeg === null && (
         <Banner
           tone="caution"
-          message="The heading is not measured, so this view assumes 0°. Enter it in Blockage pre-setup."
+          message="The heading is not measured, so this view assumes 0°."
+          action={{
+            label: 'Enter the heading',
+            onPress: () => navigation.popTo('PreSetup', route.params),
+          }}
         />
       )}
-      <Grid columnCount={isWide ? 2 : 1}>
+      <Panes>
         <ForecastCard sky={draft} hasHeading={headingDeg !== null}>
           <SkyChart sky={draft} frame={frame} headingDeg={headingDeg} isNumbered />
         </ForecastCard>
-        <Column gap="x4">
+        <>
           {draft.sectors.length > 0 && (
             <SectorList
               sky={draft}
@@ -103,8 +105,8 @@ export function ObstructionAnalysisScreen({
             <ListRow label="Mount height" value={`${draft.mountHeightM} m`} />
             <ListRow label="Minimum elevation" value={`${draft.minElevationDeg}°`} />
           </ListGroup>
-        </Column>
-      </Grid>
+        </>
+      </Panes>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { DECIMAL_INPUT_PROPS } from '../../components/base/inputProps';
 import { Grid } from '../../components/base/Layout';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
+import { Panes } from '../../components/base/Panes';
 import { formatDegrees } from '../../domain/format/units';
 import { roundHeading } from '../../domain/sky/blockageDraft';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -52,58 +53,60 @@ export function PreSetupScreen({ navigation, route }: ScreenProps<'PreSetup'>): 
   return (
     <WizardScreen installationId={job.id} page="PreSetup" action={continueAction}>
       <UnconfirmedValuesBanner installationId={job.id} />
-      <Card>
-        <Grid columnCount={2}>
-          <FormField
-            control={form.control}
-            name="mountHeightM"
-            label="Mount height"
-            unit="m"
-            hint="Above its footing"
-            {...DECIMAL_INPUT_PROPS}
+      <Panes>
+        <Card>
+          <Grid columnCount={2}>
+            <FormField
+              control={form.control}
+              name="mountHeightM"
+              label="Mount height"
+              unit="m"
+              hint="Above its footing"
+              {...DECIMAL_INPUT_PROPS}
+            />
+            <FormField
+              control={form.control}
+              name="headingDeg"
+              label="Heading"
+              unit="°"
+              placeholder="0"
+              hint={form.headingSource ? HEADING_HINTS[form.headingSource] : 'Not measured'}
+              {...DECIMAL_INPUT_PROPS}
+            />
+          </Grid>
+          {terminalYawDeg !== null && (
+            <Button
+              label={`Use the terminal’s ${formatDegrees(roundHeading(terminalYawDeg))}`}
+              icon="radio"
+              variant="secondary"
+              onPress={() => saveHeading(terminalYawDeg, 'terminal')}
+            />
+          )}
+          {!isLocationDenied && (
+            <Button
+              label="Measure with the phone"
+              icon="compass"
+              variant="secondary"
+              onPress={() => setSheet('heading')}
+            />
+          )}
+        </Card>
+        <ListGroup>
+          <ListRow
+            label="Serial number"
+            hint={compact([job.terminalSerial, job.secondSerial]).join(', ')}
+            icon="hash"
+            onPress={() => setSheet('serial')}
           />
-          <FormField
-            control={form.control}
-            name="headingDeg"
-            label="Heading"
-            unit="°"
-            placeholder="0"
-            hint={form.headingSource ? HEADING_HINTS[form.headingSource] : 'Not measured'}
-            {...DECIMAL_INPUT_PROPS}
+          <PositionRow target={route.params} />
+          <ListRow
+            label="Load Data"
+            hint="From a survey, an earlier job or the terminal"
+            icon="download"
+            onPress={() => navigation.navigate('LoadData', route.params)}
           />
-        </Grid>
-        {terminalYawDeg !== null && (
-          <Button
-            label={`Use the terminal’s ${formatDegrees(roundHeading(terminalYawDeg))}`}
-            icon="radio"
-            variant="secondary"
-            onPress={() => saveHeading(terminalYawDeg, 'terminal')}
-          />
-        )}
-        {!isLocationDenied && (
-          <Button
-            label="Measure with the phone"
-            icon="compass"
-            variant="secondary"
-            onPress={() => setSheet('heading')}
-          />
-        )}
-      </Card>
-      <ListGroup>
-        <ListRow
-          label="Serial number"
-          hint={compact([job.terminalSerial, job.secondSerial]).join(', ')}
-          icon="hash"
-          onPress={() => setSheet('serial')}
-        />
-        <PositionRow target={route.params} />
-        <ListRow
-          label="Load Data"
-          hint="From a survey, an earlier job or the terminal"
-          icon="download"
-          onPress={() => navigation.navigate('LoadData', route.params)}
-        />
-      </ListGroup>
+        </ListGroup>
+      </Panes>
       {sheet === 'serial' && <ChangeSerialSheet job={job} onClose={() => setSheet(null)} />}
       {sheet === 'heading' && (
         <PhoneHeadingSheet

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { Banner } from '../../components/base/Banner';
-import { Button } from '../../components/base/Button';
+import { Button, ButtonRow } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
 import { IconTile } from '../../components/base/Icon';
 import { Column, Row } from '../../components/base/Layout';
@@ -56,7 +56,7 @@ export function LatestRevisionCard({
         </Column>
       </Row>
       {serialMismatch !== null && <Banner tone="fault" message={serialMismatch} />}
-      <Row gap="x2">
+      <ButtonRow>
         <Button
           label="View PDF"
           icon="eye"
@@ -73,10 +73,10 @@ export function LatestRevisionCard({
             navigation.navigate('ShareReport', { installationId, revisionId: revision.id })
           }
         />
-      </Row>
+      </ButtonRow>
       <Button
         label="Register warranty"
-        icon="shield"
+        icon="award"
         variant="secondary"
         onPress={() => navigation.navigate('WarrantyForm', { installationId })}
       />

@@ -34,7 +34,7 @@ export function PdfViewerScreen({ route }: ScreenProps<'PdfViewer'>): ReactEleme
           icon="file-text"
           title="This PDF could not be shown"
           hint="Try again, or open it in another app."
-          action={{ label: 'Try again', variant: 'secondary', onPress: () => setHasFailed(false) }}
+          action={{ label: 'Retry', variant: 'secondary', onPress: () => setHasFailed(false) }}
         />
       ) : (
         <PdfView uri={uri} onError={() => setHasFailed(true)} />

@@ -1,8 +1,8 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/base/Banner';
 import { Button } from '../../components/base/Button';
+import { EmptyState } from '../../components/base/EmptyState';
 import { Row } from '../../components/base/Layout';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
@@ -11,6 +11,7 @@ import { NO_SUBJECT_LABEL, SubjectSheet } from '../../components/report/SubjectS
 import { PHOTO_SUBJECTS } from '../../constants/photoSubjects';
 import { getNextSubject, listMissingSubjects, listPhotos } from '../../domain/report/reportPhotos';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsPermissionDenied } from '../../hooks/useIsPermissionDenied';
 import { usePermission } from '../../hooks/usePermission';
 import { useReport } from '../../hooks/useReport';
 import { playSuccessHaptic } from '../../services/haptics.service';
@@ -30,6 +31,7 @@ export function ReportCameraScreen({
   const styles = useStyles();
   const photos = listPhotos(useReport(installationId));
   const permission = usePermission('camera', { shouldRequestOnMount: true });
+  const isCameraDenied = useIsPermissionDenied('camera');
   const cameraRef = useRef<CameraView>(null);
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
   const [subject, setSubject] = useState(route.params.subject);
@@ -49,6 +51,34 @@ export function ReportCameraScreen({
       navigation.goBack();
     }
   }, 'Could not take the photo');
+
+  if (isCameraDenied || cameraState === 'failed') {
+    return (
+      <Screen
+        title="Camera"
+        isSingleColumn
+        footer={<Button label="Back to photos" onPress={navigation.goBack} />}
+      >
+        {isCameraDenied ? (
+          <PermissionBanner
+            name="camera"
+            message="Taking photos needs the camera. You can still add photos from the library."
+          />
+        ) : (
+          <EmptyState
+            icon="camera-off"
+            title="The camera did not start"
+            hint="You can also add photos from the library."
+            action={{
+              label: 'Retry',
+              variant: 'secondary',
+              onPress: () => setCameraState('starting'),
+            }}
+          />
+        )}
+      </Screen>
+    );
+  }
 
   return (
     <Screen
@@ -86,17 +116,7 @@ export function ReportCameraScreen({
         </Row>
       }
     >
-      <PermissionBanner
-        name="camera"
-        message="Taking photos needs the camera. You can still add photos from the library."
-      />
-      {cameraState === 'failed' && (
-        <Banner
-          tone="fault"
-          message="The camera did not start. Go back and try again, or add photos from the library."
-        />
-      )}
-      {permission.state === 'granted' && cameraState !== 'failed' && (
+      {permission.state === 'granted' && (
         <View style={styles.viewfinder}>
           <CameraView
             ref={cameraRef}

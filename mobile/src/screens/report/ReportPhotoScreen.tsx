@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/base/Button';
-import { Row } from '../../components/base/Layout';
+import { Button, ButtonRow } from '../../components/base/Button';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
+import { Panes } from '../../components/base/Panes';
 import { Screen } from '../../components/base/Screen';
 import { TextField } from '../../components/base/TextField';
 import { SubjectSheet } from '../../components/report/SubjectSheet';
@@ -75,57 +75,67 @@ export function ReportPhotoScreen({ navigation, route }: ScreenProps<'ReportPhot
         </>
       }
     >
-      <PhotoImage photoKey={photo.key} />
-      <Row gap="x2">
-        <Button
-          label="Move earlier"
-          icon="arrow-left"
-          variant="secondary"
-          isFlexible
-          isDisabled={index === 0}
-          onPress={() => moveBy(-1)}
-        />
-        <Button
-          label="Move later"
-          icon="arrow-right"
-          variant="secondary"
-          isFlexible
-          isDisabled={index === photos.length - 1}
-          onPress={() => moveBy(1)}
-        />
-      </Row>
-      <TextField
-        label="Caption"
-        hint={`${caption.length} of ${MAX_CAPTION_LENGTH} characters`}
-        maxLength={MAX_CAPTION_LENGTH}
-        value={caption}
-        onChangeText={editCaption}
-        onBlur={autosave.flushSave}
-      />
-      <AutosaveBanner autosave={autosave} />
-      <ListGroup>
-        <ListRow
-          label="Subject"
-          icon="tag"
-          hint={subject ? PHOTO_SUBJECTS[subject].label : 'Not chosen'}
-          onPress={() => setIsSubjectSheetOpen(true)}
-        />
-        <ListRow
-          label="Retake"
-          icon="camera"
-          onPress={() =>
-            navigation.navigate('ReportCamera', { installationId, subject, replacedId: photoId })
-          }
-        />
-        <ListRow label="Replace from library" icon="image" onPress={replaceFromLibrary} />
-        <ListRow
-          label="Remove photo"
-          icon="trash-2"
-          tone="fault"
-          accessory={null}
-          onPress={confirmRemoval}
-        />
-      </ListGroup>
+      <Panes>
+        <>
+          <PhotoImage photoKey={photo.key} />
+          <ButtonRow>
+            <Button
+              label="Move earlier"
+              icon="arrow-left"
+              variant="secondary"
+              isFlexible
+              isDisabled={index === 0}
+              onPress={() => moveBy(-1)}
+            />
+            <Button
+              label="Move later"
+              icon="arrow-right"
+              variant="secondary"
+              isFlexible
+              isDisabled={index === photos.length - 1}
+              onPress={() => moveBy(1)}
+            />
+          </ButtonRow>
+        </>
+        <>
+          <TextField
+            label="Caption"
+            hint={`${caption.length} of ${MAX_CAPTION_LENGTH} characters`}
+            maxLength={MAX_CAPTION_LENGTH}
+            value={caption}
+            onChangeText={editCaption}
+            onBlur={autosave.flushSave}
+          />
+          <AutosaveBanner autosave={autosave} />
+          <ListGroup>
+            <ListRow
+              label="Subject"
+              icon="tag"
+              hint={subject ? PHOTO_SUBJECTS[subject].label : 'Not chosen'}
+              onPress={() => setIsSubjectSheetOpen(true)}
+            />
+            <ListRow
+              label="Retake"
+              icon="camera"
+              onPress={() =>
+                navigation.navigate('ReportCamera', {
+                  installationId,
+                  subject,
+                  replacedId: photoId,
+                })
+              }
+            />
+            <ListRow label="Replace from library" icon="image" onPress={replaceFromLibrary} />
+            <ListRow
+              label="Remove photo"
+              icon="trash-2"
+              tone="fault"
+              accessory={null}
+              onPress={confirmRemoval}
+            />
+          </ListGroup>
+        </>
+      </Panes>
       {isSubjectSheetOpen && (
         <SubjectSheet
           missingSubjects={listMissingSubjects(photos)}

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/base/AppText';
-import { Button } from '../../components/base/Button';
+import { Button, ButtonRow } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
 import { Icon } from '../../components/base/Icon';
-import { Grid, Row } from '../../components/base/Layout';
+import { Grid } from '../../components/base/Layout';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
+import { Panes } from '../../components/base/Panes';
 import { Screen } from '../../components/base/Screen';
 import { PHOTO_SUBJECTS } from '../../constants/photoSubjects';
 import { getPhotoTitle, listMissingSubjects, listPhotos } from '../../domain/report/reportPhotos';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useReport } from '../../hooks/useReport';
 import { importFromLibrary, showPhotoLimitDialog } from '../../store/photoImportStore';
-import { SPACE, useWidthBand } from '../../theme';
+import { SPACE } from '../../theme';
 import type { ScreenProps } from '../../types/navigation.types';
 import { MAX_PHOTO_COUNT, type PhotoSubject } from '../../types/report.types';
 import { ImportProgress } from './ImportProgress';
@@ -25,7 +26,6 @@ export function ReportPhotosScreen({
 }: ScreenProps<'ReportPhotos'>): ReactElement {
   const { installationId } = route.params;
   const photos = listPhotos(useReport(installationId));
-  const columnCount = useWidthBand() === 'wide' ? 4 : 2;
   const isFull = photos.length >= MAX_PHOTO_COUNT;
   const missingSubjects = listMissingSubjects(photos);
   const [addFromLibrary, isAdding] = useAsyncAction(
@@ -48,7 +48,7 @@ export function ReportPhotosScreen({
       footer={
         <>
           <ImportProgress />
-          <Row gap="x2" style={styles.actions}>
+          <ButtonRow>
             <Button
               label="From library"
               icon="image"
@@ -63,52 +63,55 @@ export function ReportPhotosScreen({
               isFlexible
               onPress={() => openCamera(missingSubjects[0] ?? null)}
             />
-          </Row>
+          </ButtonRow>
         </>
       }
     >
-      {photos.length > 0 && (
-        <Grid columnCount={columnCount}>
-          {photos.map((photo, index) => (
-            <Card
-              key={photo.key}
-              accessibleName={getPhotoTitle(photo, index)}
-              onPress={() =>
-                navigation.navigate('ReportPhoto', { installationId, photoId: photo.id })
-              }
-              style={styles.tile}
-            >
-              <PhotoImage photoKey={photo.key} />
-              <AppText variant="strong">{getPhotoTitle(photo, index)}</AppText>
-              {photo.caption !== '' && (
-                <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-                  {photo.caption}
-                </AppText>
-              )}
-            </Card>
-          ))}
-        </Grid>
-      )}
-      <AppText variant="caption" color="textSecondary">
-        Keep people, their papers and number plates out of the picture.
-      </AppText>
-      {!isFull && (
-        <ListGroup title="Suggested subjects">
-          {missingSubjects.map((subject) => (
-            <ListRow
-              key={subject}
-              {...PHOTO_SUBJECTS[subject]}
-              accessory={<Icon name="camera" color="action" />}
-              onPress={() => openCamera(subject)}
-            />
-          ))}
-        </ListGroup>
-      )}
+      <Panes>
+        {photos.length > 0 && (
+          <Grid columnCount={2}>
+            {photos.map((photo, index) => (
+              <Card
+                key={photo.key}
+                accessibleName={getPhotoTitle(photo, index)}
+                onPress={() =>
+                  navigation.navigate('ReportPhoto', { installationId, photoId: photo.id })
+                }
+                style={styles.tile}
+              >
+                <PhotoImage photoKey={photo.key} />
+                <AppText variant="strong">{getPhotoTitle(photo, index)}</AppText>
+                {photo.caption !== '' && (
+                  <AppText variant="caption" color="textSecondary">
+                    {photo.caption}
+                  </AppText>
+                )}
+              </Card>
+            ))}
+          </Grid>
+        )}
+        <>
+          <AppText variant="caption" color="textSecondary">
+            Keep people, their papers and number plates out of the picture.
+          </AppText>
+          {!isFull && (
+            <ListGroup title="Suggested subjects">
+              {missingSubjects.map((subject) => (
+                <ListRow
+                  key={subject}
+                  {...PHOTO_SUBJECTS[subject]}
+                  accessory={<Icon name="camera" color="action" />}
+                  onPress={() => openCamera(subject)}
+                />
+              ))}
+            </ListGroup>
+          )}
+        </>
+      </Panes>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { alignItems: 'stretch' },
   tile: { flexGrow: 1, gap: SPACE.x1, padding: SPACE.x2 },
 });

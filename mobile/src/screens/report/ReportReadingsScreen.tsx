@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/base/Card';
 import { ListGroup, Section } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
+import { Panes } from '../../components/base/Panes';
 import { Screen } from '../../components/base/Screen';
 import { SkyChart } from '../../components/charts/SkyChart';
 import { VERIFIER_LABELS } from '../../domain/commissioning/checkLabels';
@@ -19,30 +20,32 @@ export function ReportReadingsScreen({ route }: ScreenProps<'ReportReadings'>): 
   return (
     <Screen title="Readings and sky" subtitle={job.terminalSerial ?? undefined}>
       <TerminalMatchNotice job={job} />
-      {snapshot && (
-        <ListGroup
-          title={`Readings of ${formatDateTime(snapshot.reading.at)}`}
-          footnote="While this terminal is connected, each PDF takes its latest readings."
-        >
-          {listReadingFacts(snapshot.reading).map(({ label, value }) => (
-            <ListRow key={label} label={label} value={value} />
-          ))}
-        </ListGroup>
-      )}
-      {blockage && (
-        <Section
-          title="Blockage zones"
-          footnote={
-            zoneConfirmation
-              ? VERIFIER_LABELS[zoneConfirmation.verifiedBy]
-              : 'Saved on this phone only'
-          }
-        >
-          <Card>
-            <SkyChart sky={blockage} headingDeg={getMeasuredHeadingDeg(blockage)} />
-          </Card>
-        </Section>
-      )}
+      <Panes>
+        {snapshot && (
+          <ListGroup
+            title={`Readings of ${formatDateTime(snapshot.reading.at)}`}
+            footnote="While this terminal is connected, each PDF takes its latest readings."
+          >
+            {listReadingFacts(snapshot.reading).map(({ label, value }) => (
+              <ListRow key={label} label={label} value={value} />
+            ))}
+          </ListGroup>
+        )}
+        {blockage && (
+          <Section
+            title="Blockage zones"
+            footnote={
+              zoneConfirmation
+                ? VERIFIER_LABELS[zoneConfirmation.verifiedBy]
+                : 'Saved on this phone only'
+            }
+          >
+            <Card>
+              <SkyChart sky={blockage} headingDeg={getMeasuredHeadingDeg(blockage)} />
+            </Card>
+          </Section>
+        )}
+      </Panes>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { Button, type ButtonProps } from '../../components/base/Button';
 import { FormField } from '../../components/base/FormField';
+import { Panes } from '../../components/base/Panes';
 import { isLatestRevisionCurrent } from '../../domain/report/revisionStatus';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useReportRecords } from '../../hooks/useReport';
@@ -80,25 +81,31 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
       action={action}
       scrollRef={scrollRef}
     >
-      {revision && (
-        <LatestRevisionCard job={records.job} revision={revision} isCurrent={isCurrent} />
-      )}
-      <OutcomeBanner records={records} />
-      <AutosaveBanner autosave={autosave} />
-      <SiteFields control={form.control} />
-      <ReportChecklist records={records} onEditTicket={() => form.setFocus('ticketNo')} />
-      <FormField control={form.control} name="notes" label="Notes" multiline />
-      <SnapshotCard records={records} />
-      <PaperSizeControl installationId={installationId} />
-      {isCurrent && (
-        <Button
-          label="Generate a new revision"
-          icon="refresh-cw"
-          variant="secondary"
-          onPress={generatePdf}
-        />
-      )}
-      <EarlierRevisions job={records.job} revisions={records.report.revisions.slice(0, -1)} />
+      <Panes>
+        <>
+          {revision && (
+            <LatestRevisionCard job={records.job} revision={revision} isCurrent={isCurrent} />
+          )}
+          <OutcomeBanner records={records} />
+          <AutosaveBanner autosave={autosave} />
+          <SiteFields control={form.control} />
+        </>
+        <>
+          <ReportChecklist records={records} onEditTicket={() => form.setFocus('ticketNo')} />
+          <FormField control={form.control} name="notes" label="Notes" multiline />
+          <SnapshotCard records={records} />
+          <PaperSizeControl installationId={installationId} />
+          {isCurrent && (
+            <Button
+              label="Generate a new revision"
+              icon="refresh-cw"
+              variant="secondary"
+              onPress={generatePdf}
+            />
+          )}
+          <EarlierRevisions job={records.job} revisions={records.report.revisions.slice(0, -1)} />
+        </>
+      </Panes>
     </WizardScreen>
   );
 }

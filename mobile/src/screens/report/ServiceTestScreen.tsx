@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/base/Button';
+import { Button, type ButtonProps } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
+import { Section } from '../../components/base/ListGroup';
 import { Screen } from '../../components/base/Screen';
 import { SegmentedControl } from '../../components/base/SegmentedControl';
 import { ServiceTestResult } from '../../components/report/ServiceTestResult';
@@ -46,52 +47,70 @@ export function ServiceTestScreen({ navigation, route }: ScreenProps<'ServiceTes
     }
   }, 'Could not remove the test');
 
-  const footer = test?.isRunning ? (
-    <>
-      <Button label="Stop test" icon="square" variant="secondary" onPress={stopTest} />
-      <Button
-        label="Take photos meanwhile"
-        icon="camera"
-        onPress={() => navigation.replace('ReportPhotos', { installationId })}
-      />
-    </>
-  ) : (
-    <>
-      <SegmentedControl
-        label="Test length"
-        options={DURATION_OPTIONS}
-        value={durationMinutes}
-        onChange={setDurationMinutes}
-      />
-      <Button
-        label={test ? 'Test again' : 'Start test'}
-        icon="play"
-        variant={test ? 'secondary' : 'primary'}
-        isDisabled={!canStart}
-        onPress={startTest}
-      />
-    </>
+  const durationControl = (
+    <SegmentedControl
+      label="Test length"
+      options={DURATION_OPTIONS}
+      value={durationMinutes}
+      onChange={setDurationMinutes}
+    />
   );
+  const startAction = { icon: 'play', isDisabled: !canStart, onPress: startTest } as const;
+
+  function getMainAction(): ButtonProps {
+    if (!test) {
+      return { ...startAction, label: 'Start test' };
+    }
+    if (test.isRunning) {
+      return {
+        label: 'Take photos meanwhile',
+        icon: 'camera',
+        onPress: () => navigation.replace('ReportPhotos', { installationId }),
+      };
+    }
+    return { label: 'Done', onPress: navigation.goBack };
+  }
 
   return (
-    <Screen title="Service test" subtitle={job.terminalSerial ?? undefined} footer={footer}>
+    <Screen
+      title="Service test"
+      subtitle={job.terminalSerial ?? undefined}
+      isSingleColumn
+      footer={
+        <>
+          {test?.isRunning && (
+            <Button label="Stop test" icon="square" variant="secondary" onPress={stopTest} />
+          )}
+          <Button {...getMainAction()} />
+        </>
+      }
+    >
       <TerminalMatchNotice job={job} />
       {test ? (
         <ServiceTestResult test={test} />
       ) : (
-        <EmptyState
-          icon="activity"
-          title="Show that the service holds"
-          hint="Records signal, time online and handovers for the report. Keep Boresight open, and take your photos meanwhile."
-        />
+        <>
+          <EmptyState
+            icon="activity"
+            title="Show that the service holds"
+            hint="Records signal, time online and handovers for the report. Keep Boresight open, and take your photos meanwhile."
+          />
+          <Section title="Test length">{durationControl}</Section>
+        </>
       )}
       {test && !test.isRunning && (
-        <Button
-          label="Remove from report"
-          icon="trash-2"
-          variant="destructive"
-          onPress={removeTest}
-        />
+        <>
+          <Section title="New test">
+            {durationControl}
+            <Button {...startAction} label="Test again" variant="secondary" />
+          </Section>
+          <Button
+            label="Remove from report"
+            icon="trash-2"
+            variant="destructive"
+            onPress={removeTest}
+          />
+        </>
       )}
     </Screen>
   );

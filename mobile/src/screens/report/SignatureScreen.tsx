@@ -53,6 +53,7 @@ export function SignatureScreen({ navigation, route }: ScreenProps<'Signature'>)
     <Screen
       title={`${SIGNER_LABELS[signer]} signature`}
       subtitle={job.siteName || undefined}
+      isSingleColumn
       footer={
         isRemoval ? (
           <Button

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../components/base/AppText';
 import { Card } from '../../components/base/Card';
 import { Icon } from '../../components/base/Icon';
@@ -7,15 +8,21 @@ import { SkyDisc } from '../../components/charts/SkyChart';
 import { formatDateTime } from '../../domain/format/dates';
 import { formatDecibels, formatPercent } from '../../domain/format/units';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrow } from '../../theme';
 import type { ReportRecords } from '../../types/reportContent.types';
 
 export function SnapshotCard({ records }: { records: ReportRecords }): ReactElement {
   const { job, snapshot, blockage } = records;
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <Card onPress={() => navigation.navigate('ReportReadings', { installationId: job.id })}>
       <Row>
-        {blockage && <SkyDisc sky={blockage} size={76} />}
+        {blockage && !isNarrow && (
+          <View aria-hidden>
+            <SkyDisc sky={blockage} size={76} />
+          </View>
+        )}
         <Column gap="x1" isFlexible>
           <AppText variant="strong">Readings and sky</AppText>
           {snapshot && (

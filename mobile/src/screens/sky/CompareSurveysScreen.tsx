@@ -6,6 +6,7 @@ import { AppText } from '../../components/base/AppText';
 import { Banner } from '../../components/base/Banner';
 import { Divider } from '../../components/base/Card';
 import { Column, Grid } from '../../components/base/Layout';
+import { SectionTitle } from '../../components/base/ListGroup';
 import { SwitchRow } from '../../components/base/ListRow';
 import { Screen } from '../../components/base/Screen';
 import { ComparisonCard } from '../../components/sky/ComparisonCard';
@@ -58,9 +59,7 @@ function Comparison({ surveys, onOpen }: ComparisonProps): ReactElement {
       <AppText variant="caption" color="textSecondary">
         Estimates, best first. In the ranking, unchecked sky counts as blocked.
       </AppText>
-      <AppText role="heading" variant="overline" color="action">
-        Spots to compare
-      </AppText>
+      <SectionTitle title="Spots to compare" />
     </Column>
   );
 }

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { DECIMAL_INPUT_PROPS } from '../../components/base/inputProps';
-import { Column, Grid } from '../../components/base/Layout';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
+import { Panes } from '../../components/base/Panes';
 import { minElevationFieldSchema } from '../../domain/sky/skyForms';
 import { isSkyUnsurveyed, resetSky } from '../../domain/sky/skySurvey';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSky } from '../../hooks/useSky';
 import { requestConfirmation } from '../../store/dialogStore';
 import { updateSky } from '../../store/skyEdits';
-import { useWidthBand } from '../../theme';
 import type { SkyTarget } from '../../types/routes/sky.types';
 import { FieldSheet } from './FieldSheet';
 import { PositionRow } from './PositionRow';
@@ -33,7 +32,6 @@ async function confirmAndResetSky(target: SkyTarget): Promise<void> {
 /** Each edit is stored at once: in the draft of a job, or in the survey itself. */
 export function SkyEditor({ target }: { target: SkyTarget }): ReactElement {
   const sky = useSky(target);
-  const isWide = useWidthBand() === 'wide';
   const [selectedId, setSelectedId] = useState<string>();
   const [sheet, setSheet] = useState<'sector' | 'minElevation' | null>(null);
   const [startAgain] = useAsyncAction(confirmAndResetSky, 'Could not clear the sky');
@@ -45,14 +43,14 @@ export function SkyEditor({ target }: { target: SkyTarget }): ReactElement {
 
   return (
     <>
-      <Grid columnCount={isWide ? 2 : 1}>
+      <Panes>
         <SkyChartEditor
           target={target}
           selectedId={selectedId}
           onSelect={setSelectedId}
           onOpenSector={openSector}
         />
-        <Column gap="x4">
+        <>
           <SectorList sky={sky} onOpenSector={openSector}>
             <TypeSectorRow onPress={openSector} />
             <SweepRow target={target} />
@@ -77,8 +75,8 @@ export function SkyEditor({ target }: { target: SkyTarget }): ReactElement {
               />
             )}
           </ListGroup>
-        </Column>
-      </Grid>
+        </>
+      </Panes>
       {sheet === 'sector' && (
         <SectorSheet
           target={target}

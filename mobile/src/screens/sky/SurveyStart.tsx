@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { Card } from '../../components/base/Card';
 import { ListGroup } from '../../components/base/ListGroup';
+import { Panes } from '../../components/base/Panes';
 import { SkyChart } from '../../components/charts/SkyChart';
 import { useIsPermissionDenied } from '../../hooks/useIsPermissionDenied';
 import { usePositionLookup } from '../../hooks/usePositionLookup';
@@ -27,17 +28,19 @@ export function SurveyStart({ target, onTypeSector, onCleared }: SurveyStartProp
         name="camera"
         message="The sweep needs the camera. You can type each obstruction instead."
       />
-      <Card>
-        <SkyChart sky={sky} maxWidth={330} />
-        <AppText isCentered>
-          Stand where the antenna will go, and trace the skyline.
-          {sky.position && ' The blue area matters most: the satellites in use pass there.'}
-        </AppText>
-      </Card>
-      <ListGroup>
-        <ClearSkyRow target={target} onCleared={onCleared} />
-        {!isCameraDenied && <TypeSectorRow onPress={onTypeSector} />}
-      </ListGroup>
+      <Panes>
+        <Card>
+          <SkyChart sky={sky} maxWidth={280} />
+          <AppText isCentered>
+            Stand where the antenna will go, and trace the skyline.
+            {sky.position && ' The blue area matters most: the satellites in use pass there.'}
+          </AppText>
+        </Card>
+        <ListGroup>
+          <ClearSkyRow target={target} onCleared={onCleared} />
+          {!isCameraDenied && <TypeSectorRow onPress={onTypeSector} />}
+        </ListGroup>
+      </Panes>
     </>
   );
 }

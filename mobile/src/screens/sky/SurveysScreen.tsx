@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { Button } from '../../components/base/Button';
+import { CardList } from '../../components/base/CardList';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Screen } from '../../components/base/Screen';
 import { DirectionExample } from '../../components/sky/DirectionExample';
@@ -29,6 +29,7 @@ export function SurveysScreen({ navigation }: ScreenProps<'Surveys'>): ReactElem
     <Screen
       title="Sky surveys"
       isScrollable={surveys.length === 0}
+      isSingleColumn={surveys.length === 0}
       footer={
         <>
           {surveys.length > 1 && (
@@ -48,17 +49,14 @@ export function SurveysScreen({ navigation }: ScreenProps<'Surveys'>): ReactElem
           <EmptyState
             icon="compass"
             title="No surveys yet"
-            hint="Survey each spot where the antenna could go, and see what its obstructions cost before you drill. You need no terminal and no internet."
+            hint="See what each spot’s obstructions cost before you drill. It needs no terminal and no internet."
           />
           <DirectionExample />
         </>
       ) : (
-        <FlashList
-          data={sortedSurveys}
-          keyExtractor={(survey) => survey.id}
-          // The latest survey is inserted at the top and must come into view.
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item: survey }) => (
+        <CardList
+          items={sortedSurveys}
+          renderCard={(survey) => (
             <SkySummaryCard
               sky={survey}
               title={survey.name}

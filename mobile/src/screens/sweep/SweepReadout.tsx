@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/base/AppText';
 import { IconButton } from '../../components/base/Button';
 import { Icon } from '../../components/base/Icon';
+import { LabelledValue } from '../../components/base/LabelledValue';
 import { Column, Row } from '../../components/base/Layout';
 import { Pill } from '../../components/base/Pill';
 import { Touchable } from '../../components/base/Touchable';
@@ -32,23 +33,8 @@ interface SweepReadoutProps {
   onOpenNorthHelp?: () => void;
 }
 
-function AngleReadout({
-  label,
-  angleDeg,
-}: {
-  label: string;
-  angleDeg: number | undefined;
-}): ReactElement {
-  return (
-    <Column gap="x1" accessible>
-      <AppText variant="overline" color="textSecondary">
-        {label}
-      </AppText>
-      <AppText variant="reading">
-        {angleDeg === undefined ? '…' : formatDegrees(Math.round(angleDeg) % 360, 0)}
-      </AppText>
-    </Column>
-  );
+function formatAngle(angleDeg: number | undefined): string {
+  return angleDeg === undefined ? '…' : formatDegrees(Math.round(angleDeg) % 360, 0);
 }
 
 export function SweepReadout({
@@ -86,8 +72,8 @@ export function SweepReadout({
       <Row style={styles.instruments}>
         <Column gap="x1" isFlexible>
           <Row gap="x5" style={styles.angles}>
-            <AngleReadout label="Azimuth" angleDeg={correctedAim?.azimuthDeg} />
-            <AngleReadout label="Elevation" angleDeg={correctedAim?.elevationDeg} />
+            <LabelledValue label="Azimuth" value={formatAngle(correctedAim?.azimuthDeg)} />
+            <LabelledValue label="Elevation" value={formatAngle(correctedAim?.elevationDeg)} />
           </Row>
           <AppText variant="caption" color={northOffsetDeg === null ? 'caution' : 'textSecondary'}>
             {NORTH_LABELS[northOffsetDeg === null ? 'magnetic' : 'true']}
