@@ -69,9 +69,9 @@ export function SweepReadout({
           Never stand by a powered antenna.{!isNarrow && ` ${FOOTING_WARNING}`}
         </AppText>
       </Row>
-      <Row style={styles.instruments}>
-        <Column gap="x1" isFlexible>
-          <Row gap="x5" style={styles.angles}>
+      <Row style={[styles.instruments, isNarrow && styles.stacked]}>
+        <Column gap="x1" isFlexible={!isNarrow}>
+          <Row gap={isNarrow ? 'x3' : 'x5'} style={styles.angles}>
             <LabelledValue label="Azimuth" value={formatAngle(correctedAim?.azimuthDeg)} />
             <LabelledValue label="Elevation" value={formatAngle(correctedAim?.elevationDeg)} />
           </Row>
@@ -103,6 +103,7 @@ export function SweepReadout({
 
 const styles = StyleSheet.create({
   instruments: { alignItems: 'flex-start', paddingHorizontal: SPACE.x2 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   angles: { flexWrap: 'wrap', rowGap: SPACE.x1 },
   northHelp: {
     flexDirection: 'row',
