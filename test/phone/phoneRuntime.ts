@@ -1,6 +1,7 @@
 // Import this first: it fakes every native module that the shipped entry loads.
 import { AbortController as PhoneAbortController } from 'abort-controller';
 import './fakeBlobUtilModule';
+import '../support/mockListLayout';
 import { fakeFetch } from './fakeFetch';
 
 // Node has these, and a phone does not.
@@ -96,11 +97,3 @@ jest.mock(
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.requireActual('react-native-gesture-handler/jestSetup');
-
-// The half of FlashList's own jestSetup that works in version 2.0.2.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
-}));

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE, useListColumnCount } from '../../theme';
+import { RecyclingList } from './RecyclingList';
 
 const HALF_GAP = SPACE.x3 / 2;
 
@@ -34,7 +34,7 @@ export function CardList<Item extends { id: string }>({
   }
   return (
     <View style={styles.list}>
-      <FlashList
+      <RecyclingList
         data={items}
         numColumns={columnCount}
         keyExtractor={({ id }) => id}

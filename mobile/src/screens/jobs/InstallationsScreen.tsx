@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Button, IconButton } from '../../components/base/Button';
 import { CardList } from '../../components/base/CardList';
 import { EmptyState } from '../../components/base/EmptyState';
@@ -30,8 +30,7 @@ async function confirmAndDeleteJob(job: Installation): Promise<void> {
 export function InstallationsScreen(): ReactElement {
   const jobs = useRecordList(jobStore);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const matchingJobs = useMemo(() => searchJobs(jobs, deferredQuery), [jobs, deferredQuery]);
+  const matchingJobs = useMemo(() => searchJobs(jobs, query), [jobs, query]);
   const hasJobs = jobs.length > 0;
   const { openJob, startJob, isStarting } = useJobLauncher();
   const [removeJob] = useAsyncAction(confirmAndDeleteJob, 'Could not delete the installation');

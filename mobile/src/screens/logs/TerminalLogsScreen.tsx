@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { orderBy, xor } from 'es-toolkit';
 import { useCallback, useState, type ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Row } from '../../components/base/Layout';
+import { RecyclingList } from '../../components/base/RecyclingList';
 import { Screen } from '../../components/base/Screen';
 import { SkeletonCards } from '../../components/base/SkeletonCards';
 import { TerminalLogRow } from '../../components/logs/TerminalLogRow';
@@ -47,7 +47,7 @@ function LogSelection({ logCalls, entries }: LogSelectionProps): ReactElement {
         />
       }
     >
-      <FlashList
+      <RecyclingList
         data={entries}
         ListHeaderComponent={
           <Row isSpread>

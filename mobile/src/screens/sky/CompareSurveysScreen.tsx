@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { clamp, xor } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { Divider } from '../../components/base/Card';
 import { Column, Grid } from '../../components/base/Layout';
 import { SectionTitle } from '../../components/base/ListGroup';
 import { SwitchRow } from '../../components/base/ListRow';
+import { RecyclingList } from '../../components/base/RecyclingList';
 import { Screen } from '../../components/base/Screen';
 import { ComparisonCard } from '../../components/sky/ComparisonCard';
 import { formatDateTime } from '../../domain/format/dates';
@@ -71,7 +71,7 @@ export function CompareSurveysScreen({ navigation }: ScreenProps<'CompareSurveys
   );
   return (
     <Screen title="Compare spots" isScrollable={false}>
-      <FlashList
+      <RecyclingList
         data={sortNewestFirst(surveys)}
         keyExtractor={(survey) => survey.id}
         ListHeaderComponent={
