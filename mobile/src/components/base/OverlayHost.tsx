@@ -16,8 +16,8 @@ import type { Unsubscribe } from '../../types/ports.types';
 interface OverlayProps {
   /** The app's dialog and toast. */
   overlay: ReactNode;
-  /** Hides the content under the overlay from screen readers. */
-  isModal: boolean;
+  /** Undefined while the overlay has no dialog. */
+  dismissDialog: (() => void) | undefined;
 }
 
 interface OverlayState extends OverlayProps {
@@ -27,7 +27,7 @@ interface OverlayState extends OverlayProps {
 
 const OverlayContext = createContext<OverlayState>({
   overlay: null,
-  isModal: false,
+  dismissDialog: undefined,
   topOutletId: undefined,
   registerOutlet: () => noop,
 });
@@ -35,7 +35,7 @@ const OverlayContext = createContext<OverlayState>({
 /** iOS presents one Modal at a time, so the overlay is a plain view in the topmost outlet. */
 export function OverlayHost({
   overlay,
-  isModal,
+  dismissDialog,
   children,
 }: OverlayProps & { children: ReactNode }): ReactElement {
   const [outletIds, setOutletIds] = useState<string[]>([]);
@@ -44,8 +44,8 @@ export function OverlayHost({
     return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
   }, []);
   const state = useMemo(
-    () => ({ overlay, isModal, topOutletId: outletIds.at(-1), registerOutlet }),
-    [overlay, isModal, outletIds, registerOutlet],
+    () => ({ overlay, dismissDialog, topOutletId: outletIds.at(-1), registerOutlet }),
+    [overlay, dismissDialog, outletIds, registerOutlet],
   );
   return (
     <OverlayContext value={state}>
@@ -54,15 +54,21 @@ export function OverlayHost({
   );
 }
 
+/** Android sends Back to an open Modal and not to `BackHandler`, so the Modal passes it on. */
+export function useDialogDismissal(): OverlayProps['dismissDialog'] {
+  return useContext(OverlayContext).dismissDialog;
+}
+
 /** Wrap the content of every Modal in one. */
 export function OverlayOutlet({ children }: { children: ReactNode }): ReactElement {
   const outletId = useId();
-  const { overlay, isModal, topOutletId, registerOutlet } = useContext(OverlayContext);
+  const { overlay, dismissDialog, topOutletId, registerOutlet } = useContext(OverlayContext);
   useEffect(() => registerOutlet(outletId), [outletId, registerOutlet]);
   const isTopOutlet = topOutletId === outletId;
+  const isCovered = dismissDialog !== undefined || !isTopOutlet;
   return (
     <>
-      <View collapsable={false} aria-hidden={isModal || !isTopOutlet} style={styles.content}>
+      <View collapsable={false} aria-hidden={isCovered} style={styles.content}>
         {children}
       </View>
       {isTopOutlet && overlay}

@@ -5,7 +5,7 @@ import { createStyleHook, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
-import { OverlayOutlet } from './OverlayHost';
+import { OverlayOutlet, useDialogDismissal } from './OverlayHost';
 
 interface SheetProps {
   title: string;
@@ -18,13 +18,14 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const dismissDialog = useDialogDismissal();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={dismissDialog ?? onClose}
     >
       <OverlayOutlet>
         <KeyboardAvoidingView

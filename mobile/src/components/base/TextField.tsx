@@ -64,6 +64,8 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={palette.textSecondary}
+          // iOS scrolls a multiline field above the keyboard only if it does not scroll itself.
+          scrollEnabled={!inputProps.multiline}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={(event) => {
             setIsFocused(true);

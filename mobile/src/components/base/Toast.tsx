@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, RADIUS, SPACE } from '../../theme';
 import { AppText } from './AppText';
@@ -10,8 +10,10 @@ const BOTTOM_OFFSET = 96;
 export function Toast({ message }: { message: string }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+  const bottom = insets.bottom + keyboardHeight + BOTTOM_OFFSET;
   return (
-    <View role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View role="status" style={[styles.toast, { bottom }]}>
       <AppText variant="strong" color="page" isCentered>
         {message}
       </AppText>

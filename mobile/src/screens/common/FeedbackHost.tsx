@@ -46,7 +46,7 @@ export function FeedbackHost({ children }: { children: ReactNode }): ReactElemen
     </>
   );
   return (
-    <OverlayHost overlay={overlay} isModal={dialog !== undefined}>
+    <OverlayHost overlay={overlay} dismissDialog={dialog && (() => dialog.close(null))}>
       {children}
     </OverlayHost>
   );
