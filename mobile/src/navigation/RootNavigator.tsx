@@ -33,6 +33,8 @@ export function RootNavigator({ groups }: { groups: readonly AnyRouteGroup[] }):
         UNSTABLE_router={createWizardRouter}
         screenOptions={({ route }) => ({
           headerShown: false,
+          // From iOS 26 any rightward drag would go back, on a chart or a held button too.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced || isSiblingRoute(route.name) ? 'none' : 'default',
         })}
         screenLayout={({ children }) => <ScreenLayout groups={groups}>{children}</ScreenLayout>}
