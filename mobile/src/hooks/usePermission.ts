@@ -16,7 +16,12 @@ export function usePermission(
   const state = usePermissionStore((states) => states[name]);
   useEffect(() => {
     void (shouldRequestOnMount ? requestPermission(name) : refreshPermission(name));
-    return watchForeground(() => void refreshPermission(name));
+    return watchForeground((isInForeground) => {
+      // Android's prompt puts the app in the background, where the permission reads as denied.
+      if (isInForeground) {
+        void refreshPermission(name);
+      }
+    });
   }, [name, shouldRequestOnMount]);
   return { state, request: useCallback(() => requestPermission(name), [name]) };
 }

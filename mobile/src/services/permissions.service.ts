@@ -23,12 +23,22 @@ function getPermissionState({ granted, status, canAskAgain }: PermissionResponse
   return canAskAgain ? 'denied' : 'blocked';
 }
 
+/** On Android a request pauses the app, and with it polling, even when nothing is left to ask. */
+async function runOperation(
+  name: PermissionName,
+  operation: PermissionOperation,
+): Promise<PermissionResponse> {
+  const { read, request } = PERMISSION_CALLS[name];
+  const response = await read();
+  return operation === 'request' && !response.granted ? request() : response;
+}
+
 /** Never rejects: a permission that cannot be queried is treated as denied. */
 export function queryPermission(
   name: PermissionName,
   operation: PermissionOperation,
 ): Promise<PermissionState> {
-  return PERMISSION_CALLS[name][operation]()
+  return runOperation(name, operation)
     .then(getPermissionState)
     .catch(() => 'denied');
 }

@@ -7,6 +7,13 @@ const MAX_FIX_AGE_MS = 2 * 60_000;
 const MAX_FIX_ERROR_M = 100;
 const FIX_TIMEOUT_MS = 30_000;
 
+const FIX_OPTIONS = {
+  // Lower accuracies rely on network positioning, which a site with no internet lacks.
+  accuracy: Accuracy.High,
+  // Android would ask for network positioning at each lookup, and reject a GPS fix if declined.
+  mayShowUserSettingsDialog: false,
+};
+
 /** The caller has obtained the location permission. */
 export async function readPhonePosition(): Promise<GeoPosition> {
   try {
@@ -14,12 +21,7 @@ export async function readPhonePosition(): Promise<GeoPosition> {
       (await getLastKnownPositionAsync({
         maxAge: MAX_FIX_AGE_MS,
         requiredAccuracy: MAX_FIX_ERROR_M,
-      })) ??
-      // Lower accuracies rely on network positioning, which a site with no internet lacks.
-      (await withTimeout(
-        () => getCurrentPositionAsync({ accuracy: Accuracy.High }),
-        FIX_TIMEOUT_MS,
-      ));
+      })) ?? (await withTimeout(() => getCurrentPositionAsync(FIX_OPTIONS), FIX_TIMEOUT_MS));
     return { latitudeDeg: coords.latitude, longitudeDeg: coords.longitude };
   } catch (cause) {
     throw new UserFacingError(
