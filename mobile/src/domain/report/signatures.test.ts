@@ -18,3 +18,7 @@ test.each([
 test('a stroke that leaves the pad is clamped to its edge', () => {
   expect(extendSignaturePath('M5 5', { x: 900, y: -20 }, false)).toBe('M5 5L400 0');
 });
+
+test('a stroke that continues on a cleared pad starts with a move command', () => {
+  expect(extendSignaturePath('', { x: 5, y: 5 }, false)).toBe('M5 5h0.1');
+});

@@ -15,7 +15,7 @@ export const SIGNATURE_SIZE = { width: 400, height: 220 } as const;
 export function extendSignaturePath(path: string, { x, y }: Point, isNewStroke: boolean): string {
   const { width, height } = SIGNATURE_SIZE;
   const coordinates = `${round(clamp(x, 0, width), 1)} ${round(clamp(y, 0, height), 1)}`;
-  return path + (isNewStroke ? `M${coordinates}h0.1` : `L${coordinates}`);
+  return path + (isNewStroke || path === '' ? `M${coordinates}h0.1` : `L${coordinates}`);
 }
 
 export function createSignatureDrawing(path: string, description: string): Drawing {
