@@ -50,7 +50,8 @@ export function SectorHandleView({
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={maxDeg}

@@ -77,7 +77,8 @@ export function DraggableRow({
   });
 
   return (
-    <Animated.View style={[styles.row, { height }, positionStyle]}>
+    // Yoga would clamp the children to a fixed height, so they could never report a larger one.
+    <Animated.View style={[styles.row, { minHeight: height }, positionStyle]}>
       {children}
       <GestureDetector gesture={dragGesture}>
         <View role="img" aria-label={`Drag ${WIDGETS[widgetId].label}`} style={styles.handle}>

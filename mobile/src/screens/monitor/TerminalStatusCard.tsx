@@ -69,5 +69,6 @@ export function TerminalStatusCard({ identity }: { identity: TerminalIdentity })
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: SPACE.x3 },
-  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  // With `flexShrink` too, Yoga would ignore the basis and never wrap the chip.
+  identity: { flexGrow: 1, flexBasis: 140 },
 });
