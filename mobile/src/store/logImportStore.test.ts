@@ -3,7 +3,7 @@ import { createByteSource, listColumns } from '../../../test/support/logFixtures
 import { startOutboxHarness } from '../../../test/support/outboxHarness';
 import { createTaskRunner } from '../services/taskRunner.service';
 import { cancelLogImport, importLog } from './logImportStore';
-import { deleteLog, loadLogTable, logStore } from './logStore';
+import { deleteLog, loadLogAnalysis, loadLogTable, logStore } from './logStore';
 import { listRecords } from './records/recordStore';
 
 let harness;
@@ -33,6 +33,16 @@ test('a log of several parts loads as it was imported', async () => {
   const log = await importLog([createInput(sinrValuesDb)], null);
   expect(log.partKeys).toHaveLength(2);
   expect(listColumns(await loadTable(log)).sinrDb.join()).toBe(sinrValuesDb.join());
+});
+
+test('a joined file with no SINR column is no outage', async () => {
+  const rows = range(60, 120).map((second) => `${1741957200 + second},30\n`);
+  const temperatureInput = {
+    name: 'b.csv',
+    openSource: async () => createByteSource(`t,temp\n${rows.join('')}`),
+  };
+  const { id } = await importLog([createInput(Array(60).fill(6)), temperatureInput], null);
+  expect((await loadLogAnalysis({ kind: 'file', id }, createTaskRunner())).findings).toEqual([]);
 });
 
 test('a file that cannot be opened is left out with a reason', async () => {

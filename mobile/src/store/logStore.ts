@@ -1,4 +1,5 @@
 import { UserFacingError } from '../domain/errors';
+import { analyzeLog } from '../domain/logs/analysis/logAnalysis';
 import { createReadingsTable } from '../domain/logs/readingsTable';
 import { concatenateTables, getTimeRange, sliceTable } from '../domain/logs/table/logTable';
 import { decodeTable, encodeTable } from '../domain/logs/table/tableCodec';
@@ -6,6 +7,7 @@ import { createId } from '../services/crypto.service';
 import { readHistoryPoints } from '../services/historyFiles.service';
 import type { TaskRunner } from '../services/taskRunner.service';
 import { logFileSchema, type LogFile, type LogSource, type LogTable } from '../types/log.types';
+import type { LogAnalysis } from '../types/logAnalysis.types';
 import { createMediaKey, deleteMedia, readMedia, saveMedia } from './mediaQueueStore';
 import { createRecordStore, getRecord } from './records/recordStore';
 import { deleteRecord, saveRecord } from './records/transaction';
@@ -25,7 +27,7 @@ export const logStore = createRecordStore({
 
 type LogDetails = Pick<
   LogFile,
-  'name' | 'terminalSerial' | 'headings' | 'sourceFiles' | 'overlapRowCount'
+  'name' | 'terminalSerial' | 'headings' | 'sourceFiles' | 'overlapRowCount' | 'sinrRanges'
 >;
 
 /** Writes the record last, so a log is listed only once all of its rows are stored. */
@@ -101,4 +103,9 @@ export async function loadLogTable({ kind, id }: LogSource, runner: TaskRunner):
     throw new UserFacingError('This log was deleted. Go back to choose another.');
   }
   return loadImportedTable(log, runner);
+}
+
+export async function loadLogAnalysis(source: LogSource, runner: TaskRunner): Promise<LogAnalysis> {
+  const table = await loadLogTable(source, runner);
+  return runner.runTask(analyzeLog(table, getRecord(logStore, source.id)?.sinrRanges));
 }

@@ -13,16 +13,22 @@ const logChannelSchema = z.enum([
 export type LogChannel = z.infer<typeof logChannelSchema>;
 export const LOG_CHANNELS = logChannelSchema.options;
 
+/** What a column can hold. Tilt follows from pitch and roll. */
+export type LogField = LogChannel | 'pitchDeg' | 'rollDeg';
+
 export const CHARTED_CHANNELS = ['sinrDb', 'yawDeg', 'tiltDeg', 'temperatureC'] as const;
 export type ChartedChannel = (typeof CHARTED_CHANNELS)[number];
 
-/** A log's rows, by column. NaN is a gap, and a channel with no value is absent. */
+/**
+ * A log's rows, by column. NaN is a gap. A channel with no value is absent, except a file's SINR,
+ * which is empty when the terminal has no signal.
+ */
 export interface LogTable {
   timesMs: Float64Array;
   channels: Partial<Record<LogChannel, Float32Array>>;
 }
 
-/** `unreadableValue` leaves a gap in a row. Every other kind skips the row. */
+/** `unreadableValue` and `unreadColumn` leave gaps. Every other kind skips a row. */
 const readIssueSchema = z.object({
   kind: z.enum([
     'missingCells',
@@ -31,6 +37,7 @@ const readIssueSchema = z.object({
     'unsetClock',
     'duplicateRow',
     'unreadableValue',
+    'unreadColumn',
   ]),
   count: z.number(),
   firstExample: z.object({ lineNumber: z.number(), text: z.string() }).nullable(),
@@ -70,6 +77,8 @@ export const logFileSchema = z.object({
   sourceFiles: z.array(sourceFileSchema),
   /** Rows that were dropped because two files both held them. */
   overlapRowCount: z.number(),
+  /** The periods of the files that have an SINR column. Only there is a gap a loss of signal. */
+  sinrRanges: z.array(z.object({ startMs: z.number(), endMs: z.number() })),
   partKeys: z.array(z.string()),
 });
 export type LogFile = z.infer<typeof logFileSchema>;

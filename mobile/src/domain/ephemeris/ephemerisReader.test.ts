@@ -26,6 +26,7 @@ test.each([
   ['quoted cells', SAMPLE.replace(/-?\d+/g, '"$&"')],
   ['grouped digits', SAMPLE.replace(/-?\d+/g, (cell) => `"${Number(cell).toLocaleString('en')}"`)],
   ['decimal zeros', SAMPLE.replace(/\d+/g, '$&.00')],
+  ['negatives in brackets', SAMPLE.replace(/-(\d+)/g, '($1)')],
   ['empty rows', SAMPLE.replaceAll('\n', '\n,,,\n\n')],
   ['a trailing separator', SAMPLE.replaceAll('\n', ',\n')],
   ['a title', `Ephemeris, July\n2026-07-13\n\n${SAMPLE}`],
@@ -48,6 +49,7 @@ test.each([
   ['a web page', '\n<!DOCTYPE html><title>Sign in</title>', 'web page'],
   ['a file over 5 MB', 'x'.repeat(5_000_001), 'over 5 MB'],
   ['a short row', SAMPLE.replace(',16\n', '\n'), 'line 1 is incomplete'],
+  ['an empty last column', SAMPLE.replaceAll(',16\n', ',\n'), 'line 1 is incomplete'],
   ['a long row', `${SAMPLE.trimEnd()},5\n`, 'Line 4 of this file is damaged'],
   ['scientific notation', SAMPLE.replace(/\d{10}/g, '1.47E+09'), 'Line 1 has “1.47E+09”'],
 ])('rejects %s with the cause', (_, text, expectedMessage) => {

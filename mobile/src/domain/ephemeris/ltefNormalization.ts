@@ -1,6 +1,7 @@
 import { dropRightWhile, dropWhile } from 'es-toolkit';
 import Papa from 'papaparse';
 import { UserFacingError } from '../errors';
+import { normalizeNumberText } from '../format/numberText';
 import { LTEF_COLUMN_COUNT, LTEF_ROW_PATTERN } from './ltefFormat';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -9,7 +10,7 @@ const MAX_QUOTED_LENGTH = 24;
 
 const NUMERIC_PATTERN = /^[-−+(]?\d/;
 /** Plain or grouped digits, and an optional fraction of one or two zeros. */
-const INTEGER_PATTERN = /^(?:([-−])|\+)?(\d+|\d{1,3}(?:[,.'’\s]\d{3})+)(?:[.,]00?)?$/;
+const INTEGER_PATTERN = /^(?:(-)|\+)?(\d+|\d{1,3}(?:[,.'’\s]\d{3})+)(?:[.,]00?)?$/;
 
 interface Line {
   lineNumber: number;
@@ -35,8 +36,12 @@ function hasGpsTime(cells: string[]): boolean {
   return /^(\D?\d){10}([.,]0+)?$|E\+0?9$/i.test(cells[2] ?? '');
 }
 
+/** A row that has lost a value still counts, so that the file is refused and not uploaded. */
 function isLtefRow(cells: string[]): boolean {
-  return countNumericCells(cells) === LTEF_COLUMN_COUNT && hasGpsTime(cells);
+  return (
+    [LTEF_COLUMN_COUNT - 1, LTEF_COLUMN_COUNT].includes(countNumericCells(cells)) &&
+    hasGpsTime(cells)
+  );
 }
 
 /** Undefined when `lines` do not start like an ltef.csv. */
@@ -54,7 +59,7 @@ function isLabelLine({ cells }: Line): boolean {
 }
 
 function normalizeInteger(cell: string, lineNumber: number): string {
-  const [, minusSign, digits] = INTEGER_PATTERN.exec(cell) ?? [];
+  const [, minusSign, digits] = INTEGER_PATTERN.exec(normalizeNumberText(cell)) ?? [];
   if (digits === undefined) {
     throw new UserFacingError(
       `Line ${lineNumber} has “${cell.slice(0, MAX_QUOTED_LENGTH)}” where a whole number belongs. A spreadsheet may have changed it. Use the original file.`,

@@ -4,7 +4,7 @@ import type { IncrementalTask } from '../incrementalTask';
 import { concatenateTables, getTimeRange } from './table/logTable';
 import { sortAndDeduplicate } from './table/tableSorting';
 
-interface JoinedLog extends Pick<LogFile, 'headings' | 'overlapRowCount'> {
+interface JoinedLog extends Pick<LogFile, 'headings' | 'overlapRowCount' | 'sinrRanges'> {
   table: LogTable;
 }
 
@@ -23,5 +23,6 @@ export function* joinLogs(logs: readonly ParsedLog[]): IncrementalTask<JoinedLog
     table,
     headings: Object.assign({}, ...logs.map(({ headings }) => headings)),
     overlapRowCount: countRows(logs) - table.timesMs.length,
+    sinrRanges: tables.filter(({ channels }) => channels.sinrDb).map(getTimeRange),
   };
 }

@@ -1,6 +1,6 @@
 import { compact, sumBy } from 'es-toolkit';
 import type { TimeRange } from '../../types/chart.types';
-import type { LogFile } from '../../types/log.types';
+import type { LogFile, ReadIssue } from '../../types/log.types';
 import type { TerminalIdentity } from '../../types/terminal.types';
 import { getDurationMs } from '../charts/timeRange';
 import { formatDuration } from '../format/dates';
@@ -29,9 +29,13 @@ export function summarizeOmissions({ sourceFiles, overlapRowCount }: LogFile): s
   const issues = sourceFiles.flatMap((file) => file.issues);
   const fileCount = sourceFiles.filter(({ refusal }) => refusal !== null).length;
   const rowCount = countSkippedRows(issues) + overlapRowCount;
-  const valueCount = sumBy(issues, ({ count }) => count) - countSkippedRows(issues);
+  const countIssues = (kind: ReadIssue['kind']): number =>
+    sumBy(issues, (issue) => (issue.kind === kind ? issue.count : 0));
+  const columnCount = countIssues('unreadColumn');
+  const valueCount = countIssues('unreadableValue');
   return compact([
     fileCount > 0 && `${formatCount(fileCount, 'file')} left out`,
+    columnCount > 0 && `${formatCount(columnCount, 'column')} left out`,
     rowCount > 0 && `${formatCount(rowCount, 'row')} skipped`,
     valueCount > 0 && `${formatCount(valueCount, 'value')} left out`,
   ]).join(', ');

@@ -3,29 +3,24 @@ import { EmptyState } from '../../components/base/EmptyState';
 import { Screen } from '../../components/base/Screen';
 import { SkeletonCards } from '../../components/base/SkeletonCards';
 import { getUserMessage } from '../../domain/errors';
-import { analyzeLog } from '../../domain/logs/analysis/logAnalysis';
 import { getReadingsTitle } from '../../domain/logs/logLabels';
 import { useLoadedValue } from '../../hooks/useLoadedValue';
 import { useRecord } from '../../hooks/useRecords';
 import { createTaskRunner } from '../../services/taskRunner.service';
-import { loadLogTable, logStore } from '../../store/logStore';
+import { loadLogAnalysis, logStore } from '../../store/logStore';
 import { terminalRecordStore } from '../../store/terminalRecordStore';
-import type { LogSource } from '../../types/log.types';
-import type { LogAnalysis } from '../../types/logAnalysis.types';
 import type { ScreenProps } from '../../types/navigation.types';
 import { LogAnalysisView } from './LogAnalysisView';
-
-async function loadAnalysis(source: LogSource, signal: AbortSignal): Promise<LogAnalysis> {
-  const runner = createTaskRunner(signal);
-  return runner.runTask(analyzeLog(await loadLogTable(source, runner)));
-}
 
 export function LogAnalysisScreen({ route }: ScreenProps<'LogAnalysis'>): ReactElement {
   const { kind, id } = route.params;
   const log = useRecord(logStore, id);
   const terminal = useRecord(terminalRecordStore, id);
   const analysis = useLoadedValue(
-    useCallback((signal: AbortSignal) => loadAnalysis({ kind, id }, signal), [kind, id]),
+    useCallback(
+      (signal: AbortSignal) => loadLogAnalysis({ kind, id }, createTaskRunner(signal)),
+      [kind, id],
+    ),
   );
   const name = terminal ? getReadingsTitle(terminal) : log?.name;
 

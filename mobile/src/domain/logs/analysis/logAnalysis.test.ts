@@ -47,6 +47,12 @@ describe('outages', () => {
     expect(listFindings(columns)).toMatchObject([{ kind: 'outage' }]);
   });
 
+  test('a log that never has an SINR is one from end to end', () => {
+    expect(listFindings({ sinrDb: expandRuns([NaN, 61]) })).toMatchObject([
+      { kind: 'outage', occurrences: [getRange(0, 60)] },
+    ]);
+  });
+
   test('0 dB is none', () => {
     expect(listFindings({ sinrDb: expandRuns([0, 100]) })).toEqual([]);
   });

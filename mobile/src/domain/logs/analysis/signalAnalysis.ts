@@ -1,18 +1,13 @@
 import { bisector } from 'd3-array';
 import type { TimeRange } from '../../../types/chart.types';
 import type { LogTable } from '../../../types/log.types';
-import type {
-  Finding,
-  LogAnalysis,
-  LogTiming,
-  SuspectedSector,
-} from '../../../types/logAnalysis.types';
+import type { Finding, LogAnalysis, SuspectedSector } from '../../../types/logAnalysis.types';
 import { getDurationMs } from '../../charts/timeRange';
 import { findIndexRange } from '../../charts/timeSeries';
 import type { IncrementalTask } from '../../incrementalTask';
 import { MIN_FLAT_PANEL_SINR_DB } from '../../readings/onlineRule';
 import { findEpisodes } from './episodes';
-import { listSampleIndices } from './logTiming';
+import { listSampleIndices, measureTiming } from './logTiming';
 import { containsDirection, findSuspectedSectors } from './sectorDetection';
 import {
   createBlockageFinding,
@@ -113,13 +108,13 @@ function* groupOutagesByCause(
 
 export function* analyzeSignal(
   table: LogTable,
-  { intervalMs, maxGapMs }: LogTiming,
   handoverTimesMs: readonly number[],
 ): IncrementalTask<SignalAnalysis> {
   const { sinrDb } = table.channels;
   if (!sinrDb) {
     return { findings: [], skyCells: [], suspectedSectors: [] };
   }
+  const { intervalMs, maxGapMs } = measureTiming(table.timesMs);
   const emptyAllowanceMs = yield* measureEmptyAllowanceMs(sinrDb, intervalMs);
   const hasSignal = (index: number): boolean => (sinrDb[index] ?? NaN) >= MIN_FLAT_PANEL_SINR_DB;
   const signalLosses = yield* findEpisodes(table.timesMs, (index) => !hasSignal(index), {

@@ -8,6 +8,7 @@ const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ')
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 const DOTTED_DATE_PATTERN = /^\d+\.\d+\.\d+$/;
+const SHORT_NAMED_DATE_PATTERN = /^\d\d\W[a-z]+\W\d\d$/i;
 
 /** Midnight UTC of `parts` read in `order`, or NaN where that is no calendar date. */
 function readParts(parts: readonly string[], order: PartOrder): number {
@@ -36,6 +37,8 @@ export function createDateParser(): (text: string, lineNumber: number) => number
     const candidates = PART_ORDERS
       // No locale writes the month first with dots.
       .filter((order) => order !== 'mdy' || !DOTTED_DATE_PATTERN.test(text))
+      // 14-Mar-25 is a spreadsheet's format, and it puts the day first.
+      .filter((order) => order !== 'ymd' || !SHORT_NAMED_DATE_PATTERN.test(text))
       .map((order) => ({ order, dateMs: readParts(parts, order) }))
       .filter(({ dateMs }) => !Number.isNaN(dateMs));
     if (candidates.length === 1) {
@@ -48,7 +51,7 @@ export function createDateParser(): (text: string, lineNumber: number) => number
     );
     if (dates.length > 1) {
       throw new UserFacingError(
-        `The date “${text}” on line ${lineNumber} is ambiguous: its day and month could be read two ways. Save the dates as year-month-day, such as 2025-03-01.`,
+        `The date “${text}” on line ${lineNumber} is ambiguous: it could be read two ways. Save the dates as year-month-day, such as 2025-03-01.`,
       );
     }
     return dates[0]?.dateMs ?? NaN;

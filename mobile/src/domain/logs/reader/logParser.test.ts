@@ -57,6 +57,27 @@ describe('values', () => {
   });
 });
 
+describe('headings', () => {
+  test('a zone in the time’s heading applies to the times that have none', async () => {
+    const columns = await readColumns('Time (UTC+2),sinr', '2025-03-14 15:00:00,1', `${T1},2`);
+    expect(columns.timeS).toEqual([0, 1]);
+  });
+
+  test('a last word that ends like a unit converts nothing', async () => {
+    expect((await readColumns('time,SINR downlink', `${T0},4`)).sinrDb).toEqual([4]);
+  });
+
+  test('one that mentions a value but is not understood is reported', async () => {
+    expect((await readColumns('time,sinr,Shed temp', `${T0},1,20`)).notes).toEqual([
+      expect.stringMatching(/^1 column left out.*“Shed temp”/),
+    ]);
+  });
+
+  test('an SINR column with no value is kept, since it means no signal', async () => {
+    expect((await readColumns('time,sinr,tilt', `${T0},-100,1`)).sinrDb).toEqual([NaN]);
+  });
+});
+
 describe('layouts', () => {
   test.each([
     ['unquoted JSON last', ['time,sinr,params', `${T0},1,${JSON_CELL}`, `${T1},2,${JSON_CELL}`]],

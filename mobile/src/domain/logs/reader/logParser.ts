@@ -1,4 +1,4 @@
-import { CHARTED_CHANNELS, type ParsedLog } from '../../../types/log.types';
+import type { ParsedLog } from '../../../types/log.types';
 import type { IncrementalTask } from '../../incrementalTask';
 import { sortAndDeduplicate } from '../table/tableSorting';
 import { endsInsideNumber } from './cutOffNumber';
@@ -45,8 +45,8 @@ export class LogParser {
     }
     this.flushOpenLines(this.rowReader, this.lineNumber + 1);
     const { builder, issues } = this.rowReader;
-    const { table: unsortedTable, headings } = yield* builder.buildTable();
-    if (!CHARTED_CHANNELS.some((channel) => unsortedTable.channels[channel])) {
+    const { table: unsortedTable, headings, hasChartedValue } = yield* builder.buildTable();
+    if (!hasChartedValue) {
       throw createNoDataError(issues);
     }
     const table = yield* sortAndDeduplicate(unsortedTable);
@@ -63,7 +63,7 @@ export class LogParser {
     if (!rowReader) {
       // UTF-16 text has a NUL after each letter, and is refused by its signature.
       const header = line.includes('\0') ? undefined : parseHeader(line);
-      this.rowReader = header && new RowReader(header);
+      this.rowReader = header && new RowReader(header, this.lineNumber);
     } else if (this.openLines.length === 0 || !this.continueOpenRow(rowReader, line)) {
       if (hasUnclosedCell(line, rowReader.header.delimiter)) {
         this.openLines = [line];

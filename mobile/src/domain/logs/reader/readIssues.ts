@@ -10,6 +10,12 @@ const ISSUE_CAUSES: Record<ReadIssue['kind'], string> = {
   unsetClock: 'dated before the terminal’s clock was set',
   duplicateRow: 'exact copy of another row',
   unreadableValue: 'not a possible number',
+  unreadColumn: 'rename it to SINR, Heading, Tilt or Temperature to chart it',
+};
+
+const OMITTED_PARTS: Partial<Record<ReadIssue['kind'], string>> = {
+  unreadableValue: 'value',
+  unreadColumn: 'column',
 };
 
 const EXPORT_AS_CSV = 'Save it as CSV UTF-8, then import that file.';
@@ -27,14 +33,14 @@ const FILE_SIGNATURES: readonly (readonly [RegExp, string])[] = [
 ];
 
 export function countSkippedRows(issues: readonly ReadIssue[]): number {
-  return sumBy(issues, ({ kind, count }) => (kind === 'unreadableValue' ? 0 : count));
+  return sumBy(issues, ({ kind, count }) => (kind in OMITTED_PARTS ? 0 : count));
 }
 
 export function describeIssue({ kind, count, firstExample }: ReadIssue): string {
-  const outcome =
-    kind === 'unreadableValue'
-      ? `${formatCount(count, 'value')} left out`
-      : `${formatCount(count, 'row')} skipped`;
+  const part = OMITTED_PARTS[kind];
+  const outcome = part
+    ? `${formatCount(count, part)} left out`
+    : `${formatCount(count, 'row')} skipped`;
   if (!firstExample) {
     return `${outcome}: ${ISSUE_CAUSES[kind]}.`;
   }

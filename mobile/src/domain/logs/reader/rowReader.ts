@@ -1,5 +1,5 @@
 import type { ReadIssue } from '../../../types/log.types';
-import { matchHeadings, parseHeader, type LogHeader } from './logHeader';
+import { listUnreadHeadings, matchHeadings, parseHeader, type LogHeader } from './logHeader';
 import { splitRow } from './rowSplitter';
 import { TableBuilder, type ColumnBuffer } from './tableBuilder';
 import { createTimeParser, MIN_LOG_TIME_MS } from './timeParser';
@@ -25,13 +25,16 @@ export class RowReader {
   private columns: BoundColumn[];
   private readonly parseTime = createTimeParser();
 
-  constructor(header: LogHeader) {
+  constructor(header: LogHeader, lineNumber: number) {
     this.header = header;
     this.columns = this.bindColumns();
+    listUnreadHeadings(header).forEach((heading) =>
+      this.countIssue('unreadColumn', lineNumber, heading),
+    );
   }
 
   readRow(line: string, lineNumber: number): void {
-    const { delimiter, headings, timeIndex, dateIndex } = this.header;
+    const { delimiter, headings, timeIndex, dateIndex, timeZone } = this.header;
     const columnCount = headings.length;
     const cells = splitRow(line, delimiter, columnCount);
     if (cells.length < columnCount) {
@@ -44,7 +47,10 @@ export class RowReader {
     if (dateIndex >= 0 && TIME_OF_DAY_PATTERN.test(timeText)) {
       timeText = `${cells[dateIndex]} ${timeText}`;
     }
-    const timeMs = this.parseTime(timeText, lineNumber);
+    // A cell that has its own zone cannot be read with the heading's, and is read as it is.
+    const timeMs =
+      (timeZone && this.parseTime(`${timeText} ${timeZone}`, lineNumber)) ||
+      this.parseTime(timeText, lineNumber);
     if (timeMs >= MIN_LOG_TIME_MS) {
       return this.appendRow(timeMs, cells, lineNumber);
     }

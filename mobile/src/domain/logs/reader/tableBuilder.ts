@@ -1,7 +1,12 @@
-import { LOG_CHANNELS, type ParsedLog } from '../../../types/log.types';
+import {
+  CHARTED_CHANNELS,
+  LOG_CHANNELS,
+  type LogField,
+  type ParsedLog,
+} from '../../../types/log.types';
 import { calculateTiltDeg, normalizeDegrees } from '../../angles';
 import { processInBatches, type IncrementalTask } from '../../incrementalTask';
-import type { LogField, ValueColumn } from './logHeader';
+import type { ValueColumn } from './logHeader';
 import { assertRowCount, MAX_LOG_ROWS } from './logLimits';
 
 const INITIAL_CAPACITY = 1024;
@@ -9,6 +14,10 @@ const INITIAL_CAPACITY = 1024;
 export interface ColumnBuffer {
   heading: string;
   values: Float32Array;
+}
+
+interface BuiltTable extends Pick<ParsedLog, 'table' | 'headings'> {
+  hasChartedValue: boolean;
 }
 
 function* mapInPlace(
@@ -52,18 +61,22 @@ export class TableBuilder {
     return this.rowCount++;
   }
 
-  /** The rows in file order, with bearings wrapped and empty channels dropped. */
-  *buildTable(): IncrementalTask<Pick<ParsedLog, 'table' | 'headings'>> {
+  /** The rows in file order, with bearings wrapped and empty channels other than SINR dropped. */
+  *buildTable(): IncrementalTask<BuiltTable> {
     yield* this.deriveTilt();
     const table: ParsedLog['table'] = {
       timesMs: this.timesMs.subarray(0, this.rowCount),
       channels: {},
     };
     const headings: ParsedLog['headings'] = {};
+    const filledChannels = new Set<LogField>();
     for (const channel of LOG_CHANNELS) {
       const buffer = this.buffers[channel];
       const values = buffer?.values.subarray(0, this.rowCount);
-      if (buffer && values && (yield* hasAnyValue(values))) {
+      if (values && (yield* hasAnyValue(values))) {
+        filledChannels.add(channel);
+      }
+      if (buffer && values && (filledChannels.has(channel) || channel === 'sinrDb')) {
         if (channel === 'yawDeg' || channel === 'azimuthDeg') {
           yield* mapInPlace(values, normalizeDegrees);
         }
@@ -71,7 +84,8 @@ export class TableBuilder {
         headings[channel] = buffer.heading;
       }
     }
-    return { table, headings };
+    const hasChartedValue = CHARTED_CHANNELS.some((channel) => filledChannels.has(channel));
+    return { table, headings, hasChartedValue };
   }
 
   private *deriveTilt(): IncrementalTask<void> {

@@ -1,5 +1,7 @@
 import type { Extent } from '../../../types/chart.types';
-import type { LogField, ValueColumn } from './logHeader';
+import type { LogField } from '../../../types/log.types';
+import { normalizeNumberText } from '../../format/numberText';
+import type { ValueColumn } from './logHeader';
 
 const NO_SIGNAL_SINR_DB = -100;
 const MAX_VALUE_LENGTH = 40;
@@ -18,8 +20,7 @@ const VALID_EXTENTS: Record<LogField, Extent> = {
 };
 
 const GAP_PATTERN = /^(|-+|–|—|nan|#?n\/?a|null|none|nil|undefined|unknown)$/i;
-const UNIT_PATTERN = /\s*(db|deg|°|°?\s?c)$/i;
-const NEGATIVE_PATTERN = /^(?:[−–](.+)|\((.+)\)|(.+)-)$/;
+const UNIT_PATTERN = /\s*(db|deg|[°º℃]|[°º]?\s?c)$/i;
 
 /** The number in an identifier such as `406`, `406.0` or `ONEWEB-0406`, or NaN. */
 export function parseSatelliteId(text: string): number {
@@ -28,11 +29,7 @@ export function parseSatelliteId(text: string): number {
 
 /** Reads a number with a unit or with another minus sign. */
 function parseFormattedNumber(text: string): number {
-  const digits = text
-    .normalize('NFKC')
-    .replace(UNIT_PATTERN, '')
-    .replace(NEGATIVE_PATTERN, '-$1$2$3')
-    .replace(',', '.');
+  const digits = normalizeNumberText(text.replace(UNIT_PATTERN, '')).replace(',', '.');
   return digits === '' ? NaN : Number(digits);
 }
 

@@ -1,7 +1,8 @@
 import { mapValues, sumBy } from 'es-toolkit';
 import type { TimeRange } from '../../../types/chart.types';
 import { LOG_CHANNELS, type LogChannel, type LogTable } from '../../../types/log.types';
-import { processInBatches, type IncrementalTask } from '../../incrementalTask';
+import { findIndexRange } from '../../charts/timeSeries';
+import { forEachIndex, processInBatches, type IncrementalTask } from '../../incrementalTask';
 
 const FLOAT32_DECIMAL_DIGITS = 6;
 
@@ -50,6 +51,26 @@ export function* selectRows(table: LogTable, rowIndices: Uint32Array): Increment
     channels[channel] = yield* gatherValues(values, new Float32Array(rowCount), rowIndices);
   }
   return { timesMs, channels };
+}
+
+/** The rows that lie in any of `ranges`. It copies nothing when that is every row. */
+export function* selectTimeRanges(
+  table: LogTable,
+  ranges: readonly TimeRange[],
+): IncrementalTask<LogTable> {
+  const rowFlags = new Uint8Array(table.timesMs.length);
+  ranges.forEach((range) => rowFlags.fill(1, ...findIndexRange(table.timesMs, range)));
+  if (!rowFlags.includes(0)) {
+    return table;
+  }
+  const rowIndices = new Uint32Array(rowFlags.length);
+  let rowCount = 0;
+  yield* forEachIndex(rowFlags.length, (index) => {
+    if (rowFlags[index]) {
+      rowIndices[rowCount++] = index;
+    }
+  });
+  return yield* selectRows(table, rowIndices.subarray(0, rowCount));
 }
 
 /** A channel that one of `tables` lacks is a gap in that table's rows. */
