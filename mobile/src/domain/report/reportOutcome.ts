@@ -1,5 +1,6 @@
 import { partition } from 'es-toolkit';
 import type { LteVerdict } from '../../types/alignment.types';
+import type { SkySurvey } from '../../types/blockage.types';
 import type { CheckResult } from '../../types/commissioning.types';
 import type { Installation } from '../../types/job.types';
 import type { ReportOutcome } from '../../types/report.types';
@@ -13,6 +14,7 @@ import { getLteVerdict } from '../readings/lteVerdict';
 import { OFFLINE_REASON_TEXTS } from '../readings/offlineReasons';
 import { isServiceUnobserved } from '../readings/onlineRule';
 import { getTemperatureBand } from '../readings/temperatureBands';
+import { isSkyUnsurveyed } from '../sky/skySurvey';
 
 export const OUTCOME_APPEARANCES: Record<ReportOutcome, StateAppearance> = {
   commissioned: { label: 'Commissioned', tone: 'good', icon: 'check-circle' },
@@ -66,6 +68,15 @@ export function getReportLteVerdict({ alignment, snapshot }: ReportRecords): Lte
   return verdicts.includes('clear') ? 'clear' : 'notMeasured';
 }
 
+function describeUncheckedSky(sky: SkySurvey): string | null {
+  if (isSkyUnsurveyed(sky)) {
+    return 'The sky was not surveyed.';
+  }
+  return sky.uncheckedRanges.length > 0
+    ? 'Part of the sky was not surveyed, so the real blockage may be higher.'
+    : null;
+}
+
 /** Findings that fail no check but that an operator must see. */
 export function listFindings(records: ReportRecords): string[] {
   const { blockage, snapshot, zoneConfirmation } = records;
@@ -81,9 +92,7 @@ export function listFindings(records: ReportRecords): string[] {
     blockage?.transmissionProhibited &&
       !zoneConfirmation &&
       'The no-transmit zones are not confirmed. The terminal may still transmit inside them.',
-    blockage !== null &&
-      blockage.uncheckedRanges.length > 0 &&
-      'Part of the sky was not surveyed, so the real blockage may be higher.',
+    blockage && describeUncheckedSky(blockage),
   ];
   return findings.filter((finding) => typeof finding === 'string');
 }

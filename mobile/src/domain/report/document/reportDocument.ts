@@ -2,7 +2,8 @@ import type { ReportContent } from '../../../types/reportContent.types';
 import { html } from '../../print/html';
 import { PAGE_LAYOUTS } from '../../print/pageLayouts';
 import { renderMasthead, renderPrintDocument } from '../../print/printDocument';
-import { forecastSky } from '../../sky/forecast';
+import { UNSURVEYED_SKY } from '../../sky/skySurvey';
+import { assessSky } from '../../sky/verdict';
 import { getReportOutcome, OUTCOME_APPEARANCES } from '../reportOutcome';
 import { renderChecks } from './checksSection';
 import {
@@ -20,15 +21,15 @@ import { renderSummary } from './summarySection';
 export function renderReportDocument(content: ReportContent): string {
   const { job, report, blockage, serviceTest, revisionNumber } = content;
   const layout = PAGE_LAYOUTS[content.paperSize];
-  const forecast = blockage && forecastSky(blockage);
+  const assessment = assessSky(blockage ?? UNSURVEYED_SKY);
   const outcomeLabel = OUTCOME_APPEARANCES[getReportOutcome(job)].label;
   const sections = [
     renderMasthead(`Installation report · Revision ${revisionNumber}`),
-    renderSummary(content, forecast),
+    renderSummary(content, assessment),
     renderInstallation(content),
     renderChecks(content.run),
     renderReadings(content.snapshot),
-    blockage && renderSky(blockage, content.zoneConfirmation, forecast),
+    blockage && renderSky(blockage, content.zoneConfirmation, assessment),
     serviceTest && serviceTest.samples.length > 0 && renderServiceTest(serviceTest),
     renderNotes(report.notes),
     renderPhotos(content.photos, layout),

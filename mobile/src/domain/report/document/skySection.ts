@@ -13,18 +13,18 @@ import {
   formatSector,
   formatTimeShare,
 } from '../../sky/skyLabels';
-import { getForecastNote, getVerdict } from '../../sky/verdict';
+import { getForecastNote, type SkyAssessment } from '../../sky/verdict';
 import { getMeasuredHeadingDeg } from '../../sky/zones';
 import { createConfirmationFact, createFact } from '../reportFacts';
 import { renderColumns, renderFacts, renderSection, SOURCE_LABELS } from './blocks';
 
-function listForecastFacts(config: BlockageConfig, forecast: Forecast | null): ReportFact[] {
+function listForecastFacts({ forecast, verdict }: SkyAssessment): ReportFact[] {
   if (!forecast) {
-    return [createFact('Forecast', null, null, 'No site position')];
+    return [createFact('Forecast', null, null, verdict.advice)];
   }
   const { timeBlockedPct, blockedMinutesPerDay, interruptionsPerDay } = forecast;
   return [
-    createFact('Forecast', getVerdict(forecast, config.uncheckedRanges).label, 'phone'),
+    createFact('Forecast', verdict.label, 'phone'),
     createFact(
       'Time blocked',
       `${formatTimeShare(timeBlockedPct)}, ${formatMinutes(blockedMinutesPerDay)} a day`,
@@ -81,8 +81,9 @@ function renderMergedZones(heldSectors: readonly Sector[]): SafeHtml {
 export function renderSky(
   config: BlockageConfig,
   confirmation: ZoneConfirmation | null,
-  forecast: Forecast | null,
+  assessment: SkyAssessment,
 ): HtmlValue {
+  const { blockedPct, forecast } = assessment;
   const { sectors, position } = config;
   const heldSectors = confirmation?.zones.sectors ?? sectors;
   const chart = drawSkyChart(config, {
@@ -90,9 +91,9 @@ export function renderSky(
     isNumbered: true,
   });
   const facts = [
-    createFact('Sky blocked', formatPercent(config.blockedPct), 'phone'),
+    createFact('Sky blocked', blockedPct === null ? null : formatPercent(blockedPct), 'phone'),
     createFact('Counted above', `${formatDegrees(config.minElevationDeg)} elevation`, 'keyboard'),
-    ...listForecastFacts(config, forecast),
+    ...listForecastFacts(assessment),
     createFact(
       'Transmission',
       config.transmissionProhibited ? 'Prohibited in the zones' : 'Not restricted',

@@ -5,8 +5,8 @@ import { formatDecibels, formatPercent, UNKNOWN_VALUE } from '../../format/units
 import { html, type HtmlValue, type SafeHtml } from '../../print/html';
 import { getServiceAppearance } from '../../readings/offlineReasons';
 import { isServiceUnobserved } from '../../readings/onlineRule';
-import type { Forecast } from '../../sky/forecast';
 import { formatTimeShare } from '../../sky/skyLabels';
+import type { SkyAssessment } from '../../sky/verdict';
 import {
   describeOutcome,
   getReportOutcome,
@@ -73,7 +73,10 @@ function createServiceFigure({ serviceTest, snapshot, run }: ReportContent): Key
   return { label: 'Service', value, note: 'Read from the terminal' };
 }
 
-function listKeyFigures(content: ReportContent, forecast: Forecast | null): KeyFigure[] {
+function listKeyFigures(
+  content: ReportContent,
+  { blockedPct, forecast, verdict }: SkyAssessment,
+): KeyFigure[] {
   const sinrDb = content.snapshot?.reading.sinrDb ?? null;
   return [
     createServiceFigure(content),
@@ -84,18 +87,18 @@ function listKeyFigures(content: ReportContent, forecast: Forecast | null): KeyF
     },
     {
       label: 'Sky blocked',
-      value: formatPercent(content.blockage?.blockedPct ?? null),
-      note: 'Calculated by the phone',
+      value: formatPercent(blockedPct),
+      note: blockedPct === null ? verdict.label : 'Calculated by the phone',
     },
     {
       label: 'Time blocked',
       value: forecast ? formatTimeShare(forecast.timeBlockedPct) : UNKNOWN_VALUE,
-      note: forecast ? 'Forecast by the phone' : 'No site position',
+      note: forecast ? 'Forecast by the phone' : verdict.label,
     },
   ];
 }
 
-export function renderSummary(content: ReportContent, forecast: Forecast | null): HtmlValue {
+export function renderSummary(content: ReportContent, assessment: SkyAssessment): HtmlValue {
   const { siteName, siteAddress } = content.report;
   return [
     html`<div class="site">
@@ -107,6 +110,6 @@ export function renderSummary(content: ReportContent, forecast: Forecast | null)
     listFindings(content).map(
       (finding) => html`<p class="finding unbroken">${renderMark('caution')}${finding}</p>`,
     ),
-    renderFigures(listKeyFigures(content, forecast)),
+    renderFigures(listKeyFigures(content, assessment)),
   ];
 }
