@@ -2,6 +2,7 @@ import { createPhotoFile } from '../support/photoFixtures';
 import { expect, test } from './support/fixtures';
 import { getButton, getField, getVisibleText, prepareJob } from './support/jobFlow';
 import {
+  declareRestClear,
   EAST_WALL,
   getRow,
   getSkyChart,
@@ -26,6 +27,7 @@ test('the better of two spots is carried into a job through Load Data', async ({
   await getButton(page, 'Done').click();
   await startSurvey(page);
   await typeSector(page, { azStartDeg: 310, azEndDeg: 50, elMaxDeg: 65 });
+  await declareRestClear(page);
   await getButton(page, 'Rename spot').click();
   await getField(page, 'Name').fill('Garage roof');
   await getButton(page, 'Save').click();

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildJob } from '../../../test/support/jobFixtures';
 import { createMemoryStoragePorts } from '../../../test/support/memoryStoragePorts';
 import { BOSTON, buildSector, SYDNEY } from '../../../test/support/skyFixtures';
+import { EMPTY_SKYLINE } from '../domain/orientation/skylineTrace';
+import { formatRange } from '../domain/sky/skyLabels';
 import { replaceSectors } from '../domain/sky/skySurvey';
 import { registerPorts } from '../services/ports.service';
 import { listSavedSources, loadSourceIntoJob } from './blockageSources';
@@ -14,6 +16,7 @@ import { saveRecord } from './records/transaction';
 import { addSectorPhoto, recoverSectorPhoto, saveSectorPhoto } from './sectorPhotos';
 import { addTrueNorthSector, setSkyPosition, updateSky } from './skyEdits';
 import { createSurvey, deleteSurvey } from './surveyStore';
+import { addStroke, finishSweep, restartSky, setSightedOffset } from './sweepEdits';
 
 jest.mock('../services/photo.service', () => ({
   PHOTO_MIME: 'image/jpeg',
@@ -117,4 +120,26 @@ test('a photo reaches its sector when the app was killed behind the camera', asy
   await recoverSectorPhoto();
   await loadJobRecords(JOB.id);
   expect(await readMedia(getBlockageDraft(JOB.id).sectors[0].photoKey)).toEqual(PHOTO_BYTES);
+});
+
+describe('a sighted correction', () => {
+  async function sweepWall(startDeg) {
+    await addStroke(TARGET, [...EMPTY_SKYLINE].fill(40, startDeg, startDeg + 20));
+    await finishSweep(TARGET);
+    return getBlockageDraft(JOB.id).sectors.map(formatRange);
+  }
+
+  beforeEach(async () => {
+    await setSightedOffset(TARGET, 25);
+    await sweepWall(100);
+  });
+
+  test('also turns the next sweep of the same sky', async () => {
+    expect(await sweepWall(200)).toEqual(['125°–145°', '225°–245°']);
+  });
+
+  test('ends when the sky is started again', async () => {
+    await restartSky(TARGET);
+    expect(await sweepWall(200)).toEqual(['200°–220°']);
+  });
 });

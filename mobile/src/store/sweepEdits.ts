@@ -1,9 +1,10 @@
 import { getSweepResult, mergeStrokes } from '../domain/orientation/skylineTrace';
+import { resetSky } from '../domain/sky/skySurvey';
 import type { Skyline } from '../types/blockage.types';
 import type { SkyTarget } from '../types/routes/sky.types';
 import type { SweepDraft } from '../types/sweep.types';
 import { deleteRecord, runTransaction, updateRecord } from './records/transaction';
-import { applySweep } from './skyEdits';
+import { applySweep, updateSky } from './skyEdits';
 import { sweepDraftStore } from './sweepDraftStore';
 
 const MAX_UNDO_COUNT = 30;
@@ -45,11 +46,18 @@ export function setSightedOffset(
   return updateSweep(target, () => ({ sightedOffsetDeg }));
 }
 
+/** A sighted correction stays, so that a later sweep of this sky has the same north. */
 export async function finishSweep(target: SkyTarget): Promise<void> {
   // Reading in a transaction waits for a stroke that is still being written.
   const sweep = await runTransaction((transaction) =>
     transaction.getRecord(sweepDraftStore, getSweepId(target)),
   );
   await applySweep(target, getSweepResult(sweep ?? EMPTY_SWEEP));
+  await updateSweep(target, () => ({ strokes: [] }));
+}
+
+/** Also drops an unfinished sweep and its correction, which belong to the earlier spot. */
+export async function restartSky(target: SkyTarget): Promise<void> {
   await deleteRecord(sweepDraftStore, getSweepId(target));
+  await updateSky(target, resetSky);
 }

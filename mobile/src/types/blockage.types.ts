@@ -105,7 +105,6 @@ export type Skyline = readonly (number | null)[];
 
 export interface SweepResult {
   skyline: Skyline;
+  /** True only after a known bearing was sighted, so it does not depend on the position. */
   northReference: NorthReference;
-  /** True north came from sighting a known bearing, so it does not depend on the position. */
-  isBearingCorrected?: boolean;
 }

@@ -5,7 +5,7 @@ export interface SkyDirection {
   elevationDeg: number;
 }
 
-/** A sweep in progress. It is deleted once its sectors are added to the sky. */
+/** A sweep in progress. Its strokes are cleared once their sectors are added to the sky. */
 export const sweepDraftSchema = z.object({
   /** Skylines as the compass gave them, so that a later correction applies to every stroke. */
   strokes: z.array(z.array(z.number().nullable()).length(360).readonly()),

@@ -37,6 +37,12 @@ export async function typeSector(page: Page, sector: SectorInput) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+/** After typing sectors, which leaves the other azimuths unchecked. */
+export async function declareRestClear(page: Page) {
+  await getRow(page, 'The rest is clear').click();
+  await expect(getRow(page, 'The rest is clear')).toBeHidden();
+}
+
 /** On Blockage settings. */
 export async function saveBlockage(page: Page) {
   await getButton(page, 'Save').click();
@@ -60,6 +66,9 @@ export async function surveyJobSky(page: Page, options: SkyOptions = {}) {
   await expectScreen(page, 'Obstruction scan');
   for (const sector of sectors) {
     await typeSector(page, sector);
+  }
+  if (sectors.length > 0) {
+    await declareRestClear(page);
   }
   await getRow(page, sectors.length > 0 ? 'Continue' : 'The sky is clear').click();
   await expectScreen(page, 'Blockage settings');

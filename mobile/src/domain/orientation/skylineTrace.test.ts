@@ -59,6 +59,15 @@ test.each([
   expect(getSweptEntries(skyline)).toEqual({ 359: 40, 0: 40, 1: 40 });
 });
 
+test.each([
+  ['a wide wall marked from right to left', [150, 100, 50], 101],
+  ['a courtyard', [30, 180, 330], 301],
+])('%s lies on the side of its top', (_name, azimuthsDeg, expectedWidthDeg) => {
+  const skyline = traceObstruction(...azimuthsDeg.map((azimuthDeg) => createAim(azimuthDeg, 40)));
+  expect(skyline[azimuthsDeg[1]]).toBe(40);
+  expect(Object.keys(getSweptEntries(skyline))).toHaveLength(expectedWidthDeg);
+});
+
 test('overlapping strokes keep the higher elevation', () => {
   const high = extendTrace(EMPTY_SKYLINE, createAim(1, 50), createAim(1, 50));
   const low = extendTrace(EMPTY_SKYLINE, createAim(0, 5), createAim(2, 5));

@@ -1,13 +1,15 @@
 import { clamp, range, round } from 'es-toolkit';
 import type { Skyline, SweepResult } from '../../types/blockage.types';
-import type { SkyDirection , SweepDraft } from '../../types/sweep.types';
+import type { SkyDirection, SweepDraft } from '../../types/sweep.types';
 import { getSignedAngleDifference, normalizeDegrees } from '../angles';
 
 // A larger jump between two samples is a sensor glitch or a stall, not traced sky.
 const MAX_SAMPLE_GAP_DEG = 30;
 
-// Marked edges further apart than this were marked in reverse order.
+// Edges further apart than this were marked in reverse order, unless the top says otherwise.
 const MAX_OBSTRUCTION_WIDTH_DEG = 270;
+// A top marked this close to an edge does not tell on which side of it the obstruction lies.
+const EDGE_MARGIN_DEG = 10;
 
 export const EMPTY_SKYLINE: Skyline = new Array<null>(360).fill(null);
 
@@ -44,13 +46,21 @@ export function extendTrace(skyline: Skyline, from: SkyDirection, to: SkyDirecti
   return raiseSkyline(skyline, start, Math.abs(turnDeg), end.elevationDeg);
 }
 
+/** Whether `top` lies well inside the arc that runs clockwise from `start` to `end`. */
+function isBetween(start: SkyDirection, top: SkyDirection, end: SkyDirection): boolean {
+  const offsetDeg = normalizeDegrees(top.azimuthDeg - start.azimuthDeg);
+  const widthDeg = normalizeDegrees(end.azimuthDeg - start.azimuthDeg);
+  return offsetDeg > EDGE_MARGIN_DEG && offsetDeg < widthDeg - EDGE_MARGIN_DEG;
+}
+
 export function traceObstruction(
   left: SkyDirection,
   top: SkyDirection,
   right: SkyDirection,
 ): Skyline {
   const widthDeg = normalizeDegrees(right.azimuthDeg - left.azimuthDeg);
-  if (widthDeg > MAX_OBSTRUCTION_WIDTH_DEG) {
+  const maxWidthDeg = isBetween(right, top, left) ? 180 : MAX_OBSTRUCTION_WIDTH_DEG;
+  if (widthDeg > maxWidthDeg && !isBetween(left, top, right)) {
     return traceObstruction(right, top, left);
   }
   const elevationDeg = Math.max(left.elevationDeg, top.elevationDeg, right.elevationDeg);
@@ -90,6 +100,5 @@ export function getSweepResult({ strokes, sightedOffsetDeg }: SweepDraft): Sweep
     : {
         skyline: rotateSkyline(skyline, sightedOffsetDeg),
         northReference: 'true',
-        isBearingCorrected: true,
       };
 }

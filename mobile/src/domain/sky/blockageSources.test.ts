@@ -9,6 +9,7 @@ import {
 import { createBlockageDraft } from './blockageDraft';
 import { createTerminalSource, loadBlockageSource } from './blockageSources';
 import { formatRange } from './skyLabels';
+import { applyPosition } from './skySurvey';
 
 const SECTORS = [buildSector(100, 120, 40, { isFromCompass: true })];
 const SYDNEY_VALUES = buildBlockageConfig({
@@ -42,6 +43,11 @@ test('true-north sectors keep their azimuths at a site with another declination'
   expect(loadValues('otherJob', SYDNEY_VALUES, BOSTON).sectors.map(formatRange)).toEqual([
     '100°–120°',
   ]);
+});
+
+test('a survey of this site still follows a corrected position', () => {
+  const sky = applyPosition(loadValues('survey', SYDNEY_VALUES), BOSTON, SURVEY_TIME_MS);
+  expect(sky.sectors.map(formatRange)).toEqual(['73.3°–93.3°']);
 });
 
 test('a magnetic survey is turned by the declination of the job', () => {

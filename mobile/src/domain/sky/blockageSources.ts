@@ -65,7 +65,7 @@ export function loadBlockageSource(
   }
   const isThisSite = kind === 'survey' && !isOtherSite(draft.position, values.position);
   const position = draft.position ?? (kind === 'otherJob' ? null : values.position);
-  const loadedValues = pickBlockageValues({ ...draft, ...detachFromDeclination(values) });
+  const loadedValues = isThisSite ? mergedValues : detachFromDeclination(mergedValues);
   return {
     ...loadedValues,
     ...(position && applyPosition(loadedValues, position, nowMs)),

@@ -48,7 +48,7 @@ describe('north', () => {
   });
 
   test('a sweep that was corrected by a known bearing is never turned', () => {
-    const sky = sweepWall(UNSURVEYED_SKY, { northReference: 'true', isBearingCorrected: true });
+    const sky = sweepWall(UNSURVEYED_SKY, { northReference: 'true' });
     expect(listRanges(locateSky(sky, BOSTON))).toEqual(['100°–120°']);
   });
 
@@ -82,6 +82,12 @@ describe('sweeps', () => {
     expect(listRanges(sky)).toContain('100°–120°');
   });
 
+  test('a raised minimum elevation does not drop a swept obstruction', () => {
+    expect(listRanges(sweepWall({ ...UNSURVEYED_SKY, minElevationDeg: 50 }))).toEqual([
+      '100°–120°',
+    ]);
+  });
+
   test('a sweep keeps typed sectors', () => {
     const sky = sweepWall(addTypedSector(UNSURVEYED_SKY, buildSector(200, 210, 60)));
     expect(listRanges(sky)).toContain('200°–210°');
@@ -92,6 +98,11 @@ describe('sweeps', () => {
     const sky = sweepWall(changeSector(firstSky, firstSky.sectors[0].id, { photoKey: 'wall.jpg' }));
     expect(sky.sectors.map(({ photoKey }) => photoKey)).toEqual(['wall.jpg']);
   });
+});
+
+test('a typed sector leaves the rest of the sky unchecked', () => {
+  const sky = addTypedSector(UNSURVEYED_SKY, buildSector(350, 20, 30));
+  expect(sky.uncheckedRanges.map(formatRange)).toEqual(['20°–350°']);
 });
 
 test('a sector past the maximum count is refused', () => {

@@ -64,13 +64,12 @@ export function replaceSectors(sky: SkySurvey, sectors: SurveySector[]): SkySurv
   return { ...sky, sectors, northReference: isMagnetic ? 'magnetic' : 'true' };
 }
 
-/**
- * Adds a sector that was typed against the sky's current north. With no sweep, the typed sectors
- * are the installer's account of the whole sky, so none of it stays unchecked.
- */
+/** Adds a sector that was typed against the sky's current north. Only its azimuths become checked. */
 export function addTypedSector(sky: SkySurvey, sector: SurveySector): SkySurvey {
   const typedSector = { ...sector, isFromCompass: sky.northReference === 'magnetic' };
-  const uncheckedRanges = isSkyUnsurveyed(sky) ? [] : sky.uncheckedRanges;
+  const uncheckedRanges = collectRanges(
+    (degree) => coversDegree(sky.uncheckedRanges, degree) && !coversDegree([sector], degree),
+  );
   return replaceSectors({ ...sky, uncheckedRanges }, [...sky.sectors, typedSector]);
 }
 
@@ -133,7 +132,6 @@ function isWithinSector(inner: SurveySector, outer: SurveySector): boolean {
  */
 export function mergeSweep(sky: SkySurvey, sweep: SweepResult, createId: () => string): SkySurvey {
   const isMagnetic = sweep.northReference === 'magnetic';
-  const isFromCompass = isMagnetic || (sky.position !== null && !sweep.isBearingCorrected);
   const turnDeg = isMagnetic ? (sky.declinationDeg ?? 0) : 0;
 
   const missedRanges = collectRanges((degree) => sweep.skyline[degree] === null).map((missed) =>
@@ -146,10 +144,11 @@ export function mergeSweep(sky: SkySurvey, sweep: SweepResult, createId: () => s
   );
   const sweptSectors = fitSectorsToSkyline(sweep.skyline, {
     ...SWEEP_FIT,
-    minElevationDeg: sky.minElevationDeg,
+    // The forecast, and a minimum that is lowered later, need what lies under a raised minimum.
+    minElevationDeg: Math.min(sky.minElevationDeg, DEFAULT_MIN_ELEVATION_DEG),
   }).map((sector) => ({
     ...createSurveySector(createId(), rotateRange(sector, turnDeg)),
-    isFromCompass,
+    isFromCompass: isMagnetic,
     isGenerated: true,
   }));
   const newSectors = sweptSectors.filter(

@@ -30,7 +30,17 @@ test('a spot does not win through unchecked sky', () => {
   const partialSurvey = buildSurvey('partial', {
     uncheckedRanges: [{ azStartDeg: 0, azEndDeg: 180 }],
   });
-  expect(findBestName([partialSurvey, NORTH_WALL_SURVEY])).toBe('north');
+  expect(findBestName([partialSurvey, NORTH_WALL_SURVEY])).toBeUndefined();
+});
+
+test('of two partly checked spots, a wide wall does not rank above a thin pole', () => {
+  const [wall, pole] = [180, 5].map((widthDeg) =>
+    buildSurvey(`${widthDeg}° wide`, {
+      sectors: [buildSector(0, widthDeg, 70)],
+      uncheckedRanges: [{ azStartDeg: widthDeg, azEndDeg: 360 }],
+    }),
+  );
+  expect(rankSurveys([wall, pole]).map(({ survey }) => survey)).toEqual([pole, wall]);
 });
 
 test('equal spots have no best', () => {

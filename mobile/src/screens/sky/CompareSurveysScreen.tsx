@@ -22,8 +22,11 @@ function explainMissingBest(surveys: readonly Survey[]): string {
   if (surveys.length < 2) {
     return 'Switch on two or more spots below.';
   }
-  return surveys.some((survey) => survey.position === null)
-    ? 'Set the site position of each spot to learn which is best.'
+  if (surveys.some((survey) => survey.position === null)) {
+    return 'Set the site position of each spot to learn which is best.';
+  }
+  return surveys.some((survey) => survey.uncheckedRanges.length > 0)
+    ? 'Some sky is unchecked. Sweep it, or mark it as clear, to learn which spot is best.'
     : 'The leading spots are equally good. Choose the one that is easier to build.';
 }
 
@@ -57,7 +60,7 @@ function Comparison({ surveys, onOpen }: ComparisonProps): ReactElement {
         ))}
       </Grid>
       <AppText variant="caption" color="textSecondary">
-        Estimates, best first. In the ranking, unchecked sky counts as blocked.
+        Estimates, with the least loss first.
       </AppText>
       <SectionTitle title="Spots to compare" />
     </Column>

@@ -4,11 +4,12 @@ import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
 import { Panes } from '../../components/base/Panes';
 import { minElevationFieldSchema } from '../../domain/sky/skyForms';
-import { isSkyUnsurveyed, resetSky } from '../../domain/sky/skySurvey';
+import { isSkyUnsurveyed } from '../../domain/sky/skySurvey';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSky } from '../../hooks/useSky';
 import { requestConfirmation } from '../../store/dialogStore';
 import { updateSky } from '../../store/skyEdits';
+import { restartSky } from '../../store/sweepEdits';
 import type { SkyTarget } from '../../types/routes/sky.types';
 import { FieldSheet } from './FieldSheet';
 import { PositionRow } from './PositionRow';
@@ -25,7 +26,7 @@ async function confirmAndResetSky(target: SkyTarget): Promise<void> {
     isDestructive: true,
   });
   if (isConfirmed) {
-    await updateSky(target, resetSky);
+    await restartSky(target);
   }
 }
 
