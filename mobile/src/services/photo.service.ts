@@ -7,7 +7,6 @@ import {
 } from 'expo-image-picker';
 import { getUserMessage, UserFacingError } from '../domain/errors';
 import { getReducedSize } from '../domain/report/photoSize';
-import { queryPermission } from './permissions.service';
 import { getPorts } from './ports.service';
 
 export const PHOTO_MIME = 'image/jpeg';
@@ -51,13 +50,8 @@ export async function pickLibraryPhotos(maxCount: number): Promise<PickedPhoto[]
   return listPickedPhotos(result);
 }
 
-/** Opens the system's camera. Resolves to an empty list when cancelled. */
+/** Opens the system's camera, once its permission is granted. Resolves to an empty list when cancelled. */
 export async function takeCameraPhoto(): Promise<PickedPhoto[]> {
-  if ((await queryPermission('camera', 'request')) !== 'granted') {
-    throw new UserFacingError(
-      'Camera access is off. Allow it in the phone’s settings, or choose a photo from the library.',
-    );
-  }
   return listPickedPhotos(await launchCameraAsync({ mediaTypes: 'images' }));
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Image } from 'react-native';
 import { Button, IconButton } from '../../components/base/Button';
 import { Column, Row } from '../../components/base/Layout';
@@ -6,7 +6,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import { pickLibraryPhotos, takeCameraPhoto, type PickedPhoto } from '../../services/photo.service';
 import { requestConfirmation } from '../../store/dialogStore';
+import { requestPermission } from '../../store/permissionStore';
 import { createStyleHook, RADIUS } from '../../theme';
+import { PermissionBanner } from '../common/PermissionBanner';
 
 interface SectorPhotoFieldProps {
   photoKey: string | null;
@@ -21,6 +23,7 @@ export function SectorPhotoField({
 }: SectorPhotoFieldProps): ReactElement {
   const styles = useStyles();
   const uri = useMediaUrl(photoKey);
+  const [hasRequestedCamera, setHasRequestedCamera] = useState(false);
   const [addPhoto, isAdding] = useAsyncAction(onAdd, 'Could not add the photo');
   const [removePhoto] = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -34,8 +37,17 @@ export function SectorPhotoField({
     }
   }, 'Could not remove the photo');
 
+  async function takePhoto(): Promise<PickedPhoto[]> {
+    const state = await requestPermission('camera');
+    setHasRequestedCamera(true);
+    return state === 'granted' ? takeCameraPhoto() : [];
+  }
+
   return (
     <Column gap="x2">
+      {hasRequestedCamera && (
+        <PermissionBanner name="camera" message="You can still choose a photo from the library." />
+      )}
       {uri !== null && (
         <Image
           aria-label="Sector photo"
@@ -51,7 +63,7 @@ export function SectorPhotoField({
           variant="secondary"
           isFlexible
           isBusy={isAdding}
-          onPress={() => addPhoto(takeCameraPhoto)}
+          onPress={() => addPhoto(takePhoto)}
         />
         <IconButton
           label="Choose a photo"
