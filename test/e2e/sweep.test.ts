@@ -144,9 +144,15 @@ test('marked edges give a magnetic sector across north, and the rest stays unche
   });
 });
 
-test('undo removes the last obstruction', async ({ app, page }) => {
+test('a sweep that was left unfinished resumes, and its last obstruction can be undone', async ({
+  app,
+  page,
+}) => {
   await openSweep(app, {});
   await markObstruction(page);
+  await page.clock.resume();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Finish the sweep').click();
   await getButton(page, 'Undo').click();
 
   await expect(getVisibleText(page, '360° unchecked')).toBeVisible();

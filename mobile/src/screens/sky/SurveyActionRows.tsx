@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { ListRow } from '../../components/base/ListRow';
 import { formatDegrees } from '../../domain/format/units';
 import { getUncheckedWidthDeg, isSkyUnsurveyed } from '../../domain/sky/skySurvey';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSky } from '../../hooks/useSky';
+import { useSweepAction } from '../../hooks/useSweep';
 import { declareUncheckedSkyClear } from '../../store/skyEdits';
 import type { SkyTarget } from '../../types/routes/sky.types';
 
@@ -13,14 +13,7 @@ export function TypeSectorRow({ onPress }: { onPress: () => void }): ReactElemen
 }
 
 export function SweepRow({ target }: { target: SkyTarget }): ReactElement {
-  const navigation = useAppNavigation();
-  return (
-    <ListRow
-      label="Sweep the sky"
-      icon="camera"
-      onPress={() => navigation.navigate('Sweep', target)}
-    />
-  );
+  return <ListRow {...useSweepAction(target)} />;
 }
 
 interface ClearSkyRowProps {

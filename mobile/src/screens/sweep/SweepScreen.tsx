@@ -1,19 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Screen } from '../../components/base/Screen';
 import { usePermission } from '../../hooks/usePermission';
 import { usePositionLookup } from '../../hooks/usePositionLookup';
-import { useRecord } from '../../hooks/useRecords';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { useSensor } from '../../hooks/useSensor';
 import { useSky } from '../../hooks/useSky';
 import { useSkylineTracer } from '../../hooks/useSkylineTracer';
+import { useSweep } from '../../hooks/useSweep';
 import { watchCompass } from '../../services/orientation.service';
-import { showErrorDialog } from '../../store/dialogStore';
-import { loadRecords } from '../../store/records/recordSession';
-import { sweepDraftStore } from '../../store/sweepDraftStore';
-import { EMPTY_SWEEP, getSweepId } from '../../store/sweepEdits';
 import type { ScreenProps } from '../../types/navigation.types';
 import { PermissionBanner } from '../common/PermissionBanner';
 import { SightingControls } from './SightingControls';
@@ -24,8 +20,7 @@ import { TrueNorthSheet } from './TrueNorthSheet';
 
 export function SweepScreen({ navigation, route }: ScreenProps<'Sweep'>): ReactElement {
   const target = route.params;
-  const sweepId = getSweepId(target);
-  const sweep = useRecord(sweepDraftStore, sweepId) ?? EMPTY_SWEEP;
+  const sweep = useSweep(target);
   const sky = useSky(target);
   const tracer = useSkylineTracer();
   const hasCamera = usePermission('camera', { shouldRequestOnMount: true }).state === 'granted';
@@ -37,12 +32,6 @@ export function SweepScreen({ navigation, route }: ScreenProps<'Sweep'>): ReactE
   const [landmarkBearingDeg, setLandmarkBearingDeg] = useState<number | null>(null);
   usePositionLookup(target);
   useScreenAwake();
-
-  useEffect(() => {
-    loadRecords(sweepDraftStore, [sweepId]).catch((error) =>
-      showErrorDialog('Could not resume the sweep', error),
-    );
-  }, [sweepId]);
 
   if (!hasCamera || tracer.isUnavailable) {
     return (
