@@ -1,6 +1,6 @@
 import { buildIdentity } from '../../../../test/support/readingFixtures';
 import { buildReportContent } from '../../../../test/support/reportFixtures';
-import { listEquipmentFacts, listPositionFacts } from './reportFacts';
+import { listEquipmentFacts, listMountFacts, listPositionFacts } from './reportFacts';
 
 test.each([
   ['UT00000002', 'terminal'],
@@ -18,10 +18,30 @@ test.each([
 });
 
 test('a default heading prints as not measured', () => {
-  const content = buildReportContent({ blockage: { headingDeg: 0, headingSource: null } });
+  const content = buildReportContent({
+    reading: { yawDeg: null },
+    blockage: { headingDeg: 0, headingSource: null },
+  });
   expect(listPositionFacts(content)).toContainEqual({
     label: 'Heading',
     value: 'Not measured',
     source: null,
+  });
+});
+
+test.each([
+  ['skipped', { level: null, measuredAt: null }],
+  ['older', { measuredAt: 1 }],
+])('the tilt comes from the reading when the alignment page is %s', (_name, overrides) => {
+  const content = buildReportContent();
+  const records = {
+    ...content,
+    alignment: { ...content.alignment, ...overrides },
+    snapshot: { reading: { ...content.reading, antennas: [{ pitchDeg: 1.5, rollDeg: 0 }] } },
+  };
+  expect(listMountFacts(records)).toContainEqual({
+    label: 'Aligned tilt',
+    value: '1.5°',
+    source: 'terminal',
   });
 });

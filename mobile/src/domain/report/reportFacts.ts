@@ -1,12 +1,14 @@
 import { ANTENNA_TYPES } from '../../constants/catalogues/antennaTypes';
 import { CONNECTION_BOX_TYPES } from '../../constants/catalogues/connectionBoxTypes';
 import { MOUNT_TYPES } from '../../constants/catalogues/mountTypes';
+import type { AlignmentMeasurement } from '../../types/alignment.types';
 import type { Verifier } from '../../types/commissioning.types';
 import type { Reading, ValueSource } from '../../types/reading.types';
 import type { ReportFact, ReportRecords } from '../../types/reportContent.types';
 import { VERIFIER_LABELS } from '../commissioning/checkLabels';
 import { formatDateTime } from '../format/dates';
 import { formatCelsius, formatDecibels, formatDegrees, formatNumber } from '../format/units';
+import { getTerminalMeasurement } from '../readings/alignmentMeasurement';
 import { formatBearing } from '../readings/headingGuidance';
 import { LTE_APPEARANCES } from '../readings/lteVerdict';
 import { getServiceAppearance } from '../readings/offlineReasons';
@@ -69,8 +71,18 @@ export function listEquipmentFacts({ job, snapshot }: ReportRecords): ReportFact
   ];
 }
 
-export function listMountFacts({ job, blockage, alignment }: ReportRecords): ReportFact[] {
-  const { level, target } = alignment;
+/** The mount may have been adjusted since the alignment page, so a newer reading comes first. */
+function getLatestMeasurement({ alignment, snapshot }: ReportRecords): AlignmentMeasurement {
+  const reported = getTerminalMeasurement(snapshot?.reading ?? null);
+  const isReadingNewer = (snapshot?.reading.at ?? 0) > (alignment.measuredAt ?? 0);
+  const [newer, older] = isReadingNewer ? [reported, alignment] : [alignment, reported];
+  return { level: newer.level ?? older.level, heading: newer.heading ?? older.heading };
+}
+
+export function listMountFacts(records: ReportRecords): ReportFact[] {
+  const { job, blockage } = records;
+  const { target } = records.alignment;
+  const { level } = getLatestMeasurement(records);
   const tilts = level?.antennas.map(({ tiltDeg }) => formatDegrees(tiltDeg)).join(' and ');
   return [
     createFact('Mount type', job.mountType && MOUNT_TYPES[job.mountType].label, 'keyboard'),
@@ -89,7 +101,9 @@ export function listMountFacts({ job, blockage, alignment }: ReportRecords): Rep
   ];
 }
 
-function createHeadingFact({ alignment: { heading }, blockage }: ReportRecords): ReportFact {
+function createHeadingFact(records: ReportRecords): ReportFact {
+  const { blockage } = records;
+  const { heading } = getLatestMeasurement(records);
   return heading
     ? createFact(
         'Heading',
