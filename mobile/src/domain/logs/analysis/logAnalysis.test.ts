@@ -100,6 +100,11 @@ describe('the mount', () => {
     ]);
   });
 
+  test('several steps are described by their total', () => {
+    const [{ detail }] = listFindings({ tiltDeg: expandRuns([1, 10], [3, 10], [5, 10]) }, 10);
+    expect(detail).toContain('from 1.0° to 5.0°');
+  });
+
   test('a slow sag is found', () => {
     const tiltDeg = range(1000).map((row) => row * 0.002);
     expect(listFindings({ tiltDeg }, 10)).toMatchObject([{ kind: 'mountShift' }]);

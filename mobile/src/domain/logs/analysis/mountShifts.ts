@@ -72,7 +72,11 @@ function describeLargestShift(
   shifts: readonly Shift[],
   formatAngle: (angleDeg: number) => string,
 ): string[] {
-  const shift = maxBy(shifts, ({ fromDeg, toDeg }) => getSeparationDeg(fromDeg, toDeg));
+  // A slow sag is many small steps, so each position is also compared with the first.
+  const totalShifts = shifts.map((step) => ({ ...step, fromDeg: (shifts[0] ?? step).fromDeg }));
+  const shift = maxBy([...shifts, ...totalShifts], ({ fromDeg, toDeg }) =>
+    getSeparationDeg(fromDeg, toDeg),
+  );
   return shift
     ? [`${label} went from ${formatAngle(shift.fromDeg)} to ${formatAngle(shift.toDeg)}.`]
     : [];
