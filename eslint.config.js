@@ -9,7 +9,14 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const LAYERS = ['navigation', 'screens', 'hooks', 'store', 'services', 'domain'];
 
 // A browser and Node have these, so only a phone would crash.
-const PROPERTIES_MISSING_ON_PHONES = ['toSorted', 'throwIfAborted'].map((property) => ({
+const PROPERTIES_MISSING_ON_PHONES = [
+  'toSorted',
+  'throwIfAborted',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+].map((property) => ({
   property,
   message: 'Hermes or React Native does not implement it.',
 }));
