@@ -8,7 +8,7 @@ import {
   within,
 } from '@testing-library/react-native/pure';
 import Constants from 'expo-constants';
-import { AppRegistry, Modal } from 'react-native';
+import { AppRegistry, Modal, StyleSheet } from 'react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -37,9 +37,20 @@ function findInTopWindow(runQuery) {
   });
 }
 
+function isBlockingTouches({ props, parent }) {
+  const pointerEvents = props.pointerEvents ?? StyleSheet.flatten(props.style)?.pointerEvents;
+  const isBlocking = ['none', 'box-only'].includes(pointerEvents);
+  return isBlocking || (parent !== null && isBlockingTouches(parent));
+}
+
+/** Waits until the control is enabled and receives touches. */
 export async function pressControl(name, role = 'button') {
-  const options = { name, disabled: false };
-  fireEvent.press(await findInTopWindow((queries) => queries.getAllByRole(role, options)[0]));
+  const control = await findInTopWindow((queries) => {
+    const [element] = queries.getAllByRole(role, { name, disabled: false });
+    expect(isBlockingTouches(element)).toBe(false);
+    return element;
+  });
+  fireEvent.press(control);
 }
 
 export async function fillField(label, text) {

@@ -50,6 +50,8 @@ export async function positionAntenna() {
   await fillField('Top elevation', '30');
   await pressControl('Add sector');
   await findHeading('Obstruction scan');
+  await pressControl('The rest is clear');
+  await waitFor(() => expect(screen.queryByText('The rest is clear')).toBeNull());
   await continueTo('Blockage settings');
   await pressControl('Save');
   await screen.findByText('Saved on this phone');
