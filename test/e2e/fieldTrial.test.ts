@@ -12,7 +12,7 @@ import {
 } from './support/jobFlow';
 import { generateReport } from './support/reportFlow';
 import { completeBlockage } from './support/skyFlow';
-import { readStoredRecords } from './support/storedRecords';
+import { raiseRecordVersion, readStoredRecords } from './support/storedRecords';
 
 const MAX_TAP_COUNT = 20;
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
@@ -97,10 +97,7 @@ test('a wiped key-value store loses neither the sign-in nor the job, even offlin
 test('a job from a newer version is set aside and explained', async ({ app, page }) => {
   await prepareJob(page);
   await app.kill();
-  await page.evaluate(() => {
-    const key = Object.keys(localStorage).find((name) => name.includes('.installation.'));
-    localStorage[key] = JSON.stringify({ ...JSON.parse(localStorage[key]), version: 99 });
-  });
+  await raiseRecordVersion(page, 'installation');
   await app.launch();
   await getButton(page, 'See why').click();
 

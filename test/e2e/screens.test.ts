@@ -1,14 +1,13 @@
-import { difference, uniqBy } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import { SCENARIOS } from '../screens/scenarios';
 import { auditAccessibility, auditLayout } from '../screens/support/audits';
 import { applyDisplay } from '../screens/support/displays';
 import { getRouteName, runScenario } from '../screens/support/scenario';
 import { expect, test } from './support/fixtures';
 
-// The short form of `npm run screens`: the tightest display only, and axe once for each route.
+// The short form of `npm run screens`: the tightest display only, and no pictures.
 
 const ALL_STATES = Object.values(SCENARIOS).flat();
-const AXE_STATES = uniqBy(ALL_STATES.toReversed(), getRouteName);
 
 test('every route has a screen state', async ({ app, page }) => {
   await app.launch();
@@ -28,8 +27,6 @@ for (const [scenarioName, states] of Object.entries(SCENARIOS)) {
     runScenario({ app, page, terminal }, states, async (state) => {
       await applyDisplay(app, '360-large');
       expect.soft(await auditLayout(page), state.id).toEqual([]);
-      if (AXE_STATES.includes(state)) {
-        expect.soft(await auditAccessibility(page), state.id).toEqual([]);
-      }
+      expect.soft(await auditAccessibility(page), state.id).toEqual([]);
     }));
 }

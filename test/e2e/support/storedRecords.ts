@@ -10,3 +10,11 @@ export function readStoredRecords(page: Page, kindName: string) {
     kindName,
   );
 }
+
+/** Makes the first record of a kind look as if a newer app had saved it. */
+export function raiseRecordVersion(page: Page, kindName: string) {
+  return page.evaluate((name) => {
+    const key = Object.keys(localStorage).find((candidate) => candidate.includes(`.${name}.`));
+    localStorage[key] = JSON.stringify({ ...JSON.parse(localStorage[key]), version: 99 });
+  }, kindName);
+}

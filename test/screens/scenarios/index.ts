@@ -1,5 +1,7 @@
 import { ACCOUNT_STATES } from './accountStates';
 import { COMMISSION_STATES } from './commissionStates';
+import { CONFIRMATION_STATES } from './confirmationStates';
+import { FAULT_STATES } from './faultStates';
 import { LOG_STATES } from './logStates';
 import { MONITOR_STATES } from './monitorStates';
 import { POSITION_STATES } from './positionStates';
@@ -21,4 +23,6 @@ export const SCENARIOS = {
   report: REPORT_STATES,
   log: LOG_STATES,
   support: SUPPORT_STATES,
+  confirmation: CONFIRMATION_STATES,
+  fault: FAULT_STATES,
 };

@@ -7,8 +7,11 @@ export async function auditLayout(page: Page): Promise<string[]> {
 }
 
 export async function auditAccessibility(page: Page): Promise<string[]> {
+  // Injecting axe takes longer than running it, so a page receives its source only once.
+  const isInjected = await page.evaluate(() => 'axe' in window);
+  const builder = new AxeBuilder({ page, axeSource: isInjected ? ';' : undefined });
   // The page has no frames, and the legacy mode saves opening a second page for each run.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await builder
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();

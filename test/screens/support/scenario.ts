@@ -21,7 +21,7 @@ export function getRouteName({ id }: ScreenState): string {
   return id.split('.')[0];
 }
 
-async function installProbe(page: Page) {
+export async function installProbe(page: Page) {
   const entryPoints = [resolveProjectPath('test/screens/probe/index.ts')];
   const { outputFiles } = buildSync({ entryPoints, bundle: true, write: false });
   await page.addInitScript(outputFiles[0].text);
