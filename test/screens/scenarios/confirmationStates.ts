@@ -52,7 +52,7 @@ export const CONFIRMATION_STATES: ScreenState[] = [
     reach: async ({ page }) => {
       await pressButtons(page, 'Cancel', 'Close');
       await openWizardPage(page, 'Blockage pre-setup');
-      await pressButtons(page, 'Load Data', 'This job, as saved');
+      await pressButtons(page, 'Load Data', 'Terminal');
     },
     expectedText: 'Replace the sectors?',
   },

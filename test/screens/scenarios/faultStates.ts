@@ -1,7 +1,20 @@
 import { getButton, openDockItem, openWizardPage, prepareJob } from '../../e2e/support/jobFlow';
 import { raiseRecordVersion } from '../../e2e/support/storedRecords';
-import { breakPort, pressButtons, restorePorts } from '../support/actions';
+import { breakPort, pressButtons } from '../support/actions';
 import type { ScreenState } from '../support/scenario';
+
+/** AsyncStorage awaits what localStorage returns. The fault lasts until the next launch. */
+function breakRecordReads(page, fault: 'hang' | 'reject') {
+  return page.evaluate((isHanging) => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (!key.startsWith('record.')) {
+        return getItem.call(this, key);
+      }
+      return isHanging ? new Promise(() => {}) : Promise.reject(new Error(`Cannot read ${key}`));
+    };
+  }, fault === 'hang');
+}
 
 export const FAULT_STATES: ScreenState[] = [
   {
@@ -11,7 +24,7 @@ export const FAULT_STATES: ScreenState[] = [
       await prepareJob(page);
       await app.launch();
       await openDockItem(page, 'Installations');
-      await breakPort(page, 'recordFiles', 'readText', 'hang');
+      await breakRecordReads(page, 'hang');
       await pressButtons(page, 'UT12345678');
       await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
     },
@@ -19,20 +32,22 @@ export const FAULT_STATES: ScreenState[] = [
   },
   {
     id: 'PreSetup.error',
-    reach: async ({ page }) => {
+    reach: async ({ app, page }) => {
+      await app.launch();
+      await openDockItem(page, 'Installations');
       await breakPort(page, 'recordFiles', 'readText', 'reject');
-      await pressButtons(page, 'Back', 'UT12345678');
+      await breakRecordReads(page, 'reject');
+      await pressButtons(page, 'UT12345678');
     },
     expectedText: 'could not be read',
   },
   {
     id: 'Sweep.cameraDenied',
     reach: async ({ app, page }) => {
-      await restorePorts(page);
-      await pressButtons(page, 'Retry', 'Continue');
-      await getButton(page, 'Sweep the sky').waitFor();
+      await app.launch();
+      await pressButtons(page, 'Job in progress', 'Continue', 'Sweep the sky');
+      await getButton(page, 'Hold to trace').waitFor();
       await app.setDevice({ cameraPermission: 'denied', hasSensors: false });
-      await pressButtons(page, 'Sweep the sky');
     },
     expectedText: 'Type the sectors instead',
   },

@@ -128,7 +128,7 @@ export const POSITION_STATES: ScreenState[] = [
       terminal.setControls({ interference: 'detected', pitchDeg: 4.2, rollDeg: -2.6 });
       await pressButtons(page, 'Test again');
     },
-    expectedText: 'Try in this order',
+    expectedText: 'is disturbing the signal',
   },
   {
     id: 'Alignment.terminal',

@@ -72,7 +72,7 @@ export const SURVEY_STATES: ScreenState[] = [
       await pressButtons(page, 'Done');
       await startSurvey(page);
       await typeSector(page, NORTH_WALL);
-      await pressButtons(page, 'Done');
+      await pressButtons(page, 'The rest is clear', 'Done');
     },
     expectedText: /^Compare spots$/,
   },

@@ -35,7 +35,7 @@ export function CardWithFooter({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0 },
+  card: { flexGrow: 1, gap: 0, padding: 0 },
   footer: { minHeight: TARGET_SIZE.standard, paddingLeft: SPACE.x4, paddingRight: SPACE.x1 },
   footnote: { flex: 1, paddingVertical: SPACE.x2 },
 });

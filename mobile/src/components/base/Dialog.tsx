@@ -33,33 +33,37 @@ export function Dialog({
       style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <IconTile name={icon ?? TONE_ICONS[tone]} tone={tone} size={44} />
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {!isNarrow && <IconTile name={icon ?? TONE_ICONS[tone]} tone={tone} size={44} />}
           <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
             {title}
           </AppText>
           <AppText color="textSecondary">{message}</AppText>
-          <DoubleTapGuard>
-            <Column gap="x2" style={styles.actions}>
-              {actions.map((action, index) => {
-                const variant = index === 0 ? 'primary' : 'secondary';
-                return (
-                  <Button
-                    key={action.id}
-                    label={action.label}
-                    variant={action.isDestructive ? 'destructive' : variant}
-                    onPress={() => onClose(action.id)}
-                  />
-                );
-              })}
-              <Button
-                label={dismissLabel}
-                variant={actions.length === 0 ? 'primary' : 'secondary'}
-                onPress={() => onClose(null)}
-              />
-            </Column>
-          </DoubleTapGuard>
         </ScrollView>
+        <DoubleTapGuard>
+          <Column gap="x2" style={styles.actions}>
+            {actions.map((action, index) => {
+              const variant = index === 0 ? 'primary' : 'secondary';
+              return (
+                <Button
+                  key={action.id}
+                  label={action.label}
+                  variant={action.isDestructive ? 'destructive' : variant}
+                  onPress={() => onClose(action.id)}
+                />
+              );
+            })}
+            <Button
+              label={dismissLabel}
+              variant={actions.length === 0 ? 'primary' : 'secondary'}
+              onPress={() => onClose(null)}
+            />
+          </Column>
+        </DoubleTapGuard>
       </View>
     </View>
   );
@@ -83,6 +87,6 @@ const useStyles = createStyleHook((palette) => ({
     borderColor: palette.divider,
     backgroundColor: palette.card,
   },
-  content: { gap: SPACE.x3, padding: SPACE.x5 },
-  actions: { marginTop: SPACE.x2 },
+  content: { gap: SPACE.x3, padding: SPACE.x5, paddingBottom: SPACE.x2 },
+  actions: { padding: SPACE.x5, paddingTop: SPACE.x3 },
 }));

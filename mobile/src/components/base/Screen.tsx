@@ -60,7 +60,7 @@ export function Screen({
         {title !== undefined && (
           <View style={[styles.column, styles.header]}>
             {onBack && <IconButton label="Back" icon="arrow-left" onPress={onBack} />}
-            <View style={[styles.flexible, !onBack && styles.rootTitle]}>
+            <View style={[styles.title, !onBack && styles.rootTitle]}>
               <AppText role="heading" variant={isNarrow ? 'strong' : 'title'}>
                 {title}
               </AppText>
@@ -112,6 +112,7 @@ const useStyles = createStyleHook((palette) => ({
     paddingHorizontal: SPACE.x1,
     paddingVertical: SPACE.x1,
   },
+  title: { flex: 1, paddingRight: SPACE.x1 },
   rootTitle: { paddingLeft: SPACE.x3 },
   toolbar: { gap: SPACE.x2, paddingTop: SPACE.x1, paddingBottom: SPACE.x2 },
   content: { flexGrow: 1, gap: SPACE.x4, paddingTop: SPACE.x2, paddingBottom: SPACE.x6 },

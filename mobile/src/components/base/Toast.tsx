@@ -1,19 +1,15 @@
 import type { ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, RADIUS, SPACE } from '../../theme';
 import { AppText } from './AppText';
 
-// Clears a screen's footer and the dock.
-const BOTTOM_OFFSET = 96;
-
+/** At the top, where it cannot cover the main action or hide behind the keyboard. */
 export function Toast({ message }: { message: string }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
-  const bottom = insets.bottom + keyboardHeight + BOTTOM_OFFSET;
   return (
-    <View role="status" style={[styles.toast, { bottom }]}>
+    <View role="status" style={[styles.toast, { top: insets.top + SPACE.x2 }]}>
       <AppText variant="strong" color="page" isCentered>
         {message}
       </AppText>

@@ -58,5 +58,5 @@ export function JobCard({ job, overline, onOpen, footerAction }: JobCardProps): 
 }
 
 const styles = StyleSheet.create({
-  body: { gap: SPACE.x2, padding: SPACE.x4 },
+  body: { flexGrow: 1, gap: SPACE.x2, padding: SPACE.x4 },
 });

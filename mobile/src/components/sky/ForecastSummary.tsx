@@ -4,7 +4,7 @@ import { formatPercent, UNKNOWN_VALUE } from '../../domain/format/units';
 import type { Forecast } from '../../domain/sky/forecast';
 import { formatMinutes, formatTimeShare } from '../../domain/sky/skyLabels';
 import type { SkyAssessment } from '../../domain/sky/verdict';
-import { SPACE } from '../../theme';
+import { SPACE, useIsNarrow } from '../../theme';
 import { AppText } from '../base/AppText';
 import { Column, Row } from '../base/Layout';
 import { Pill } from '../base/Pill';
@@ -36,6 +36,7 @@ export function FigureView({ value, label }: Figure): ReactElement {
 }
 
 export function ForecastSummary({ blockedPct, forecast, verdict }: SkyAssessment): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Column gap="x2">
       <Row isSpread>
@@ -45,7 +46,7 @@ export function ForecastSummary({ blockedPct, forecast, verdict }: SkyAssessment
         )}
       </Row>
       {forecast && (
-        <Row gap="x1" isSpread style={styles.figures}>
+        <Row gap={isNarrow ? 'x6' : 'x1'} isSpread style={styles.figures}>
           {listForecastFigures(forecast).map((figure) => (
             <FigureView key={figure.label} {...figure} />
           ))}

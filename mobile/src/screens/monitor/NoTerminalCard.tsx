@@ -26,5 +26,5 @@ export function NoTerminalCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
+  card: { flexGrow: 1, paddingVertical: 0 },
 });

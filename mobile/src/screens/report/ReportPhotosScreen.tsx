@@ -14,7 +14,7 @@ import { getPhotoTitle, listMissingSubjects, listPhotos } from '../../domain/rep
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useReport } from '../../hooks/useReport';
 import { importFromLibrary, showPhotoLimitDialog } from '../../store/photoImportStore';
-import { SPACE } from '../../theme';
+import { SPACE, useWidthBand } from '../../theme';
 import type { ScreenProps } from '../../types/navigation.types';
 import { MAX_PHOTO_COUNT, type PhotoSubject } from '../../types/report.types';
 import { ImportProgress } from './ImportProgress';
@@ -26,6 +26,7 @@ export function ReportPhotosScreen({
 }: ScreenProps<'ReportPhotos'>): ReactElement {
   const { installationId } = route.params;
   const photos = listPhotos(useReport(installationId));
+  const isWide = useWidthBand() === 'wide';
   const isFull = photos.length >= MAX_PHOTO_COUNT;
   const missingSubjects = listMissingSubjects(photos);
   const [addFromLibrary, isAdding] = useAsyncAction(
@@ -69,7 +70,7 @@ export function ReportPhotosScreen({
     >
       <Panes>
         {photos.length > 0 && (
-          <Grid columnCount={2}>
+          <Grid columnCount={isWide && isFull ? 4 : 2}>
             {photos.map((photo, index) => (
               <Card
                 key={photo.key}
@@ -90,11 +91,11 @@ export function ReportPhotosScreen({
             ))}
           </Grid>
         )}
-        <>
-          <AppText variant="caption" color="textSecondary">
-            Keep people, their papers and number plates out of the picture.
-          </AppText>
-          {!isFull && (
+        {!isFull && (
+          <>
+            <AppText variant="caption" color="textSecondary">
+              Keep people, their papers and number plates out of the picture.
+            </AppText>
             <ListGroup title="Suggested subjects">
               {missingSubjects.map((subject) => (
                 <ListRow
@@ -105,8 +106,8 @@ export function ReportPhotosScreen({
                 />
               ))}
             </ListGroup>
-          )}
-        </>
+          </>
+        )}
       </Panes>
     </Screen>
   );

@@ -13,7 +13,7 @@ export function RecoveryActionsScreen(): ReactElement {
   return (
     <Screen
       title="Recovery actions"
-      isSingleColumn
+
       subtitle={job && `Installation: ${getJobTitle(job)}`}
       toolbar={<LiveStatusRow />}
     >
