@@ -22,9 +22,10 @@ export function parseSatellitesInService(tleText) {
     });
 }
 
-export function propagateSatellites(satellites, timeMs) {
+/** Earth-fixed positions, with the x axis at `longitudeDeg`. */
+export function propagateSatellites(satellites, timeMs, longitudeDeg = 0) {
   const date = new Date(timeMs);
-  const siderealTime = gstime(date);
+  const siderealTime = gstime(date) + longitudeDeg / DEGREES_PER_RADIAN;
   return satellites.map((satellite) => eciToEcf(propagate(satellite, date).position, siderealTime));
 }
 
@@ -44,16 +45,18 @@ export function findHighestDirection(positions, latitudeDeg) {
 }
 
 /** For each latitude, the direction of the highest satellite at each second of a day. */
-export function computeRealTracks(satellites, latitudesDeg, dayStartMs) {
+export function computeRealTracks(satellites, latitudesDeg, longitudeDeg, dayStartMs) {
+  const getPositions = (subset, timeS) =>
+    propagateSatellites(subset, dayStartMs + timeS * 1000, longitudeDeg);
   const tracks = latitudesDeg.map(() => []);
   for (const startS of range(0, SECONDS_PER_DAY, WINDOW_S)) {
-    const positions = propagateSatellites(satellites, dayStartMs + (startS + WINDOW_S / 2) * 1000);
+    const positions = getPositions(satellites, startS + WINDOW_S / 2);
     latitudesDeg.forEach((latitudeDeg, trackIndex) => {
       const elevations = getDirections(positions, latitudeDeg).map((look) => look.elevationDeg);
       const minElevationDeg = Math.max(...elevations) - CANDIDATE_MARGIN_DEG;
       const candidates = satellites.filter((_, index) => elevations[index] >= minElevationDeg);
       for (const timeS of range(startS, startS + WINDOW_S)) {
-        const candidatePositions = propagateSatellites(candidates, dayStartMs + timeS * 1000);
+        const candidatePositions = getPositions(candidates, timeS);
         tracks[trackIndex].push(findHighestDirection(candidatePositions, latitudeDeg));
       }
     });

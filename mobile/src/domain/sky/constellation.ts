@@ -53,12 +53,17 @@ interface Satellite {
   phaseRad: number;
 }
 
-/** A point at sea level on the WGS 84 ellipsoid. */
-interface Observer {
-  sinLatitude: number;
-  cosLatitude: number;
+interface MeridianPoint {
   distanceFromAxisKm: number;
   distanceFromEquatorKm: number;
+}
+
+/** A point at sea level on the WGS 84 ellipsoid. */
+interface Observer extends MeridianPoint {
+  sinLatitude: number;
+  cosLatitude: number;
+  /** Straight up, at orbit altitude. The local vertical does not pass through the Earth's centre. */
+  zenith: MeridianPoint;
 }
 
 export interface ServingSatellite extends SkyDirection {
@@ -69,12 +74,11 @@ export function createObserver(latitudeDeg: number): Observer {
   const sinLatitude = sin(latitudeDeg * RADIANS_PER_DEGREE);
   const cosLatitude = cos(latitudeDeg * RADIANS_PER_DEGREE);
   const normalKm = EQUATORIAL_RADIUS_KM / sqrt(1 - EARTH_ECCENTRICITY_SQUARED * sinLatitude ** 2);
-  return {
-    sinLatitude,
-    cosLatitude,
-    distanceFromAxisKm: normalKm * cosLatitude,
-    distanceFromEquatorKm: normalKm * (1 - EARTH_ECCENTRICITY_SQUARED) * sinLatitude,
-  };
+  const getPoint = (heightKm: number): MeridianPoint => ({
+    distanceFromAxisKm: (normalKm + heightKm) * cosLatitude,
+    distanceFromEquatorKm: (normalKm * (1 - EARTH_ECCENTRICITY_SQUARED) + heightKm) * sinLatitude,
+  });
+  return { ...getPoint(0), sinLatitude, cosLatitude, zenith: getPoint(MEAN_ALTITUDE_KM) };
 }
 
 /** `offsetSlots` is in [0, SLOTS_PER_PLANE]. The slot of a spare ends in a half. */
@@ -92,13 +96,13 @@ function createSatellite(plane: OrbitalPlane, slot: number): Satellite {
 
 /** Within a plane the nearest satellite follows from one angle, so only the planes are visited. */
 export function findHighestSatellite(observer: Observer, timeS: number): Satellite {
-  const { distanceFromAxisKm, distanceFromEquatorKm } = observer;
+  const { distanceFromAxisKm, distanceFromEquatorKm } = observer.zenith;
   let nearestPlane = PLANES[0] as OrbitalPlane;
   let nearestSlot = 0;
   let maxProjectionKm = 0;
   for (const plane of PLANES) {
     const hourAngleRad = EARTH_ROTATION_RAD_PER_S * timeS - plane.nodeRad;
-    // The observer, projected onto the plane with x towards the ascending node.
+    // The zenith, projected onto the plane with x towards the ascending node.
     const x = distanceFromAxisKm * cos(hourAngleRad);
     const y =
       distanceFromAxisKm * sin(hourAngleRad) * COS_INCLINATION +

@@ -1,8 +1,9 @@
-import { range, sum } from 'es-toolkit';
+import { mean, range, sum } from 'es-toolkit';
 import fc from 'fast-check';
 import { buildSector, createSectorArbitrary } from '../../../../test/support/skyFixtures';
 import { getServingSatellite } from './constellation';
 import {
+  AZIMUTH_UNITS_PER_DEGREE,
   ELEVATION_UNITS_PER_DEGREE,
   getDayTrack,
   TRACK_SAMPLE_COUNT,
@@ -66,4 +67,14 @@ test('the day track follows the satellite that a search at every step finds', ()
     return Math.abs(elevations[index] / ELEVATION_UNITS_PER_DEGREE - elevationDeg) > 0.01;
   });
   expect(deviatingIndexes).toEqual([]);
+});
+
+test('at a handover the two satellites are equally high, on average', () => {
+  const { azimuths, elevations, handoverIndexes } = getDayTrack(LATITUDE_DEG);
+  const northwardStepsDeg = handoverIndexes.map((index) => {
+    const isNorth = Math.abs(azimuths[index] / AZIMUTH_UNITS_PER_DEGREE - 180) > 90;
+    const stepDeg = (elevations[index] - elevations[index - 1]) / ELEVATION_UNITS_PER_DEGREE;
+    return isNorth ? stepDeg : -stepDeg;
+  });
+  expect(Math.abs(mean(northwardStepsDeg))).toBeLessThan(0.1);
 });
