@@ -33,11 +33,19 @@ interface GridProps extends Pick<LayoutProps, 'gap'> {
  * Cells of equal width, in one column when large text leaves no room. A child with `flexGrow: 1`
  * fills the height of its row.
  */
-export function Grid({ columnCount: maxColumnCount, gap, children }: GridProps): ReactElement {
+export function Grid({
+  columnCount: maxColumnCount,
+  gap,
+  children,
+}: GridProps): ReactElement | null {
   const columnCount = useIsNarrow() ? 1 : maxColumnCount;
+  const rows = chunk(Children.toArray(children), columnCount);
+  if (rows.length === 0) {
+    return null;
+  }
   return (
     <Column gap={gap}>
-      {chunk(Children.toArray(children), columnCount).map((cells, rowIndex) => (
+      {rows.map((cells, rowIndex) => (
         <Row key={rowIndex} gap={gap} style={styles.gridRow}>
           {range(columnCount).map((columnIndex) => (
             <View key={columnIndex} style={styles.flexible}>

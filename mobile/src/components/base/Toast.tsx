@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook, RADIUS, SPACE } from '../../theme';
+import { createStyleHook, MAX_CONTENT_WIDTH, RADIUS, SPACE, TARGET_SIZE } from '../../theme';
 import { AppText } from './AppText';
 
-/** At the top, where it cannot cover the main action or hide behind the keyboard. */
+const HEADER_CLEARANCE = TARGET_SIZE.primary + SPACE.x1;
+
+/** Below the header, where it covers neither Back nor the main action, and no keyboard hides it. */
 export function Toast({ message }: { message: string }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View role="status" style={[styles.toast, { top: insets.top + SPACE.x2 }]}>
+    <View role="status" style={[styles.toast, { top: insets.top + HEADER_CLEARANCE }]}>
       <AppText variant="strong" color="page" isCentered>
         {message}
       </AppText>
@@ -21,10 +23,13 @@ const useStyles = createStyleHook((palette) => ({
   toast: {
     position: 'absolute',
     alignSelf: 'center',
-    maxWidth: '90%',
+    justifyContent: 'center',
+    width: '96%',
+    maxWidth: MAX_CONTENT_WIDTH.twoColumns,
+    minHeight: TARGET_SIZE.primary,
     paddingHorizontal: SPACE.x5,
     paddingVertical: SPACE.x3,
-    borderRadius: RADIUS.sheet,
+    borderRadius: RADIUS.group,
     backgroundColor: palette.text,
     pointerEvents: 'none',
   },

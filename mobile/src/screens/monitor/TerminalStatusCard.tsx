@@ -11,7 +11,7 @@ import { listReadingAlerts } from '../../domain/readings/readingAlerts';
 import { getModelLabel, getSerialLabel } from '../../domain/readings/terminalLabels';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useLatestReading } from '../../hooks/useLatestReading';
-import { SPACE } from '../../theme';
+import { SPACE, useIsNarrow } from '../../theme';
 import type { TerminalIdentity } from '../../types/terminal.types';
 import type { Tone } from '../../types/theme.types';
 import { ServiceReasonSheet } from './ServiceReasonSheet';
@@ -19,6 +19,7 @@ import { ServiceReasonSheet } from './ServiceReasonSheet';
 export function TerminalStatusCard({ identity }: { identity: TerminalIdentity }): ReactElement {
   const { reading, offlineReason, staleAge } = useLatestReading();
   const [isReasonOpen, setIsReasonOpen] = useState(false);
+  const isNarrow = useIsNarrow();
   const ageText = useClockValue((nowMs) =>
     reading ? `Updated ${formatAge(reading.at, nowMs)}` : 'Waiting for the first reading…',
   );
@@ -31,7 +32,7 @@ export function TerminalStatusCard({ identity }: { identity: TerminalIdentity })
   return (
     <Card edgeTone={tone} style={styles.card}>
       <Row isSpread gap="x2">
-        <View style={styles.identity}>
+        <View style={[styles.identity, isNarrow && styles.fullWidth]}>
           <AppText role="heading" variant="heading">
             {getModelLabel(identity)}
           </AppText>
@@ -71,4 +72,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: SPACE.x3 },
   // With `flexShrink` too, Yoga would ignore the basis and never wrap the chip.
   identity: { flexGrow: 1, flexBasis: 140 },
+  fullWidth: { flexBasis: '100%' },
 });

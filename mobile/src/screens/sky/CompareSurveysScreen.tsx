@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/base/AppText';
 import { Banner } from '../../components/base/Banner';
-import { Divider } from '../../components/base/Card';
+import { Card } from '../../components/base/Card';
 import { Column, Grid } from '../../components/base/Layout';
 import { SectionTitle } from '../../components/base/ListGroup';
 import { SwitchRow } from '../../components/base/ListRow';
@@ -14,7 +14,7 @@ import { formatDateTime } from '../../domain/format/dates';
 import { listLatestSiteSurveys, rankSurveys, sortNewestFirst } from '../../domain/sky/surveys';
 import { useRecordList } from '../../hooks/useRecords';
 import { surveyStore } from '../../store/surveyStore';
-import { SPACE, useWidthBand } from '../../theme';
+import { RADIUS, SPACE, useWidthBand } from '../../theme';
 import type { Survey } from '../../types/blockage.types';
 import type { ScreenProps } from '../../types/navigation.types';
 
@@ -83,14 +83,15 @@ export function CompareSurveysScreen({ navigation }: ScreenProps<'CompareSurveys
             onOpen={(surveyId) => navigation.navigate('Survey', { surveyId })}
           />
         }
-        ItemSeparatorComponent={Divider}
         renderItem={({ item: survey }) => (
-          <SwitchRow
-            label={survey.name}
-            hint={formatDateTime(survey.createdAt)}
-            isOn={chosenIds.includes(survey.id)}
-            onChange={() => setChosenIds(xor(chosenIds, [survey.id]))}
-          />
+          <Card style={styles.choice}>
+            <SwitchRow
+              label={survey.name}
+              hint={formatDateTime(survey.createdAt)}
+              isOn={chosenIds.includes(survey.id)}
+              onChange={() => setChosenIds(xor(chosenIds, [survey.id]))}
+            />
+          </Card>
         )}
       />
     </Screen>
@@ -98,5 +99,6 @@ export function CompareSurveysScreen({ navigation }: ScreenProps<'CompareSurveys
 }
 
 const styles = StyleSheet.create({
-  comparison: { paddingTop: SPACE.x2 },
+  comparison: { paddingVertical: SPACE.x2 },
+  choice: { marginBottom: SPACE.x2, padding: 0, borderRadius: RADIUS.group },
 });

@@ -94,7 +94,7 @@ export function VideoGuideScreen({ route }: ScreenProps<'VideoGuide'>): ReactEle
             <ListRow
               key={caption}
               label={caption}
-              accessory={<Icon name="play" color="action" />}
+              accessory={status !== 'error' && <Icon name="play" color="action" />}
               onPress={status === 'error' ? undefined : () => playCaption(captionIndex)}
             />
           ))}
