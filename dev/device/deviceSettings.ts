@@ -14,8 +14,8 @@ export const DEFAULT_POSITION = {
 const permissionSchema = z.enum(['granted', 'prompt', 'denied']).catch('granted');
 
 export const deviceSettingsSchema = z.object({
-  /** `offline` fails requests at once. `swallowed` reports a connection and never responds. */
-  internet: z.enum(['online', 'offline', 'swallowed']).catch('online'),
+  /** `offline` fails requests at once. `unresponsive` reports a connection and never responds. */
+  internet: z.enum(['online', 'offline', 'unresponsive']).catch('online'),
   /** The terminal is reachable only on its own Wi-Fi. */
   wifi: z.enum(['terminal', 'other', 'off']).catch('terminal'),
   cameraPermission: permissionSchema,

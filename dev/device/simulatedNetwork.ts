@@ -1,7 +1,7 @@
 import { DEV_API_PATHS, SAMPLE_ORIGIN } from '../devApi';
 import { useDeviceStore } from './deviceStore';
 
-export function isLoopbackUrl({ hostname }: URL): boolean {
+export function hasLoopbackHost({ hostname }: URL): boolean {
   return hostname === '127.0.0.1' || hostname === 'localhost';
 }
 
@@ -32,12 +32,12 @@ export function simulateNetwork(cloudHosts: string[]): void {
   window.fetch = async (input: RequestInfo | URL, init?: RequestInit) => {
     const url = new URL(input instanceof Request ? input.url : input, location.href);
     const needsInternet =
-      url.protocol.startsWith('http') && (cloudHosts.includes(url.host) || !isLoopbackUrl(url));
+      url.protocol.startsWith('http') && (cloudHosts.includes(url.host) || !hasLoopbackHost(url));
     const { internet } = useDeviceStore.getState();
     if (needsInternet && internet === 'offline') {
       throw new TypeError('Network request failed');
     }
-    if (needsInternet && internet === 'swallowed') {
+    if (needsInternet && internet === 'unresponsive') {
       return waitForAbort(init?.signal);
     }
     const isSample = url.origin === SAMPLE_ORIGIN;

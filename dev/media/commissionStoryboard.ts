@@ -1,5 +1,6 @@
 import { OVERVIEW_SCENES } from '@boresight/mobile/src/constants/drawings/scenes/overviewScenes';
-import { getButton, getField, getVisibleText } from '../../test/e2e/support/jobFlow';
+import { createCsvFile } from '../../test/e2e/support/csvFile';
+import { getButton, getField, getVisibleText } from '../../test/e2e/support/screenControls';
 import { createEphemerisSample } from '../samples/ephemerisSample';
 import type { Storyboard } from './shotRecorder';
 
@@ -7,10 +8,8 @@ import type { Storyboard } from './shotRecorder';
 export const COMMISSION_STORYBOARD: Storyboard<'commission'> = {
   ephemeris: (recorder) => recorder.addScene(OVERVIEW_SCENES.ephemerisUpload),
   upload: async (recorder, { app, page, terminal }) => {
-    const buffer = Buffer.from(createEphemerisSample(Date.now()));
-    await app.pickFiles({ name: 'ltef.csv', mimeType: 'text/csv', buffer }, () =>
-      recorder.captureTap(getButton(page, 'Choose a file')),
-    );
+    const file = createCsvFile('ltef.csv', createEphemerisSample(Date.now()));
+    await app.pickFiles(file, () => recorder.captureTap(getButton(page, 'Choose a file')));
     terminal.setControls({ failingCheck: 'level' });
     await recorder.captureTap(getButton(page, 'Upload and commission'));
   },

@@ -3,7 +3,12 @@ import { createLevellingScene } from '@boresight/mobile/src/constants/drawings/s
 import { OVERVIEW_SCENES } from '@boresight/mobile/src/constants/drawings/scenes/overviewScenes';
 import { formatDegrees } from '@boresight/mobile/src/domain/format/units';
 import type { Page } from '@playwright/test';
-import { expectScreen, getButton, getField, getVisibleText } from '../../test/e2e/support/jobFlow';
+import {
+  expectScreen,
+  getButton,
+  getField,
+  getVisibleText,
+} from '../../test/e2e/support/screenControls';
 import { INITIAL_AIM } from '../sky/aimStore';
 import { getDrawnSkyline } from '../sky/drawnSkyline';
 import type { Storyboard } from './shotRecorder';

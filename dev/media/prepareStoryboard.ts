@@ -6,7 +6,7 @@ import {
 import { OVERVIEW_SCENES } from '@boresight/mobile/src/constants/drawings/scenes/overviewScenes';
 import { SAFETY_SCENES } from '@boresight/mobile/src/constants/drawings/scenes/safetyScenes';
 import { WIRING_SCENES } from '@boresight/mobile/src/constants/drawings/scenes/wiringScenes';
-import { expectScreen, getButton, openDockItem } from '../../test/e2e/support/jobFlow';
+import { expectScreen, getButton, openDockItem } from '../../test/e2e/support/screenControls';
 import type { Storyboard } from './shotRecorder';
 
 /** Starts on Home with the terminal connected, and ends on Blockage pre-setup. */

@@ -6,8 +6,8 @@ import type { SampleFile } from '../devApi';
 import { updateDeviceSettings, useDeviceStore } from '../device/deviceStore';
 import { ChoiceGroups } from './ChoiceGroups';
 import { DEVICE_CHOICE_GROUPS } from './deviceChoices';
+import { StandInTab } from './StandInTab';
 import { StartTab } from './StartTab';
-import { TerminalTab } from './TerminalTab';
 
 const TAB_OPTIONS = ['Start', 'Terminal', 'Phone'].map((label) => ({ label, value: label }));
 
@@ -50,7 +50,7 @@ export function ControlPanel({
           onSignIn={async (credentials) => getAppWindow()?.appBridge?.signIn(credentials)}
         />
       )}
-      {tab === 'Terminal' && <TerminalTab terminalAddress={terminalAddress} />}
+      {tab === 'Terminal' && <StandInTab terminalAddress={terminalAddress} />}
       {tab === 'Phone' && (
         <ChoiceGroups
           groups={DEVICE_CHOICE_GROUPS}

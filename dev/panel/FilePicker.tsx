@@ -49,7 +49,7 @@ export function FilePicker({ input, samples, onClose }: FilePickerProps): ReactE
   const kind = input.accept.includes('image/') ? 'photo' : 'document';
   const offeredSamples = samples.filter((sample) => sample.kind === kind);
 
-  function closeAfter(action: () => unknown): () => void {
+  function createClosingHandler(action: () => unknown): () => void {
     return () => {
       action();
       onClose();
@@ -64,7 +64,7 @@ export function FilePicker({ input, samples, onClose }: FilePickerProps): ReactE
         <Button
           label="Cancel"
           variant="secondary"
-          onPress={closeAfter(() => input.dispatchEvent(new Event('cancel')))}
+          onPress={createClosingHandler(() => input.dispatchEvent(new Event('cancel')))}
         />
       }
     >
@@ -75,14 +75,14 @@ export function FilePicker({ input, samples, onClose }: FilePickerProps): ReactE
             icon={kind === 'photo' ? 'image' : 'file-text'}
             label={sample.description}
             hint={sample.name}
-            onPress={closeAfter(() => chooseSamples(input, [sample]))}
+            onPress={createClosingHandler(() => chooseSamples(input, [sample]))}
           />
         ))}
         {kind === 'photo' && input.multiple && (
           <ListRow
             icon="layers"
             label="All sample photos"
-            onPress={closeAfter(() => chooseSamples(input, offeredSamples))}
+            onPress={createClosingHandler(() => chooseSamples(input, offeredSamples))}
           />
         )}
       </ListGroup>
@@ -90,7 +90,7 @@ export function FilePicker({ input, samples, onClose }: FilePickerProps): ReactE
         <ListRow
           icon="folder"
           label="Choose from this computer"
-          onPress={closeAfter(() => openBrowserDialog(input))}
+          onPress={createClosingHandler(() => openBrowserDialog(input))}
         />
       </ListGroup>
     </Screen>

@@ -12,7 +12,7 @@ export const DEVICE_CHOICE_GROUPS: ChoiceGroup<DeviceSettings>[] = [
         options: {
           Online: { internet: 'online' },
           'Airplane mode': { internet: 'offline' },
-          'Requests get no answer': { internet: 'swallowed' },
+          'Requests get no answer': { internet: 'unresponsive' },
         },
       },
       {

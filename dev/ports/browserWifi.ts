@@ -1,7 +1,7 @@
 import type { WifiInfo, WifiLink } from '@boresight/mobile/src/types/ports.types';
 import type { DeviceSettings } from '../device/deviceSettings';
 import { useDeviceStore } from '../device/deviceStore';
-import { isLoopbackUrl } from '../device/simulatedNetwork';
+import { hasLoopbackHost } from '../device/simulatedNetwork';
 
 const WIFI_NETWORKS: Record<DeviceSettings['wifi'], WifiInfo> = {
   terminal: { isConnected: true, ssid: 'Terminal-Setup', ipAddress: '192.168.100.23' },
@@ -18,7 +18,7 @@ export const browserWifi: WifiLink = {
 
   async fetch(url, request) {
     // Only loopback is on the simulated Wi-Fi: the developer's own network is never called.
-    if (useDeviceStore.getState().wifi !== 'terminal' || !isLoopbackUrl(new URL(url))) {
+    if (useDeviceStore.getState().wifi !== 'terminal' || !hasLoopbackHost(new URL(url))) {
       throw new TypeError('Network request failed');
     }
     return fetch(url, { ...request, cache: 'no-store', credentials: 'omit', redirect: 'manual' });

@@ -54,7 +54,7 @@ function sumPulses(pulses: readonly Pulse[], elapsedS: number): number {
 export function* simulateLogRows(scenario: LogScenario): Generator<SimulatedRow> {
   const { startMs, durationS, rowsPerSecond = 5, seed = 1, latitudeDeg = 42 } = scenario;
   const { noiseDb = 0.4, obstructions = [], rainLossesDb = [], mountShift } = scenario;
-  const drawNoise = randomNormal.source(randomLcg(seed))();
+  const getStandardNormal = randomNormal.source(randomLcg(seed))();
   let pass = { satelliteId: NaN, startS: NaN };
   for (let rowIndex = 0; rowIndex < Math.round(durationS * rowsPerSecond); rowIndex++) {
     const elapsedS = rowIndex / rowsPerSecond;
@@ -73,7 +73,7 @@ export function* simulateLogRows(scenario: LogScenario): Generator<SimulatedRow>
     const sinrDb =
       calculateSinrDb({ timeS, elevationDeg, secondsSinceHandover }) -
       lossDb +
-      noiseDb * drawNoise();
+      noiseDb * getStandardNormal();
     const shift =
       mountShift && elapsedS >= mountShift.atS ? mountShift : { pitchDeg: 0, yawDeg: 0 };
     yield {
@@ -82,8 +82,8 @@ export function* simulateLogRows(scenario: LogScenario): Generator<SimulatedRow>
       azimuthDeg,
       elevationDeg,
       sinrDb: sinrDb < MIN_LOCKED_SINR_DB ? null : sinrDb,
-      yawDeg: MOUNT_ATTITUDE.yawDeg + shift.yawDeg + ATTITUDE_NOISE_DEG * drawNoise(),
-      pitchDeg: MOUNT_ATTITUDE.pitchDeg + shift.pitchDeg + ATTITUDE_NOISE_DEG * drawNoise(),
+      yawDeg: MOUNT_ATTITUDE.yawDeg + shift.yawDeg + ATTITUDE_NOISE_DEG * getStandardNormal(),
+      pitchDeg: MOUNT_ATTITUDE.pitchDeg + shift.pitchDeg + ATTITUDE_NOISE_DEG * getStandardNormal(),
       rollDeg: MOUNT_ATTITUDE.rollDeg,
       temperatureC: BASE_TEMPERATURE_C + sumPulses(scenario.temperatureRisesC ?? [], elapsedS),
     };

@@ -9,14 +9,13 @@ import { mapValues } from 'es-toolkit';
 import { useDeviceStore } from '../device/deviceStore';
 import { useAimStore } from './aimStore';
 import { createRotationSample } from './rotationSamples';
-import { sensorSettingsSchema } from './sensorSettings';
 
 const ROTATION_INTERVAL_MS = 33;
 const COMPASS_INTERVAL_MS = 200;
 const NOISE_SEED = 1;
 
 function startSampling(emitSample: () => void, intervalMs: number): Unsubscribe | null {
-  if (!sensorSettingsSchema.parse(useDeviceStore.getState()).hasSensors) {
+  if (!useDeviceStore.getState().hasSensors) {
     return null;
   }
   const timer = setInterval(emitSample, intervalMs);
@@ -24,9 +23,7 @@ function startSampling(emitSample: () => void, intervalMs: number): Unsubscribe 
 }
 
 function readRotation(getStandardNormal: () => number): RotationSample {
-  const { rotationConvention, sensorNoiseDeg, isHeldSideways } = sensorSettingsSchema.parse(
-    useDeviceStore.getState(),
-  );
+  const { rotationConvention, sensorNoiseDeg, isHeldSideways } = useDeviceStore.getState();
   const aim = useAimStore.getState();
   const raisedPosture = isHeldSideways ? 'sideways' : 'upright';
   const sample = createRotationSample(
@@ -42,7 +39,7 @@ function readRotation(getStandardNormal: () => number): RotationSample {
 
 export const simulatedSensors: OrientationSensors = {
   get rotationConvention() {
-    return sensorSettingsSchema.parse(useDeviceStore.getState()).rotationConvention;
+    return useDeviceStore.getState().rotationConvention;
   },
 
   async watchRotation(listener) {
@@ -55,9 +52,7 @@ export const simulatedSensors: OrientationSensors = {
       return null;
     }
     return startSampling(() => {
-      const accuracyLevel = sensorSettingsSchema.parse(
-        useDeviceStore.getState(),
-      ).compassAccuracyLevel;
+      const accuracyLevel = useDeviceStore.getState().compassAccuracyLevel;
       listener({ magneticHeadingDeg: useAimStore.getState().azimuthDeg, accuracyLevel });
     }, COMPASS_INTERVAL_MS);
   },

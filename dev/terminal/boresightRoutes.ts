@@ -14,6 +14,7 @@ import {
 import { pick } from 'es-toolkit';
 import { type RequestHandler, type Response, Router } from 'express';
 import type { z } from 'zod';
+import type { StandInState } from './standInState';
 import {
   commitEphemeris,
   RejectedChangeError,
@@ -25,7 +26,6 @@ import {
   storeZones,
 } from './terminalChanges';
 import { getTerminalLogs } from './terminalLogs';
-import type { TerminalState } from './terminalState';
 import { buildIdentity, buildStatus, getSerial } from './terminalStatus';
 
 const ERROR_STATUSES = { invalidRequest: 400, serialMismatch: 409, rejected: 422 };
@@ -37,7 +37,7 @@ function sendError(response: Response, error: ErrorResponse): void {
   response.status(ERROR_STATUSES[error.code]).json(error);
 }
 
-function buildNetworkSettings({ wifiSsid }: TerminalState): NetworkResponse {
+function buildNetworkSettings({ wifiSsid }: StandInState): NetworkResponse {
   return {
     ipAddress: '192.168.100.1',
     subnetMask: '255.255.255.0',
@@ -49,7 +49,7 @@ function buildNetworkSettings({ wifiSsid }: TerminalState): NetworkResponse {
   };
 }
 
-function createReadRoutes(state: TerminalState): Router {
+function createReadRoutes(state: StandInState): Router {
   return Router()
     .get(PATHS.identity, (_, response) => response.json(buildIdentity(state)))
     .get(PATHS.network, (_, response) => response.json(buildNetworkSettings(state)))
@@ -85,9 +85,9 @@ function createReadRoutes(state: TerminalState): Router {
 }
 
 function createChangeHandler<Change extends ChangeRequest>(
-  state: TerminalState,
+  state: StandInState,
   schema: z.ZodType<Change>,
-  applyChange: (state: TerminalState, change: Change) => void,
+  applyChange: (state: StandInState, change: Change) => void,
 ): RequestHandler {
   return (request, response) => {
     const { data: change } = schema.safeParse(request.body);
@@ -120,7 +120,7 @@ function createChangeHandler<Change extends ChangeRequest>(
   };
 }
 
-export function createBoresightRoutes(state: TerminalState): Router {
+export function createBoresightRoutes(state: StandInState): Router {
   return createReadRoutes(state)
     .put(PATHS.zones, createChangeHandler(state, zonesRequestSchema, storeZones))
     .put(PATHS.wifi, createChangeHandler(state, wifiRequestSchema, storeWifiSettings))

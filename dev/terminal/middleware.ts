@@ -1,11 +1,11 @@
 import type { RequestHandler } from 'express';
-import type { TerminalState } from './terminalState';
+import type { StandInState } from './standInState';
 
 /** Under the app's 3 s timeout for a poll. */
 const SLOW_RESPONSE_MS = 2000;
 const MAX_RECORDED_REQUESTS = 5000;
 
-export function createRequestRecorder(state: TerminalState): RequestHandler {
+export function createRequestRecorder(state: StandInState): RequestHandler {
   return ({ method, path, body, headers }, _, next) => {
     state.requests.push({ method, path, body, authorization: headers.authorization ?? null });
     state.requests.splice(0, state.requests.length - MAX_RECORDED_REQUESTS);
@@ -13,7 +13,7 @@ export function createRequestRecorder(state: TerminalState): RequestHandler {
   };
 }
 
-export function createLinkFaults(state: TerminalState): RequestHandler {
+export function createLinkFaults(state: StandInState): RequestHandler {
   return (request, _, next) => {
     const { link, responseFault } = state.controls;
     if (link === 'hanging') {
@@ -29,7 +29,7 @@ export function createLinkFaults(state: TerminalState): RequestHandler {
   };
 }
 
-export function createBasicAuthentication(state: TerminalState): RequestHandler {
+export function createBasicAuthentication(state: StandInState): RequestHandler {
   return (request, response, next) => {
     const { password } = state.controls;
     const expectedHeader = `Basic ${Buffer.from(`admin:${password}`).toString('base64')}`;
@@ -42,7 +42,7 @@ export function createBasicAuthentication(state: TerminalState): RequestHandler 
 }
 
 /** Cuts each JSON body in half, and still reports success. */
-export function createMalformedResponses(state: TerminalState): RequestHandler {
+export function createMalformedResponses(state: StandInState): RequestHandler {
   return (_, response, next) => {
     if (state.controls.responseFault === 'malformed') {
       response.json = (body) => {

@@ -2,7 +2,7 @@ import { ONEWEB_API_PATHS as PATHS } from '@boresight/shared/oneWebApi';
 import type { IdentityResponse, StatusResponse } from '@boresight/shared/terminalApi';
 import { pick } from 'es-toolkit';
 import type { RequestHandler } from 'express';
-import type { TerminalState } from './terminalState';
+import type { StandInState } from './standInState';
 import { buildIdentity, buildStatus } from './terminalStatus';
 
 // Each make serves only the paths and fields that public clients read from it.
@@ -58,7 +58,7 @@ function buildHughesBodies(status: StatusResponse): BodiesByPath {
   };
 }
 
-export function createOneWebRoutes(state: TerminalState): RequestHandler {
+export function createOneWebRoutes(state: StandInState): RequestHandler {
   return (request, response, next) => {
     const status = buildStatus(state, Date.now());
     const bodies =

@@ -10,7 +10,7 @@ const handovers = links
   .slice(1)
   .filter((link, index) => link.satelliteId !== links[index].satelliteId);
 
-test('hands over every two minutes or so', () => {
+test('the mean handover interval is between 100 and 140 s', () => {
   expect(DURATION_S / handovers.length).toBeGreaterThan(100);
   expect(DURATION_S / handovers.length).toBeLessThan(140);
 });

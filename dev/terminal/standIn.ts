@@ -17,7 +17,7 @@ import {
   createRequestRecorder,
 } from './middleware';
 import { createOneWebRoutes } from './oneWebRoutes';
-import { createTerminalState, type RecordedRequest, type TerminalState } from './terminalState';
+import { createStandInState, type RecordedRequest, type StandInState } from './standInState';
 
 const HOST = '127.0.0.1';
 const ROUTER_PAGE = '<!doctype html><title>Home router</title><h1>Sign in to your router</h1>';
@@ -40,14 +40,14 @@ export interface TerminalStandIn {
   setControls(patch: Partial<TerminalControls>): void;
   /** Restores the initial controls, and clears the zones, the ephemeris and the request log. */
   reset(): void;
-  getState(): Readonly<TerminalState>;
+  getState(): Readonly<StandInState>;
   /** Oldest first. CORS preflights and control requests are not recorded. */
   getRequests(): RecordedRequest[];
   /** Closes the port and every connection. Idempotent. */
   stop(): Promise<void>;
 }
 
-function createControlRoutes(state: TerminalState, resetState: () => void): Router {
+function createControlRoutes(state: StandInState, resetState: () => void): Router {
   return Router()
     .get('/', (_, response) => response.json(state.controls))
     .post('/', (request, response) => {
@@ -64,7 +64,7 @@ function createControlRoutes(state: TerminalState, resetState: () => void): Rout
     });
 }
 
-function createDeviceRoutes(state: TerminalState): RequestHandler {
+function createDeviceRoutes(state: StandInState): RequestHandler {
   const oneWebRoutes = createOneWebRoutes(state);
   const routesByMode: Record<TerminalControls['mode'], RequestHandler> = {
     boresight: createBoresightRoutes(state),
@@ -80,10 +80,10 @@ export async function startTerminalStandIn(options: StandInOptions): Promise<Ter
     ...DEFAULT_TERMINAL_CONTROLS,
     ...terminalControlsPatchSchema.parse(options.controls ?? {}),
   };
-  const state = createTerminalState(initialControls);
+  const state = createStandInState(initialControls);
 
   function resetState(): void {
-    Object.assign(state, createTerminalState(initialControls));
+    Object.assign(state, createStandInState(initialControls));
   }
 
   const server = express()

@@ -4,7 +4,7 @@ import type { IdentityResponse, StatusResponse } from '@boresight/shared/termina
 import { round } from 'es-toolkit';
 import type { TerminalControls } from './controls';
 import { getSatelliteLink } from './satelliteLink';
-import type { TerminalState } from './terminalState';
+import type { StandInState } from './standInState';
 
 const SOFTWARE_VERSION = '4.2.1';
 const FOREIGN_SERIAL = 'UT99990000';
@@ -27,7 +27,7 @@ function getAntennaSerials(controls: TerminalControls): string[] {
   return isPair ? [getSerial(controls), controls.secondSerial] : [getSerial(controls)];
 }
 
-export function buildIdentity({ controls }: TerminalState): IdentityResponse {
+export function buildIdentity({ controls }: StandInState): IdentityResponse {
   return {
     serial: getSerial(controls),
     maxZoneCount: controls.maxZoneCount,
@@ -57,7 +57,7 @@ function applySignalFaults(
 }
 
 function getNorthCalibration(
-  state: TerminalState,
+  state: StandInState,
   nowMs: number,
 ): StatusResponse['northCalibration'] {
   if (!state.controls.northCalibrated) {
@@ -67,7 +67,7 @@ function getNorthCalibration(
   return isRunning ? 'running' : 'complete';
 }
 
-function getInterference(state: TerminalState, nowMs: number): boolean | null {
+function getInterference(state: StandInState, nowMs: number): boolean | null {
   const { interference } = state.controls;
   const hasVerdict = interference !== 'notMeasured' && nowMs >= state.interferenceTestEndsAt;
   return hasVerdict ? interference === 'detected' : null;
@@ -98,7 +98,7 @@ function buildAntennas(
 }
 
 /** Each stage depends on the one before: antenna, position, ephemeris, satellite, service. */
-export function buildStatus(state: TerminalState, nowMs: number): StatusResponse {
+export function buildStatus(state: StandInState, nowMs: number): StatusResponse {
   const { controls } = state;
   const { failingCheck, serviceFault, ephemerisLoaded } = controls;
   const antennaHealthy = failingCheck !== 'antenna';

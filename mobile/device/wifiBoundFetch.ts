@@ -15,8 +15,8 @@ function toTerminalResponse(response: FetchBlobResponse): TerminalResponse {
 }
 
 /**
- * Android routes `fetch` over mobile data when the Wi-Fi has no internet. This binds one request
- * to the Wi-Fi and leaves Firebase on the default route. The library resends a failed request once.
+ * Binds one request to the Wi-Fi, which is not Android's default route unless it reaches the
+ * internet. Firebase stays on the default route. The library resends a failed request once.
  */
 export async function fetchOverWifi(
   url: string,

@@ -13,7 +13,7 @@ import { createUpload, downloadLink } from './support/reportUploads';
 let caller;
 
 /** The emulator's tokens are unsigned, so a test can age one without waiting. */
-function ageToken(idToken, ageSec) {
+function backdateToken(idToken, ageSec) {
   const [header, payload] = idToken.split('.');
   const claims = JSON.parse(Buffer.from(payload, 'base64url').toString());
   const agedClaims = JSON.stringify({ ...claims, auth_time: claims.auth_time - ageSec });
@@ -81,7 +81,7 @@ test('refuses a sign-in that is an hour old', async () => {
   const call = callFunction(
     'deleteAccount',
     { userId: caller.uid },
-    ageToken(caller.idToken, 3600),
+    backdateToken(caller.idToken, 3600),
   );
 
   await expectRefusal(call, 'recentSignInRequired');

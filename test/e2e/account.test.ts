@@ -1,13 +1,13 @@
 import { createEmulatorAccount, createUniqueEmail } from '../emulators/emulatorAccounts';
 import { expect, test } from './support/fixtures';
+import { prepareJob } from './support/jobFlow';
 import {
   expectScreen,
   getButton,
   getField,
   getVisibleText,
   openDockItem,
-  prepareJob,
-} from './support/jobFlow';
+} from './support/screenControls';
 
 async function submitCredentials(page, { email, password }, buttonName = 'Sign in') {
   await getField(page, 'E-mail').fill(email);
@@ -68,7 +68,7 @@ test('a password reset is requested for the typed address', async ({ app, page }
   await expectScreen(page, 'Check your e-mail');
 });
 
-for (const internet of ['offline', 'swallowed'] as const) {
+for (const internet of ['offline', 'unresponsive'] as const) {
   test(`a signed-in user reaches saved work when the internet is ${internet}`, async ({
     app,
     page,

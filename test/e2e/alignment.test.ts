@@ -1,12 +1,6 @@
 import { expect, test } from './support/fixtures';
-import {
-  expectScreen,
-  getButton,
-  getField,
-  getVisibleText,
-  openWizardPage,
-  prepareJob,
-} from './support/jobFlow';
+import { openWizardPage, prepareJob } from './support/jobFlow';
+import { expectScreen, getButton, getField, getVisibleText } from './support/screenControls';
 import { connectTerminal } from './support/terminalFlow';
 
 async function openPageWithTerminal(page, title) {

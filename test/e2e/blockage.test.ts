@@ -1,18 +1,17 @@
 import { startCommissioning } from './support/commissionFlow';
 import { expect, test } from './support/fixtures';
+import { openWizardPage, prepareJob } from './support/jobFlow';
 import {
   getButton,
   getField,
+  getRow,
   getVisibleText,
   openDockItem,
-  openWizardPage,
-  prepareJob,
-} from './support/jobFlow';
+} from './support/screenControls';
 import {
   completeBlockage,
   EAST_WALL,
   fillSector,
-  getRow,
   getSkyChart,
   saveBlockage,
   surveyJobSky,

@@ -1,9 +1,15 @@
 import { ONEWEB_API_PATHS } from '../../shared/oneWebApi';
 import { readPdfText } from '../support/pdfReader';
-import { getPopup, openEphemerisPage, startCommissioning } from './support/commissionFlow';
+import { openEphemerisPage, startCommissioning } from './support/commissionFlow';
 import { expect, test } from './support/fixtures';
-import { expectScreen, getButton, getVisibleText, openDockItem } from './support/jobFlow';
 import { exportReport, generateReport } from './support/reportFlow';
+import {
+  expectScreen,
+  getAlertDialog,
+  getButton,
+  getVisibleText,
+  openDockItem,
+} from './support/screenControls';
 
 const SECTOR = { azStartDeg: 350, azEndDeg: 20, elMaxDeg: 30 };
 const SKY = { sectors: [SECTOR], headingDeg: 90, isTransmissionProhibited: true };
@@ -18,7 +24,7 @@ test('check 7: a failed check gives a popup and the failed state, and Retry comm
   terminal.setControls({ failingCheck: 'level' });
   await startCommissioning(app);
 
-  const popup = getPopup(page, 'Level check failed');
+  const popup = getAlertDialog(page, 'Level check failed');
   await expect(popup).toContainText('Raise the back 6.4°');
   await expect(getVisibleText(page, 'UT12345678 · Failed')).toBeVisible();
 
@@ -43,7 +49,7 @@ test('a run resumes after a lost link and a restart, with its allowance intact',
   terminal.setControls({ link: 'refused' });
   await expect(async () => {
     await page.clock.fastForward('05:00');
-    expect(await getPopup(page, 'Wi-Fi connection lost').isVisible()).toBe(true);
+    expect(await getAlertDialog(page, 'Wi-Fi connection lost').isVisible()).toBe(true);
   }).toPass({ intervals: [100] });
   await app.kill();
   terminal.setControls({ link: 'up' });

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { expectScreen, getButton, getVisibleText } from './support/jobFlow';
+import { expectScreen, getButton, getVisibleText } from './support/screenControls';
 import { connectTerminal, getServiceChip, pollUntilVisible } from './support/terminalFlow';
 
 const WIDGET_LABELS = [

@@ -1,13 +1,7 @@
 import { expect, test } from './support/fixtures';
-import {
-  expectScreen,
-  finishPreparation,
-  getButton,
-  getField,
-  openWizardPage,
-  startJob,
-} from './support/jobFlow';
-import { generateReport, openReportPart, returnToReport } from './support/reportFlow';
+import { finishPreparation, openWizardPage, startJob } from './support/jobFlow';
+import { generateReport, returnToReport } from './support/reportFlow';
+import { expectScreen, getButton, getField, openRow } from './support/screenControls';
 import { completeBlockage } from './support/skyFlow';
 import { connectTerminal } from './support/terminalFlow';
 
@@ -29,7 +23,7 @@ test('a newcomer finishes a job with no files of their own', async ({ app, page 
   await pickSample('Ephemeris, issued today');
   await getButton(phone, 'Upload and commission').click();
   await getButton(phone, 'Continue to report').click();
-  await openReportPart(phone, 'Photos');
+  await openRow(phone, 'Photos');
   await getButton(phone, 'From library').click();
   await pickSample('All sample photos');
   await expect(phone.getByText('4 of 12').filter({ visible: true })).toBeVisible();

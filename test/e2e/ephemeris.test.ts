@@ -1,13 +1,18 @@
 import { createEphemerisSample } from '../../dev/samples/ephemerisSample';
 import {
   createEphemerisFile,
-  getPopup,
   openEphemerisPage,
   pickEphemeris,
   startCommissioning,
 } from './support/commissionFlow';
 import { expect, test } from './support/fixtures';
-import { expectScreen, getButton, getField, getVisibleText } from './support/jobFlow';
+import {
+  expectScreen,
+  getAlertDialog,
+  getButton,
+  getField,
+  getVisibleText,
+} from './support/screenControls';
 
 test.beforeEach(async ({ app, page }) => {
   await app.launchSignedIn();
@@ -21,7 +26,7 @@ test('a failed upload offers Retry, and the job stays in commissioning', async (
 }) => {
   terminal.setControls({ failingCheck: 'ephemeris', ephemerisLoaded: false });
   await startCommissioning(app);
-  const popup = getPopup(page, 'Upload failed');
+  const popup = getAlertDialog(page, 'Upload failed');
   await expect(popup).toContainText('could not load the file');
   await expect(getVisibleText(page, 'UT12345678 · Commissioning')).toBeVisible();
 
@@ -37,7 +42,7 @@ test('a failed download has its own popup with Retry', async ({ page, terminal }
   await getButton(page, 'Download from an address').click();
   await getField(page, 'File address').fill(url);
   await getButton(page, 'Download').click();
-  const popup = getPopup(page, 'Download failed');
+  const popup = getAlertDialog(page, 'Download failed');
   await expect(popup).toContainText('switch to mobile data');
 
   await page.route(url, (route) => route.fulfill({ body: createEphemerisSample(Date.now(), 577) }));
@@ -51,7 +56,7 @@ test('picking wrong files does not lose the right one', async ({ app, page }) =>
   await pickEphemeris(app);
   await expect(getVisibleText(page, /^580$/)).toBeVisible();
   await pickEphemeris(app, createEphemerisFile('<!doctype html><title>Sign in</title>'));
-  await getButton(getPopup(page, 'This file cannot be used'), 'Close').click();
+  await getButton(getAlertDialog(page, 'This file cannot be used'), 'Close').click();
   await pickEphemeris(app, createEphemerisFile('Site notes', 'notes.txt'));
   await expect(getVisibleText(page, 'The terminal will check the file')).toBeVisible();
 

@@ -1,16 +1,15 @@
-import { openRow } from './support/cloudFlow';
 import { completeCommissioning, openEphemerisPage, pickEphemeris } from './support/commissionFlow';
 import { expect, test } from './support/fixtures';
+import { openWizardPage, prepareJob } from './support/jobFlow';
+import { generateReport } from './support/reportFlow';
 import {
   expectScreen,
   getButton,
   getField,
   getVisibleText,
   openDockItem,
-  openWizardPage,
-  prepareJob,
-} from './support/jobFlow';
-import { generateReport } from './support/reportFlow';
+  openRow,
+} from './support/screenControls';
 import { completeBlockage } from './support/skyFlow';
 import { raiseRecordVersion, readStoredRecords } from './support/storedRecords';
 

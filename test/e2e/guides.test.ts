@@ -3,8 +3,13 @@ import { readFileSync, statSync } from 'node:fs';
 import { resolveProjectPath } from '../../dev/processes/projectPaths';
 import { listCaptions, VIDEO_GUIDES } from '../../mobile/src/constants/guides/videoGuides';
 import { expect, test } from './support/fixtures';
-import { expectScreen, getButton, getVisibleText, openDockItem } from './support/jobFlow';
-import { getRow } from './support/skyFlow';
+import {
+  expectScreen,
+  getButton,
+  getRow,
+  getVisibleText,
+  openDockItem,
+} from './support/screenControls';
 
 function getAssetPath(fileName) {
   return resolveProjectPath('mobile/assets/guides', fileName);
@@ -46,7 +51,7 @@ test.describe('with no internet', () => {
     await getRow(page, 'Installer’s manual').click();
     await expect(page.getByRole('img', { name: 'Page 1 of' })).toBeVisible();
 
-    const file = await app.catchSharedFile(() =>
+    const file = await app.captureSharedFile(() =>
       getButton(page, 'Send or open in another app').click(),
     );
 

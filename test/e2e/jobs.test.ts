@@ -1,13 +1,12 @@
 import { expect, test } from './support/fixtures';
+import { prepareJob, startJob } from './support/jobFlow';
 import {
   expectScreen,
   getButton,
   getField,
   getVisibleText,
   openDockItem,
-  prepareJob,
-  startJob,
-} from './support/jobFlow';
+} from './support/screenControls';
 
 const getJobCards = (page) => page.getByRole('button', { name: /Resume:/ });
 

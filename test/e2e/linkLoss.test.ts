@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { getButton, getField, startJob } from './support/jobFlow';
+import { startJob } from './support/jobFlow';
+import { getAlertDialog, getButton, getField } from './support/screenControls';
 import {
   connectTerminal,
   getServiceChip,
@@ -7,8 +8,8 @@ import {
   STATS_INTERVAL_MS,
 } from './support/terminalFlow';
 
-function getLossPopup(page) {
-  return page.getByRole('alertdialog', { name: 'Wi-Fi connection lost' });
+function getLinkLossDialog(page) {
+  return getAlertDialog(page, 'Wi-Fi connection lost');
 }
 
 /** Stops the app's clock just after a successful poll, which is the worst moment for a loss. */
@@ -41,7 +42,7 @@ for (const link of ['refused', 'hanging'] as const) {
 
     await runForIntervals(page, 3);
 
-    await expect(getLossPopup(page)).toBeVisible();
+    await expect(getLinkLossDialog(page)).toBeVisible();
   });
 }
 
@@ -56,7 +57,7 @@ test('a loss raises one popup, ages the reading, and ends by itself', async ({
   await runForIntervals(page, 3);
   await expect(getServiceChip(page)).toHaveAccessibleName('Offline');
   await expect(page.getByRole('button', { name: /^SINR: .* ago$/ })).toBeVisible();
-  await expect(getLossPopup(page)).toBeHidden();
+  await expect(getLinkLossDialog(page)).toBeHidden();
 
   terminal.setControls({ link: 'up' });
   await pollUntilVisible(page, getButton(page, 'Online'));
@@ -68,7 +69,7 @@ test('a loss on another screen keeps typed text', async ({ page, terminal }) => 
   terminal.setControls({ link: 'refused' });
 
   await runForIntervals(page, 3);
-  await getLossPopup(page).getByRole('button').click();
+  await getLinkLossDialog(page).getByRole('button').click();
 
   await expect(getField(page, 'Serial number')).toHaveValue('HALFTYPED');
 });
@@ -77,7 +78,7 @@ test('another terminal at the same address is not read until the user switches',
   page,
   terminal,
 }) => {
-  const popup = page.getByRole('alertdialog', { name: 'A different terminal answered' });
+  const popup = getAlertDialog(page, 'A different terminal answered');
   terminal.setControls({ serial: 'UT55550000', temperatureC: 61 });
 
   await pollUntilVisible(page, popup);

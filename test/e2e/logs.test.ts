@@ -1,20 +1,15 @@
 import { createTrackingLogText } from '../../dev/samples/logSamples';
+import { createCsvFile } from './support/csvFile';
 import { expect, test } from './support/fixtures';
+import { prepareJob } from './support/jobFlow';
 import {
-  expectScreen,
-  getButton,
-  getVisibleText,
-  openDockItem,
-  prepareJob,
-} from './support/jobFlow';
-import {
-  createCsvFile,
   downloadTerminalLog,
   getCursorValues,
   getTimeChart,
   importLogFiles,
   openLogTab,
 } from './support/logFlow';
+import { expectScreen, getButton, getVisibleText, openDockItem } from './support/screenControls';
 import { connectTerminal } from './support/terminalFlow';
 
 /** One row a minute from 12:00, whose SINR is its minute. */
@@ -67,7 +62,7 @@ test('zooms and pans by button, and exports the visible rows', async ({ app, pag
 
   await getButton(page, 'Zoom in').click();
   await getButton(page, 'Earlier').click();
-  const file = await app.catchSharedFile(() =>
+  const file = await app.captureSharedFile(() =>
     getButton(page, 'Export visible range as CSV').click(),
   );
 
@@ -89,7 +84,7 @@ test.describe('on a touch screen', () => {
     const chart = getTimeChart(page, 'SINR');
     const box = await chart.boundingBox();
     const session = await page.context().newCDPSession(page);
-    async function moveFingers(getOffsets: (step: number) => number[]) {
+    async function dispatchTouchGesture(getOffsets: (step: number) => number[]) {
       for (let step = 0; step <= 10; step++) {
         const touchPoints = getOffsets(step).map((offset, id) => ({
           id,
@@ -105,10 +100,10 @@ test.describe('on a touch screen', () => {
     await chart.tap({ position: { x: 45, y: 80 } });
     await expect(getCursorValues(page)).toContainText(/12:00:00.*0\.0 dB/);
 
-    await moveFingers((step) => [-20 - 7 * step, 20 + 7 * step]);
+    await dispatchTouchGesture((step) => [-20 - 7 * step, 20 + 7 * step]);
     await expect(chart).toHaveAccessibleName(/SINR from [12]\.\d to [56]\.\d/);
 
-    await moveFingers((step) => [110 - 25 * step]);
+    await dispatchTouchGesture((step) => [110 - 25 * step]);
     await expect(chart).toHaveAccessibleName(/SINR from [2-5]\.\d to 8\.0/);
   });
 });

@@ -1,7 +1,13 @@
 import { createEmulatorAccount } from '../emulators/emulatorAccounts';
-import { openRow, openSettingsRow, submitWarranty } from './support/cloudFlow';
+import { openSettingsRow, submitWarranty } from './support/cloudFlow';
 import { expect, test } from './support/fixtures';
-import { expectScreen, getButton, getField, getVisibleText } from './support/jobFlow';
+import {
+  expectScreen,
+  getButton,
+  getField,
+  getVisibleText,
+  openRow,
+} from './support/screenControls';
 import { connectTerminal } from './support/terminalFlow';
 
 async function confirmAccountDeletion(page, password) {

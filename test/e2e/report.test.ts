@@ -3,24 +3,24 @@ import { readPdfImages, readPdfPages, readPdfText } from '../support/pdfReader';
 import { createPhotoFile, measureImageDifference, orientImage } from '../support/photoFixtures';
 import { startCommissioning } from './support/commissionFlow';
 import { expect, test } from './support/fixtures';
-import {
-  expectScreen,
-  getButton,
-  getField,
-  getVisibleText,
-  openWizardPage,
-} from './support/jobFlow';
+import { openWizardPage } from './support/jobFlow';
 import {
   drawSignature,
   exportReport,
   generateReport,
   launchToEphemeris,
   launchToReport,
-  openReportPart,
   pickPhotos,
   relaunchToReport,
   returnToReport,
 } from './support/reportFlow';
+import {
+  expectScreen,
+  getButton,
+  getField,
+  getVisibleText,
+  openRow,
+} from './support/screenControls';
 
 test('check 8: a site name enables Generate PDF, which creates a PDF with the photos, offline', async ({
   app,
@@ -33,7 +33,7 @@ test('check 8: a site name enables Generate PDF, which creates a PDF with the ph
   });
   await launchToReport(app);
   await app.setDevice({ internet: 'offline' });
-  await openReportPart(page, 'Photos');
+  await openRow(page, 'Photos');
   await pickPhotos(app, [sidewaysPhoto, await createPhotoFile('small.jpg')]);
   await expect(getVisibleText(page, '2 of 12 photos')).toBeVisible();
   await returnToReport(page);
@@ -74,7 +74,7 @@ test('a failed visit is reported with its cause and its own readings, and stays 
   await app.kill();
   terminal.setControls({ serial: 'UT99999999', temperatureC: 21 });
   await relaunchToReport(app, 'UT12345678');
-  await openReportPart(page, 'Readings and sky');
+  await openRow(page, 'Readings and sky');
   await expect(getVisibleText(page, 'UT99999999 is connected')).toBeVisible();
   await returnToReport(page);
 
@@ -93,7 +93,7 @@ test('a serial change flags the issued PDF, and voids the signature and readings
   page,
 }) => {
   await launchToReport(app);
-  await openReportPart(page, 'Customer signature');
+  await openRow(page, 'Customer signature');
   await getField(page, 'Name').fill('Site manager');
   await drawSignature(page);
   await getButton(page, 'Save signature').click();
@@ -141,7 +141,7 @@ test('the service test runs behind the camera, and missed time is unobserved', a
 }) => {
   await page.clock.install();
   await launchToReport(app);
-  await openReportPart(page, 'Service test');
+  await openRow(page, 'Service test');
   await getButton(page, 'Start test').click();
   await getButton(page, 'Take photos meanwhile').click();
   await getButton(page, 'Take photos').click();

@@ -3,15 +3,21 @@ import sharp from 'sharp';
 import { readPdfImages, readPdfText } from '../support/pdfReader';
 import { createPhotoFile } from '../support/photoFixtures';
 import { expect, test } from './support/fixtures';
-import { expectScreen, getButton, getField, getVisibleText } from './support/jobFlow';
 import {
   exportReport,
   generateReport,
   launchToReport,
-  openReportPart,
   pickPhotos,
   relaunchToReport,
 } from './support/reportFlow';
+import {
+  expectScreen,
+  getAlertDialog,
+  getButton,
+  getField,
+  getVisibleText,
+  openRow,
+} from './support/screenControls';
 
 const BROKEN_FILE = {
   name: 'broken.jpg',
@@ -28,7 +34,7 @@ function createPhotoFiles(count: number) {
 
 test.beforeEach(async ({ app, page }) => {
   await launchToReport(app);
-  await openReportPart(page, 'Photos');
+  await openRow(page, 'Photos');
 });
 
 test('a full disk, a broken image and a 13th photo each get a message, and 12 photos are kept', async ({
@@ -45,7 +51,7 @@ test('a full disk, a broken image and a 13th photo each get a message, and 12 ph
   await app.setDevice({ isDiskFull: false });
   await getButton(page, 'Try again').click();
 
-  const dialog = page.getByRole('alertdialog', { name: '2 photos were not added' });
+  const dialog = getAlertDialog(page, '2 photos were not added');
   await expect(dialog).toContainText('Damaged or not a photo: broken.jpg.');
   await expect(dialog).toContainText('A report holds 12 photos.');
   await getButton(page, 'Close').click();

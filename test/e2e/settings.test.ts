@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { getButton, getField, getVisibleText } from './support/jobFlow';
+import { getButton, getField, getVisibleText } from './support/screenControls';
 import { connectTerminal } from './support/terminalFlow';
 
 async function openSettings(app, role = 'installer') {

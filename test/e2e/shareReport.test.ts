@@ -1,16 +1,17 @@
 import { range } from 'es-toolkit';
 import { createPhotoFile } from '../support/photoFixtures';
-import { fetchServerWarranties, openRow } from './support/cloudFlow';
+import { fetchServerWarranties } from './support/cloudFlow';
 import { completeCommissioning, openEphemerisPage } from './support/commissionFlow';
 import { expect, test } from './support/fixtures';
+import { openWizardPage } from './support/jobFlow';
+import { generateReport, pickPhotos, returnToReport } from './support/reportFlow';
 import {
   expectScreen,
   getButton,
   getField,
   getVisibleText,
-  openWizardPage,
-} from './support/jobFlow';
-import { generateReport, pickPhotos, returnToReport } from './support/reportFlow';
+  openRow,
+} from './support/screenControls';
 
 let account;
 
@@ -34,12 +35,12 @@ test('a 12-photo report shared offline gets a link to the same bytes, until it i
 
   await getButton(page, 'Share').click();
   await expect(getVisibleText(page, /^Pending$/)).toBeVisible();
-  const file = await app.catchSharedFile(() =>
+  const file = await app.captureSharedFile(() =>
     page.getByRole('button', { name: 'Send the PDF file' }).click(),
   );
 
   await app.setDevice({ internet: 'online' });
-  const { text: url } = await app.catchSystemRequest(() => getButton(page, 'Share link').click());
+  const { text: url } = await app.captureSystemRequest(() => getButton(page, 'Share link').click());
   expect(new URL(url).host).toBe(process.env.FUNCTIONS_EMULATOR_HOST);
   expect(Buffer.from(await (await fetch(url)).arrayBuffer()).equals(file.bytes)).toBe(true);
   await getButton(page, 'Copy link').click();

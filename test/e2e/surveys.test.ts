@@ -1,12 +1,12 @@
 import { createPhotoFile } from '../support/photoFixtures';
 import { expect, test } from './support/fixtures';
-import { getButton, getField, getVisibleText, prepareJob } from './support/jobFlow';
+import { prepareJob } from './support/jobFlow';
+import { getButton, getField, getRow, getVisibleText } from './support/screenControls';
 import {
   declareRestClear,
   EAST_WALL,
-  getRow,
   getSkyChart,
-  grabHandle,
+  startHandleDrag,
   startSurvey,
   typeSector,
 } from './support/skyFlow';
@@ -50,7 +50,7 @@ test('the forecast follows a drag before its release, and the drag can be undone
   await selectEastWall(page);
   await expect(getVisibleText(page, 'Poor spot')).toBeVisible();
 
-  const moveHandle = await grabHandle(page, 'Sector top');
+  const moveHandle = await startHandleDrag(page, 'Sector top');
   await moveHandle(45, 0);
   await expect(page.getByRole('group', { name: '0.0% time blocked', exact: true })).toBeVisible();
   await page.mouse.up();
@@ -80,7 +80,7 @@ test('the distance and the photo of a sector outlive a restart', async ({ app, p
 
 test('dragging an edge past the other edge leaves a narrow sector', async ({ page }) => {
   await selectEastWall(page);
-  const moveHandle = await grabHandle(page, 'Sector start');
+  const moveHandle = await startHandleDrag(page, 'Sector start');
   await moveHandle(-30, 220, 12);
   await page.mouse.up();
   await expect(getRow(page, '134°–135°, up to 65°')).toBeVisible();

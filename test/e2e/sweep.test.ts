@@ -3,14 +3,8 @@ import { INITIAL_AIM } from '../../dev/sky/aimStore';
 import { getDrawnSkyline } from '../../dev/sky/drawnSkyline';
 import { coversDegree } from '../../mobile/src/domain/sky/azimuthRanges';
 import { expect, test } from './support/fixtures';
-import {
-  expectScreen,
-  getButton,
-  getField,
-  getVisibleText,
-  openWizardPage,
-  prepareJob,
-} from './support/jobFlow';
+import { openWizardPage, prepareJob } from './support/jobFlow';
+import { expectScreen, getButton, getField, getVisibleText } from './support/screenControls';
 import { readStoredRecords } from './support/storedRecords';
 
 const TOLERANCE_DEG = 2;

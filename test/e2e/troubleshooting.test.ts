@@ -1,7 +1,14 @@
-import { getPopup, openEphemerisPage, startCommissioning } from './support/commissionFlow';
+import { openEphemerisPage, startCommissioning } from './support/commissionFlow';
 import { expect, test } from './support/fixtures';
-import { expectScreen, getButton, getVisibleText, openDockItem } from './support/jobFlow';
-import { EAST_WALL, getRow } from './support/skyFlow';
+import {
+  expectScreen,
+  getAlertDialog,
+  getButton,
+  getRow,
+  getVisibleText,
+  openDockItem,
+} from './support/screenControls';
+import { EAST_WALL } from './support/skyFlow';
 import { connectTerminal, getServiceChip } from './support/terminalFlow';
 
 function getLiveStatus(page) {
@@ -131,7 +138,9 @@ test('a failed zones check opens its branch, which resends and commissions', asy
   await launchOffline(app);
   await openEphemerisPage(page, { sectors: [EAST_WALL] });
   await startCommissioning(app);
-  await getPopup(page, 'Zones check failed').getByRole('button', { name: 'Troubleshoot' }).click();
+  await getAlertDialog(page, 'Zones check failed')
+    .getByRole('button', { name: 'Troubleshoot' })
+    .click();
 
   await expectScreen(page, 'Get the zones confirmed');
   await getButton(page, 'Send the zones again').click();
@@ -173,7 +182,7 @@ test('the diagnostics file has readings and link errors, and no credentials', as
   await getButton(page, 'Retry').click();
   await getServiceChip(page).waitFor();
 
-  const file = await app.catchSharedFile(() => openSupportRow(page, 'Share diagnostics'));
+  const file = await app.captureSharedFile(() => openSupportRow(page, 'Share diagnostics'));
 
   const text = file.bytes.toString();
   expect(JSON.parse(text)).toMatchObject({

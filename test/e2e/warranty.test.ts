@@ -1,12 +1,7 @@
 import { WARRANTY_FIELDS } from '../support/warrantyFixtures';
-import {
-  fetchServerWarranties,
-  openRow,
-  openSettingsRow,
-  submitWarranty,
-} from './support/cloudFlow';
+import { fetchServerWarranties, openSettingsRow, submitWarranty } from './support/cloudFlow';
 import { expect, test } from './support/fixtures';
-import { getButton, getField, getVisibleText } from './support/jobFlow';
+import { getButton, getField, getVisibleText, openRow } from './support/screenControls';
 
 // Local midnight is on the previous day in UTC, so a date handled as an instant would shift.
 test.use({ timezoneId: 'Pacific/Kiritimati' });

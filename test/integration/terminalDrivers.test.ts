@@ -3,7 +3,7 @@ import { readingSchema } from '../../mobile/src/types/reading.types';
 import { terminalIdentitySchema } from '../../mobile/src/types/terminal.types';
 import { setUpStandIn } from '../support/terminalHarness';
 
-const { getStandIn, connectWith } = setUpStandIn();
+const { getStandIn, connectToStandIn } = setUpStandIn();
 
 describe.each([
   ['boresight', 'boresight'],
@@ -11,12 +11,12 @@ describe.each([
   ['hughes', 'oneweb'],
 ])('driver contract in %s mode', (mode, expectedKind) => {
   test('detects the kind of terminal', async () => {
-    const { driver } = await connectWith({ mode });
+    const { driver } = await connectToStandIn({ mode });
     expect(driver).toMatchObject({ kind: expectedKind, baseUrl: getStandIn().url });
   });
 
   test('first asks for antennainfo, with no credentials', async () => {
-    await connectWith({ mode, password: 'secret' }, { password: 'secret' });
+    await connectToStandIn({ mode, password: 'secret' }, { password: 'secret' });
     expect(getStandIn().getRequests()[0]).toMatchObject({
       path: ONEWEB_API_PATHS.antennaInfo,
       authorization: null,
@@ -24,7 +24,7 @@ describe.each([
   });
 
   test('sends no password to a terminal that does not ask', async () => {
-    const { driver } = await connectWith({ mode }, { password: 'secret' });
+    const { driver } = await connectToStandIn({ mode }, { password: 'secret' });
     await driver.getStatus();
     expect(
       getStandIn()
@@ -34,7 +34,7 @@ describe.each([
   });
 
   test('authenticates with a non-ASCII password', async () => {
-    const { driver } = await connectWith({ mode, password: 'tårn:7' }, { password: 'tårn:7' });
+    const { driver } = await connectToStandIn({ mode, password: 'tårn:7' }, { password: 'tårn:7' });
     expect(await driver.getStatus()).toMatchObject({ sinrDb: 7.2 });
   });
 
@@ -42,24 +42,26 @@ describe.each([
     [undefined, 'passwordRequired'],
     ['incorrect', 'passwordRejected'],
   ])('password %s gives %s', async (password, code) => {
-    await expect(connectWith({ mode, password: 'secret' }, { password })).rejects.toMatchObject({
+    await expect(
+      connectToStandIn({ mode, password: 'secret' }, { password }),
+    ).rejects.toMatchObject({
       code,
     });
   });
 
   test('returns the same valid identity on each call', async () => {
-    const { driver, identity } = await connectWith({ mode });
+    const { driver, identity } = await connectToStandIn({ mode });
     expect(terminalIdentitySchema.parse(await driver.getIdentity())).toEqual(identity);
   });
 
   test('returns a status with every field of a reading', async () => {
-    const { driver } = await connectWith({ mode });
+    const { driver } = await connectToStandIn({ mode });
     const reading = { ...(await driver.getStatus()), at: 0, online: true, offlineReason: null };
     expect(readingSchema.parse(reading)).toEqual(reading);
   });
 
   test('reports no SINR while there is no satellite', async () => {
-    const { driver } = await connectWith({ mode, serviceFault: 'noSatellite' });
+    const { driver } = await connectToStandIn({ mode, serviceFault: 'noSatellite' });
     expect(await driver.getStatus()).toMatchObject({
       sinrDb: null,
       azimuthDeg: null,
@@ -68,7 +70,7 @@ describe.each([
   });
 
   test('a partial response costs only the missing values', async () => {
-    const { driver } = await connectWith({ mode, responseFault: 'partial' });
+    const { driver } = await connectToStandIn({ mode, responseFault: 'partial' });
     expect(await driver.getStatus()).toMatchObject({
       sinrDb: 7.2,
       temperatureC: null,
@@ -81,19 +83,21 @@ describe.each([
     [{ link: 'refused' }, 'unreachable'],
     [{ mode: 'otherDevice' }, 'malformedResponse'],
   ])('getStatus under %j rejects with %s', async (controls, code) => {
-    const { driver } = await connectWith({ mode });
+    const { driver } = await connectToStandIn({ mode });
     getStandIn().setControls(controls);
     await expect(driver.getStatus()).rejects.toMatchObject({ code });
   });
 });
 
 test('a device that is no terminal is named as such', async () => {
-  await expect(connectWith({ mode: 'otherDevice' })).rejects.toMatchObject({ code: 'notTerminal' });
+  await expect(connectToStandIn({ mode: 'otherDevice' })).rejects.toMatchObject({
+    code: 'notTerminal',
+  });
 });
 
 describe.each(['intellian', 'hughes'])('OneWeb driver in %s mode', (mode) => {
   test('sends only GET requests to the listed paths', async () => {
-    const { driver } = await connectWith({ mode });
+    const { driver } = await connectToStandIn({ mode });
     await driver.getIdentity();
     await driver.getStatus();
     const calls = getStandIn()
@@ -105,13 +109,13 @@ describe.each(['intellian', 'hughes'])('OneWeb driver in %s mode', (mode) => {
   });
 
   test('offers no call that changes the terminal', async () => {
-    const { driver } = await connectWith({ mode });
+    const { driver } = await connectToStandIn({ mode });
     expect(Object.keys(driver)).toEqual(['kind', 'baseUrl', 'getIdentity', 'getStatus']);
   });
 });
 
 test('Intellian values that arrive as strings become numbers and booleans', async () => {
-  const { driver } = await connectWith({ mode: 'intellian', yawDeg: -90, temperatureC: 55 });
+  const { driver } = await connectToStandIn({ mode: 'intellian', yawDeg: -90, temperatureC: 55 });
   expect(await driver.getStatus()).toMatchObject({
     terminalSerial: 'UT12345678',
     serviceRegistered: true,
@@ -124,12 +128,12 @@ test('Intellian values that arrive as strings become numbers and booleans', asyn
 });
 
 test('an Intellian position of 0, 0 means no fix', async () => {
-  const { driver } = await connectWith({ mode: 'intellian', serviceFault: 'noFix' });
+  const { driver } = await connectToStandIn({ mode: 'intellian', serviceFault: 'noFix' });
   expect(await driver.getStatus()).toMatchObject({ position: null, positionFix: 'none' });
 });
 
 test('Hughes reports neither its serial nor its service state', async () => {
-  const { driver } = await connectWith({ mode: 'hughes' });
+  const { driver } = await connectToStandIn({ mode: 'hughes' });
   expect(await driver.getStatus()).toMatchObject({
     terminalSerial: null,
     serviceRegistered: null,

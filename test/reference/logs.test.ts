@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { inspectLog } from '../../dev/inspect/inspectLog';
 import { expect, test } from '../e2e/support/fixtures';
-import { getVisibleText } from '../e2e/support/jobFlow';
 import { getTimeChart, importLogFiles } from '../e2e/support/logFlow';
+import { getVisibleText } from '../e2e/support/screenControls';
 
 const FILE_PATH = path.join(process.env.REFERENCE_DATA_DIRECTORY, 'logs/hl1120w-tracking.csv');
 

@@ -5,21 +5,20 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { pickEphemeris } from '../e2e/support/commissionFlow';
 import { expect, test } from '../e2e/support/fixtures';
-import {
-  expectScreen,
-  finishPreparation,
-  getButton,
-  getField,
-  getVisibleText,
-  startJob,
-} from '../e2e/support/jobFlow';
+import { finishPreparation, startJob } from '../e2e/support/jobFlow';
 import {
   exportReport,
   generateReport,
-  openReportPart,
   pickPhotos,
   returnToReport,
 } from '../e2e/support/reportFlow';
+import {
+  expectScreen,
+  getButton,
+  getField,
+  getVisibleText,
+  openRow,
+} from '../e2e/support/screenControls';
 import { completeBlockage } from '../e2e/support/skyFlow';
 import { connectTerminal } from '../e2e/support/terminalFlow';
 import { createUniqueEmail } from '../emulators/emulatorAccounts';
@@ -79,7 +78,7 @@ test('a new user finishes a job with a real label, a real ephemeris and 12 real 
   });
 
   await test.step('add the photos and generate the PDF', async () => {
-    await openReportPart(page, 'Photos');
+    await openRow(page, 'Photos');
     await pickPhotos(app, photoPaths);
     await expect(getVisibleText(page, '12 of 12 photos')).toBeVisible({
       timeout: PHOTO_IMPORT_TIMEOUT_MS,

@@ -3,8 +3,8 @@ import { expect, test } from '../e2e/support/fixtures';
 import { SCENARIOS } from './scenarios';
 import { auditAccessibility, auditLayout } from './support/audits';
 import { applyDisplay, DISPLAYS } from './support/displays';
-import { savePictures, waitForToastToClose } from './support/pictures';
 import { runScenario, type ScreenState } from './support/scenario';
+import { saveScreenshots, waitForToastToClose } from './support/screenshots';
 
 const NAME_FILTER = new RegExp(process.env.SCREEN_NAME_FILTER ?? '');
 /** Colours and roles do not depend on the width or the text size. */
@@ -33,7 +33,7 @@ for (const [scenarioName, allStates] of Object.entries(SCENARIOS)) {
           problems.push(...(await auditAccessibility(page)));
         }
         expect.soft(problems, name).toEqual([]);
-        await savePictures(page, name);
+        await saveScreenshots(page, name);
       }
     }));
 }

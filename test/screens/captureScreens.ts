@@ -1,7 +1,7 @@
 import { createShutdownSignal, runCommand } from '../../dev/processes/childProcesses';
 import { reportFailure } from '../../dev/processes/prerequisites';
 import { runWithEmulators } from '../emulators/runWithEmulators';
-import { PICTURE_DIRECTORY } from './support/pictures';
+import { SCREENSHOT_DIRECTORY } from './support/screenshots';
 
 /** `nameFilter` is a regular expression over names such as `Home.online.360-night`. */
 async function main([nameFilter = '', ...playwrightArgs]: string[]): Promise<void> {
@@ -10,7 +10,7 @@ async function main([nameFilter = '', ...playwrightArgs]: string[]): Promise<voi
   const signal = createShutdownSignal();
   const runTests = (): Promise<number> => runCommand('playwright', args, { signal });
   process.exitCode = await runWithEmulators(runTests, signal);
-  console.log(`The pictures are in ${PICTURE_DIRECTORY}`);
+  console.log(`The pictures are in ${SCREENSHOT_DIRECTORY}`);
 }
 
 main(process.argv.slice(2)).catch(reportFailure);

@@ -11,7 +11,7 @@ export function setUpStandIn() {
   beforeEach(() => standIn.reset());
   afterAll(() => standIn.stop());
 
-  function connectWith(controls = {}, options = {}) {
+  function connectToStandIn(controls = {}, options = {}) {
     standIn.setControls(controls);
     return detectTerminal({
       address: standIn.address,
@@ -21,5 +21,5 @@ export function setUpStandIn() {
     });
   }
 
-  return { getStandIn: () => standIn, connectWith };
+  return { getStandIn: () => standIn, connectToStandIn };
 }

@@ -14,7 +14,7 @@ interface SharedFile {
   bytes: Buffer;
 }
 
-/** Does to the app what a phone and its owner would do from outside the app's own screens. */
+/** Controls the app's process, the simulated device and the system dialogs. */
 export class AppDriver {
   readonly page: Page;
   readonly serverUrl: string;
@@ -60,7 +60,7 @@ export class AppDriver {
     );
   }
 
-  /** Holds a PNG file in front of the camera, or the terminal stand-in's own label. */
+  /** Sets the camera's image to `pngPath`, or by default to the terminal stand-in's label. */
   async showLabelToCamera(pngPath?: string): Promise<void> {
     const cameraImageUrl = pngPath
       ? `data:image/png;base64,${await readFile(pngPath, 'base64')}`
@@ -77,14 +77,14 @@ export class AppDriver {
     await chooser.setFiles(files);
   }
 
-  async catchSharedFile(share: Action): Promise<SharedFile> {
+  async captureSharedFile(share: Action): Promise<SharedFile> {
     const [download] = await Promise.all([this.page.waitForEvent('download'), share()]);
     const path = await download.path();
     return { name: download.suggestedFilename(), path, bytes: await readFile(path) };
   }
 
-  /** Catches shared text, or the request to open the phone's Settings. */
-  async catchSystemRequest(action: Action): Promise<SystemRequest> {
+  /** Captures shared text, or the request to open the phone's Settings. */
+  async captureSystemRequest(action: Action): Promise<SystemRequest> {
     const listener = await this.page.evaluateHandle(() => ({
       request: new Promise<SystemRequest>((resolve) => {
         window.addEventListener('systemrequest', (event) => resolve(event.detail), { once: true });

@@ -2,13 +2,7 @@ import type { Page } from '@playwright/test';
 import { mapValues } from 'es-toolkit';
 import { PROJECT_ID } from '../../emulators/emulatorHosts';
 import { WARRANTY_FIELDS } from '../../support/warrantyFixtures';
-import { expectScreen, getButton, getField } from './jobFlow';
-
-/** Opens a row of Home or Settings whose screen has the same title. */
-export async function openRow(page: Page, title: string) {
-  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
-  await expectScreen(page, title);
-}
+import { getButton, getField, openRow } from './screenControls';
 
 /** From Home. */
 export async function openSettingsRow(page: Page, title: string) {

@@ -1,12 +1,14 @@
 import type { Page } from '@playwright/test';
 import { createEphemerisSample } from '../../../dev/samples/ephemerisSample';
 import type { AppDriver } from './appDriver';
-import { expectScreen, getButton, openWizardPage, prepareJob } from './jobFlow';
+import { createCsvFile } from './csvFile';
+import { openWizardPage, prepareJob } from './jobFlow';
+import { expectScreen, getButton } from './screenControls';
 import { completeBlockage } from './skyFlow';
 import { connectTerminal } from './terminalFlow';
 
 export function createEphemerisFile(text = createEphemerisSample(Date.now()), name = 'ltef.csv') {
-  return { name, mimeType: 'text/csv', buffer: Buffer.from(text) };
+  return createCsvFile(name, text);
 }
 
 /** On the Ephemeris page. `file` is a path or the result of `createEphemerisFile`. */
@@ -33,8 +35,4 @@ export async function openEphemerisPage(page: Page, { serial, ...sky } = {}) {
   await prepareJob(page, { serial });
   await completeBlockage(page, sky);
   await openWizardPage(page, 'Ephemeris');
-}
-
-export function getPopup(page: Page, title: string) {
-  return page.getByRole('alertdialog', { name: title });
 }

@@ -1,25 +1,5 @@
-import { expect, type Page } from '@playwright/test';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-/** Screens lower in the stack stay mounted, so their text must not match. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true });
-}
-
-export async function expectScreen(page: Page, title: string) {
-  await expect(page.getByRole('heading', { name: title, exact: true }).first()).toBeVisible();
-}
-
-export async function openDockItem(page: Page, name: string) {
-  await page.getByRole('tab', { name, exact: true }).click();
-}
+import { type Page } from '@playwright/test';
+import { expectScreen, getButton, getField, openDockItem } from './screenControls';
 
 /** From any wizard page. */
 export async function openWizardPage(page: Page, title: string) {

@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { AppDriver } from './appDriver';
-import { getButton, openDockItem } from './jobFlow';
-
-export function createCsvFile(name: string, text: string) {
-  return { name, mimeType: 'text/csv', buffer: Buffer.from(text) };
-}
+import { getButton, openDockItem } from './screenControls';
 
 export function getTimeChart(page: Page, description: string) {
   return page.getByRole('img', { name: `Chart: ${description}` });

@@ -1,24 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import type { AppDriver } from './appDriver';
-import { completeCommissioning } from './commissionFlow';
-import {
-  expectScreen,
-  getButton,
-  getField,
-  openDockItem,
-  openWizardPage,
-  prepareJob,
-} from './jobFlow';
-import { completeBlockage } from './skyFlow';
-import { connectTerminal } from './terminalFlow';
+import { completeCommissioning, openEphemerisPage } from './commissionFlow';
+import { expectScreen, getButton, getField, openDockItem } from './screenControls';
 
 /** Signs in, connects the terminal, and takes a new job to its Ephemeris page. */
 export async function launchToEphemeris(app: AppDriver) {
   await app.launchSignedIn();
-  await connectTerminal(app.page);
-  await prepareJob(app.page);
-  await completeBlockage(app.page);
-  await openWizardPage(app.page, 'Ephemeris');
+  await openEphemerisPage(app.page);
 }
 
 export async function launchToReport(app: AppDriver) {
@@ -47,17 +35,11 @@ export async function generateReport(page: Page, siteName?: string) {
 export async function exportReport(app: AppDriver) {
   const { page } = app;
   await getButton(page, 'View PDF').click();
-  const file = await app.catchSharedFile(() =>
+  const file = await app.captureSharedFile(() =>
     getButton(page, 'Send or open in another app').click(),
   );
   await returnToReport(page);
   return file;
-}
-
-/** Opens a row of the Installation report page, such as "Photos". */
-export async function openReportPart(page: Page, title: string) {
-  await page.getByRole('button', { name: new RegExp(title) }).click();
-  await expectScreen(page, title);
 }
 
 export async function returnToReport(page: Page) {

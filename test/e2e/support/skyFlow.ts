@@ -1,16 +1,11 @@
 import { expect, type Page } from '@playwright/test';
-import { expectScreen, getButton, getField, getVisibleText } from './jobFlow';
+import { expectScreen, getButton, getField, getRow, getVisibleText } from './screenControls';
 
 type SectorInput = Record<'azStartDeg' | 'azEndDeg' | 'elMaxDeg', number | string> & {
   distanceM?: number | string;
 };
 
 export const EAST_WALL = { azStartDeg: 45, azEndDeg: 135, elMaxDeg: 65 };
-
-/** A row or card, whose name also holds its hint. */
-export function getRow(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
 
 export function getSkyChart(page: Page) {
   return page.getByRole('img', { name: 'Sky chart' });
@@ -86,7 +81,10 @@ export async function completeBlockage(page: Page, options: SkyOptions = {}) {
 }
 
 /** Presses a handle of the selected sector. Returns a function that moves it by an offset. */
-export async function grabHandle(page: Page, name: 'Sector start' | 'Sector end' | 'Sector top') {
+export async function startHandleDrag(
+  page: Page,
+  name: 'Sector start' | 'Sector end' | 'Sector top',
+) {
   const handle = page.getByRole('slider', { name });
   await handle.hover();
   const { x, y, width, height } = await handle.boundingBox();

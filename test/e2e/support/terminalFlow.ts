@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { getButton } from './jobFlow';
+import { getButton } from './screenControls';
 
 export const STATS_INTERVAL_MS = 10_000;
 

@@ -3,14 +3,14 @@ import type { AppPorts } from '@boresight/mobile/src/types/ports.types';
 /** Layout and axe use shorter timers than this. Deadlines, polls and toasts use longer ones. */
 const MIN_HELD_DELAY_MS = 500;
 
-let heldCallbacks: Map<number, () => void> | null = null;
+let pausedCallbacks: Map<number, () => void> | null = null;
 
 export function interceptTimers() {
   const { setTimeout, clearTimeout } = window;
   window.setTimeout = (callback, delayMs = 0, ...args) => {
     const timerId = setTimeout(() => {
-      if (heldCallbacks && delayMs >= MIN_HELD_DELAY_MS) {
-        heldCallbacks.set(timerId, () => callback(...args));
+      if (pausedCallbacks && delayMs >= MIN_HELD_DELAY_MS) {
+        pausedCallbacks.set(timerId, () => callback(...args));
       } else {
         callback(...args);
       }
@@ -18,24 +18,28 @@ export function interceptTimers() {
     return timerId;
   };
   window.clearTimeout = (timerId) => {
-    heldCallbacks?.delete(timerId);
+    pausedCallbacks?.delete(timerId);
     clearTimeout(timerId);
   };
 }
 
-export function holdTimers() {
-  heldCallbacks ??= new Map();
+export function pauseTimers() {
+  pausedCallbacks ??= new Map();
 }
 
-export function releaseTimers() {
-  heldCallbacks?.forEach((callback) => callback());
-  heldCallbacks = null;
+export function resumeTimers() {
+  pausedCallbacks?.forEach((callback) => callback());
+  pausedCallbacks = null;
 }
 
 let pendingRestores: (() => void)[] = [];
 
 /** Until `restorePorts`, calls of a port's method wait or reject. */
-export function breakPort(portName: keyof AppPorts, methodName: string, fault: 'hang' | 'reject') {
+export function injectPortFault(
+  portName: keyof AppPorts,
+  methodName: string,
+  fault: 'hang' | 'reject',
+) {
   const port = window.appBridge.ports[portName];
   const method = port[methodName];
   const { promise: restoration, resolve } = Promise.withResolvers<void>();

@@ -2,7 +2,13 @@
 
 import { auditControls } from './controlAudit';
 import { measureHiddenHeight } from './elements';
-import { breakPort, holdTimers, interceptTimers, releaseTimers, restorePorts } from './faults';
+import {
+  injectPortFault,
+  pauseTimers,
+  interceptTimers,
+  resumeTimers,
+  restorePorts,
+} from './faults';
 import { auditText } from './textAudit';
 
 const STABLE_FRAME_COUNT = 3;
@@ -24,10 +30,10 @@ async function waitForLayout() {
 
 const screenProbe = {
   auditLayout: () => [...auditControls(), ...auditText()],
-  breakPort,
-  holdTimers,
+  injectPortFault,
+  pauseTimers,
   measureHiddenHeight,
-  releaseTimers,
+  resumeTimers,
   restorePorts,
   waitForLayout,
 };

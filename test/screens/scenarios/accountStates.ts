@@ -65,7 +65,7 @@ export const ACCOUNT_STATES: ScreenState[] = [
   {
     id: 'CreateAccount.loading',
     reach: async ({ app, page }) => {
-      await app.setDevice({ internet: 'swallowed' });
+      await app.setDevice({ internet: 'unresponsive' });
       await fillFields(page, { 'E-mail': 'installer@example.com', Password: 'roof-ladder-42' });
       await pressButtons(page, 'Create account');
     },

@@ -4,7 +4,7 @@ import {
   openEphemerisPage,
   pickEphemeris,
 } from '../../e2e/support/commissionFlow';
-import { getButton, getVisibleText, openDockItem } from '../../e2e/support/jobFlow';
+import { getButton, getVisibleText, openDockItem } from '../../e2e/support/screenControls';
 import { EAST_WALL } from '../../e2e/support/skyFlow';
 import { fillFields, pressButtons } from '../support/actions';
 import type { ScreenState } from '../support/scenario';

@@ -5,10 +5,12 @@ import {
   openEphemerisPage,
   pickEphemeris,
 } from '../../e2e/support/commissionFlow';
-import { expectScreen, openDockItem, openWizardPage } from '../../e2e/support/jobFlow';
-import { createCsvFile, importLogFiles } from '../../e2e/support/logFlow';
+import { createCsvFile } from '../../e2e/support/csvFile';
+import { openWizardPage } from '../../e2e/support/jobFlow';
+import { importLogFiles } from '../../e2e/support/logFlow';
 import { pickPhotos } from '../../e2e/support/reportFlow';
-import { EAST_WALL, getRow } from '../../e2e/support/skyFlow';
+import { expectScreen, getRow, openDockItem } from '../../e2e/support/screenControls';
+import { EAST_WALL } from '../../e2e/support/skyFlow';
 import { createPhotoFile } from '../../support/photoFixtures';
 import { fillFields, pressButtons } from '../support/actions';
 import type { ScreenState } from '../support/scenario';

@@ -1,10 +1,11 @@
-import { getButton, openDockItem, openWizardPage, prepareJob } from '../../e2e/support/jobFlow';
+import { openWizardPage, prepareJob } from '../../e2e/support/jobFlow';
+import { getButton, openDockItem } from '../../e2e/support/screenControls';
 import { raiseRecordVersion } from '../../e2e/support/storedRecords';
-import { breakPort, pressButtons } from '../support/actions';
+import { injectPortFault, pressButtons } from '../support/actions';
 import type { ScreenState } from '../support/scenario';
 
 /** AsyncStorage awaits what localStorage returns. The fault lasts until the next launch. */
-function breakRecordReads(page, fault: 'hang' | 'reject') {
+function injectRecordReadFault(page, fault: 'hang' | 'reject') {
   return page.evaluate((isHanging) => {
     const { getItem } = Storage.prototype;
     Storage.prototype.getItem = function (key) {
@@ -24,7 +25,7 @@ export const FAULT_STATES: ScreenState[] = [
       await prepareJob(page);
       await app.launch();
       await openDockItem(page, 'Installations');
-      await breakRecordReads(page, 'hang');
+      await injectRecordReadFault(page, 'hang');
       await pressButtons(page, 'UT12345678');
       await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
     },
@@ -35,8 +36,8 @@ export const FAULT_STATES: ScreenState[] = [
     reach: async ({ app, page }) => {
       await app.launch();
       await openDockItem(page, 'Installations');
-      await breakPort(page, 'recordFiles', 'readText', 'reject');
-      await breakRecordReads(page, 'reject');
+      await injectPortFault(page, 'recordFiles', 'readText', 'reject');
+      await injectRecordReadFault(page, 'reject');
       await pressButtons(page, 'UT12345678');
     },
     expectedText: 'could not be read',

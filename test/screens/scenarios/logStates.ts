@@ -1,6 +1,7 @@
-import { getButton, openDockItem } from '../../e2e/support/jobFlow';
-import { createCsvFile, importLogFiles, openLogTab } from '../../e2e/support/logFlow';
-import { breakPort, pressButtons, restorePorts } from '../support/actions';
+import { createCsvFile } from '../../e2e/support/csvFile';
+import { importLogFiles, openLogTab } from '../../e2e/support/logFlow';
+import { getButton, openDockItem } from '../../e2e/support/screenControls';
+import { injectPortFault, pressButtons, restorePorts } from '../support/actions';
 import type { ScreenState } from '../support/scenario';
 
 const INVOICE = createCsvFile('invoice.csv', 'Item,Price\nMast,120\n');
@@ -59,7 +60,7 @@ export const LOG_STATES: ScreenState[] = [
   {
     id: 'TerminalLogs.loading',
     reach: async ({ page }) => {
-      await breakPort(page, 'mediaStore', 'put', 'hang');
+      await injectPortFault(page, 'mediaStore', 'put', 'hang');
       await pressButtons(page, 'Download log');
     },
     expectedText: 'Cancel import',
@@ -97,7 +98,7 @@ export const LOG_STATES: ScreenState[] = [
     id: 'LogAnalysis.loading',
     reach: async ({ app, page }) => {
       await app.launch();
-      await breakPort(page, 'mediaStore', 'get', 'hang');
+      await injectPortFault(page, 'mediaStore', 'get', 'hang');
       await openDockItem(page, 'Logs');
       await pressButtons(page, 'tracking-dropouts.csv');
       await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
@@ -107,7 +108,7 @@ export const LOG_STATES: ScreenState[] = [
   {
     id: 'LogAnalysis.error',
     reach: async ({ page }) => {
-      await breakPort(page, 'mediaStore', 'get', 'reject');
+      await injectPortFault(page, 'mediaStore', 'get', 'reject');
       await pressButtons(page, 'Back', 'tracking-dropouts.csv');
     },
     expectedText: 'Could not open this log',

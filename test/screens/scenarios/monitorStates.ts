@@ -1,4 +1,4 @@
-import { getVisibleText } from '../../e2e/support/jobFlow';
+import { getVisibleText } from '../../e2e/support/screenControls';
 import { connectTerminal, pollUntilVisible } from '../../e2e/support/terminalFlow';
 import { pressButtons } from '../support/actions';
 import type { ScreenState } from '../support/scenario';

@@ -1,5 +1,6 @@
-import { getButton, openWizardPage, prepareJob } from '../../e2e/support/jobFlow';
-import { EAST_WALL, fillSector, getRow, saveBlockage, typeSector } from '../../e2e/support/skyFlow';
+import { openWizardPage, prepareJob } from '../../e2e/support/jobFlow';
+import { getButton, getRow } from '../../e2e/support/screenControls';
+import { EAST_WALL, fillSector, saveBlockage, typeSector } from '../../e2e/support/skyFlow';
 import { fillFields, pressButtons, selectOption } from '../support/actions';
 import type { ScreenState } from '../support/scenario';
 

@@ -1,4 +1,5 @@
-import { expectScreen, openDockItem, openWizardPage, prepareJob } from '../../e2e/support/jobFlow';
+import { openWizardPage, prepareJob } from '../../e2e/support/jobFlow';
+import { expectScreen, openDockItem } from '../../e2e/support/screenControls';
 import { fillFields, pressButtons, selectOption } from '../support/actions';
 import type { ScreenState } from '../support/scenario';
 

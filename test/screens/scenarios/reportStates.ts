@@ -1,13 +1,13 @@
 import { range } from 'es-toolkit';
-import { expectScreen } from '../../e2e/support/jobFlow';
 import {
   drawSignature,
   generateReport,
   launchToReport,
   pickPhotos,
 } from '../../e2e/support/reportFlow';
+import { expectScreen } from '../../e2e/support/screenControls';
 import { createPhotoFile } from '../../support/photoFixtures';
-import { breakPort, fillFields, pressButtons, restorePorts } from '../support/actions';
+import { injectPortFault, fillFields, pressButtons, restorePorts } from '../support/actions';
 import type { ScreenState } from '../support/scenario';
 
 function createPhotoFiles(count: number) {
@@ -56,7 +56,7 @@ export const REPORT_STATES: ScreenState[] = [
     id: 'ReportPhotos.loading',
     reach: async ({ app, page }) => {
       await pressButtons(page, 'Back');
-      await breakPort(page, 'mediaStore', 'put', 'hang');
+      await injectPortFault(page, 'mediaStore', 'put', 'hang');
       await pickPhotos(app, await createPhotoFiles(3));
     },
     expectedText: 'Adding photo 1 of 3',
@@ -112,7 +112,7 @@ export const REPORT_STATES: ScreenState[] = [
         'Site name': 'Harbour office, north pier',
         'Ticket number': 'WO-20417',
       });
-      await breakPort(page, 'printer', 'printToFile', 'reject');
+      await injectPortFault(page, 'printer', 'printToFile', 'reject');
       await pressButtons(page, 'Generate PDF');
     },
     expectedText: 'Could not generate the PDF',

@@ -1,6 +1,6 @@
-import { getButton } from '../../e2e/support/jobFlow';
+import { getButton } from '../../e2e/support/screenControls';
 import {
-  breakPort,
+  injectPortFault,
   fillFields,
   pressButtons,
   restorePorts,
@@ -118,7 +118,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   {
     id: 'Storage.loading',
     reach: async ({ page }) => {
-      await breakPort(page, 'files', 'measureStorage', 'hang');
+      await injectPortFault(page, 'files', 'measureStorage', 'hang');
       await pressButtons(page, 'Back', 'Storage');
     },
     expectedText: 'Empty caches',

@@ -1,4 +1,4 @@
-import { openDockItem } from '../../e2e/support/jobFlow';
+import { openDockItem } from '../../e2e/support/screenControls';
 import { connectTerminal } from '../../e2e/support/terminalFlow';
 import { pressButtons } from '../support/actions';
 import type { ScreenState } from '../support/scenario';

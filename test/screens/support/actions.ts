@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
-import { getField } from '../../e2e/support/jobFlow';
+import { getField } from '../../e2e/support/screenControls';
 
 /** Presses buttons in order. A row is selected by its label, without its hint. */
 export async function pressButtons(page: Page, ...labels: string[]) {
@@ -20,8 +20,11 @@ export function selectOption(page: Page, name: string) {
   return page.getByRole('radio', { name }).click();
 }
 
-export function breakPort(page: Page, ...args: Parameters<Window['screenProbe']['breakPort']>) {
-  return page.evaluate((portArgs) => window.screenProbe.breakPort(...portArgs), args);
+export function injectPortFault(
+  page: Page,
+  ...args: Parameters<Window['screenProbe']['injectPortFault']>
+) {
+  return page.evaluate((portArgs) => window.screenProbe.injectPortFault(...portArgs), args);
 }
 
 export function restorePorts(page: Page) {

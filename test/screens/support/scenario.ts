@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
 import { resolveProjectPath } from '../../../dev/processes/projectPaths';
 import type { AppSession } from '../../e2e/support/appSession';
-import { getVisibleText } from '../../e2e/support/jobFlow';
+import { getVisibleText } from '../../e2e/support/screenControls';
 
 type ScenarioContext = Omit<AppSession, 'browser'>;
 
@@ -38,12 +38,12 @@ export async function runScenario(
   for (const state of states) {
     await test.step(state.id, async () => {
       if (state.isTransient) {
-        await page.evaluate(() => window.screenProbe.holdTimers());
+        await page.evaluate(() => window.screenProbe.pauseTimers());
       }
       await state.reach(context);
       await expect(getVisibleText(page, state.expectedText).first(), state.id).toBeVisible();
       await inspectState(state);
-      await page.evaluate(() => window.screenProbe.releaseTimers());
+      await page.evaluate(() => window.screenProbe.resumeTimers());
     });
   }
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChoiceCard } from '../../components/base/ChoiceCard';
 import { Column, Grid } from '../../components/base/Layout';
+import { listKeys } from '../../domain/objectKeys';
 import { useListColumnCount } from '../../theme';
 import type { CatalogueEntry, GuideId } from '../../types/guide.types';
 import { GuideButton } from './GuideButton';
@@ -31,7 +32,7 @@ export function CatalogueChoices<Key extends string>({
   return (
     <Column role="radiogroup">
       <Grid columnCount={columnCount}>
-        {(Object.keys(catalogue) as Key[]).map((key) => (
+        {listKeys(catalogue).map((key) => (
           <Column key={key} gap="x2" style={styles.choice}>
             <ChoiceCard
               {...catalogue[key]}

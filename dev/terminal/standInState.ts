@@ -10,7 +10,7 @@ export interface RecordedRequest {
 }
 
 /** All that the stand-in remembers. Times are epoch milliseconds. */
-export interface TerminalState {
+export interface StandInState {
   controls: TerminalControls;
   zones: TerminalZones;
   ephemerisFileName: string | null;
@@ -26,7 +26,7 @@ export interface TerminalState {
   requests: RecordedRequest[];
 }
 
-export function createTerminalState(controls: TerminalControls): TerminalState {
+export function createStandInState(controls: TerminalControls): StandInState {
   return {
     controls: { ...controls },
     zones: { sectors: [], transmissionProhibited: false },

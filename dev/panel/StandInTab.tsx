@@ -8,7 +8,7 @@ import { TERMINAL_CHOICE_GROUPS } from './terminalChoices';
 // The app changes some controls too, for example by uploading an ephemeris.
 const REFRESH_INTERVAL_MS = 2000;
 
-export function TerminalTab({ terminalAddress }: { terminalAddress: string }): ReactNode {
+export function StandInTab({ terminalAddress }: { terminalAddress: string }): ReactNode {
   const [controls, setControls] = useState<TerminalControls | 'unreachable'>();
 
   const syncControls = useCallback(

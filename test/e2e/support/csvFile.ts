@@ -1,0 +1,4 @@
+/** A file for `app.pickFiles`. */
+export function createCsvFile(name: string, text: string) {
+  return { name, mimeType: 'text/csv', buffer: Buffer.from(text) };
+}
