@@ -10,7 +10,7 @@ async function main([nameFilter = '', ...playwrightArgs]: string[]): Promise<voi
   const signal = createShutdownSignal();
   const runTests = (): Promise<number> => runCommand('playwright', args, { signal });
   process.exitCode = await runWithEmulators(runTests, signal);
-  console.log(`The pictures are in ${SCREENSHOT_DIRECTORY}`);
+  console.log(`The screenshots are in ${SCREENSHOT_DIRECTORY}`);
 }
 
 main(process.argv.slice(2)).catch(reportFailure);

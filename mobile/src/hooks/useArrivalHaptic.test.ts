@@ -1,6 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
 import { playSuccessHaptic } from '../services/haptics.service';
-import { useArrivalHaptic } from './useArrivalHaptic';
+import { useOnTargetHaptic } from './useOnTargetHaptic';
 
 jest.mock('../services/haptics.service');
 jest.useFakeTimers();
@@ -13,7 +13,7 @@ test.each([
   ['the antenna leaves the target', [1, 0], 1000, 0],
   ['the value flickers across the tolerance', [0, 1, 0, 1, 0], 100, 0],
 ])('vibration count when %s', (_name, counts, stepMs, expectedCount) => {
-  const { rerender } = renderHook(useArrivalHaptic, { initialProps: counts[0] });
+  const { rerender } = renderHook(useOnTargetHaptic, { initialProps: counts[0] });
 
   for (const count of counts) {
     rerender(count);

@@ -8,20 +8,20 @@ import type { Installation } from '../types/job.types';
 import { useScreenAwake } from './useScreenAwake';
 
 /**
- * Runs the job's checks while the calling screen is in front, so nothing reaches a terminal unseen.
+ * Runs the job's checks only while the calling screen is focused, so the user sees each change.
  * Returns text for the user while the run cannot be saved, otherwise null.
  */
 export function useCommissioningRunner(
   job: Installation,
   onFinished: (run: CommissioningRun) => void,
 ): string | null {
-  const [saveProblem, setSaveProblem] = useState<string | null>(null);
+  const [saveErrorMessage, setSaveErrorMessage] = useState<string | null>(null);
   const isReady = listMissingPreparation(job).length === 0;
   const isActive = useIsFocused() && isReady && job.state === 'commissioning';
   useScreenAwake(isActive);
 
   const handleProgress = useEffectEvent((run: CommissioningRun) => {
-    setSaveProblem(null);
+    setSaveErrorMessage(null);
     if (run.finishedAt !== null) {
       onFinished(run);
     }
@@ -33,9 +33,9 @@ export function useCommissioningRunner(
     }
     return startCommissioningRunner(job.id, {
       onProgress: (run) => handleProgress(run),
-      onError: (error) => setSaveProblem(getUserMessage(error)),
+      onError: (error) => setSaveErrorMessage(getUserMessage(error)),
     });
   }, [isActive, job.id]);
 
-  return isActive ? saveProblem : null;
+  return isActive ? saveErrorMessage : null;
 }

@@ -7,6 +7,7 @@ import { useTerminalStore } from '../store/terminalStore';
 import type { Unsubscribe } from '../types/ports.types';
 import type { OfflineReason, Reading } from '../types/reading.types';
 import { useClockValue } from './useClockValue';
+import { useIsTerminalConnected } from './useIsTerminalConnected';
 import { useSettings } from './useSettings';
 
 interface LatestReading {
@@ -25,7 +26,7 @@ function skipSubscription(): Unsubscribe {
 export function useLatestReading(): LatestReading {
   const subscribe = useIsFocused() ? useTerminalStore.subscribe : skipSubscription;
   const reading = useSyncExternalStore(subscribe, () => useTerminalStore.getState().reading);
-  const isLinkUp = useTerminalStore(({ linkState }) => linkState === 'connected');
+  const isLinkUp = useIsTerminalConnected();
   const { statsIntervalSec } = useSettings();
   const offlineReason = useClockValue(
     (nowMs) => reading && getOfflineReason(reading, nowMs, statsIntervalSec),

@@ -17,15 +17,16 @@ export function useLoadedValue<Value>(loadValue: Loader<Value>): LoadState<Value
       return undefined;
     }
     const controller = new AbortController();
-    function settle(state: LoadState<Value>): void {
+    function commitState(state: LoadState<Value>): void {
       if (!controller.signal.aborted) {
         // A transition renders in slices, so a large result does not block input.
         startTransition(() => setResult({ loader: loadValue, state }));
       }
     }
     loadValue(controller.signal).then(
-      (value) => settle({ status: 'ready', value }),
-      (error: unknown) => settle({ status: 'failed', error, retry: () => setResult(undefined) }),
+      (value) => commitState({ status: 'ready', value }),
+      (error: unknown) =>
+        commitState({ status: 'failed', error, retry: () => setResult(undefined) }),
     );
     return () => controller.abort();
   }, [loadValue, isSettled]);

@@ -11,7 +11,7 @@ import type { SkyTarget } from '../types/routes/sky.types';
 import { useSky } from './useSky';
 
 interface SectorDrag {
-  /** The stored sky, with the selected sector where the finger holds it. */
+  /** The stored sky, with the selected sector at its current drag position. */
   sky: SkySurvey;
   previewDrag: (sector: Sector) => void;
   commitDrag: (sector: Sector) => void;

@@ -25,7 +25,7 @@ export function useSweep(target: SkyTarget): SweepDraft {
   return useRecord(sweepDraftStore, sweepId) ?? EMPTY_SWEEP;
 }
 
-/** Opens the sweep. Its label tells of strokes that are not in the sky yet. */
+/** Opens the sweep. The label changes while the sweep draft has strokes. */
 export function useSweepAction(target: SkyTarget): SweepAction {
   const navigation = useAppNavigation();
   const { strokes } = useSweep(target);

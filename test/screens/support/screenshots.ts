@@ -6,7 +6,7 @@ import { resizeWindow } from './displays';
 
 export const SCREENSHOT_DIRECTORY = resolveProjectPath('.cache/screens');
 
-const MAX_PICTURE_HEIGHT_PX = 6000;
+const MAX_SCREENSHOT_HEIGHT_PX = 6000;
 
 export function waitForToastToClose(page: Page) {
   return expect(page.locator(TOAST_SELECTOR)).toBeHidden();
@@ -18,7 +18,7 @@ export async function saveScreenshots(page: Page, name: string) {
   const hiddenHeight = await page.evaluate(() => window.screenProbe.measureHiddenHeight());
   if (hiddenHeight > 0) {
     const viewport = page.viewportSize();
-    const height = Math.min(viewport.height + hiddenHeight, MAX_PICTURE_HEIGHT_PX);
+    const height = Math.min(viewport.height + hiddenHeight, MAX_SCREENSHOT_HEIGHT_PX);
     await resizeWindow(page, { ...viewport, height });
     await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${name}.full.png`) });
     await page.setViewportSize(viewport);

@@ -8,8 +8,8 @@ import type { TimeChartSpec } from '../../types/chart.types';
 import { TimeChart } from '../charts/TimeChart';
 
 const CHART_HEIGHTS = { first: 220, other: 150 };
-/** A glove drifts while it taps. */
-const DRAG_THRESHOLD = 12;
+/** The largest movement, in points, that still counts as a tap. It allows for gloves. */
+const TAP_SLOP = 12;
 
 function createGesture(
   plotLeft: number,
@@ -20,7 +20,7 @@ function createGesture(
   const pan = Gesture.Pan()
     .runOnJS(true)
     .averageTouches(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .activeOffsetX([-TAP_SLOP, TAP_SLOP])
     .onChange(({ changeX }) => onAction({ type: 'pan', fraction: -changeX / plotWidth }));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
@@ -29,7 +29,7 @@ function createGesture(
     );
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .maxDistance(DRAG_THRESHOLD)
+    .maxDistance(TAP_SLOP)
     .onStart(({ x }) => onAction({ type: 'placeCursor', fraction: getFraction(x) }));
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
 }

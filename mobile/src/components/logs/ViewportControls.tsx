@@ -21,16 +21,36 @@ interface Control {
 function listControls(range: TimeRange, bounds: TimeRange): Control[] {
   const hasEarlier = range.startMs > bounds.startMs;
   const hasLater = range.endMs < bounds.endMs;
-  const pan = (fraction: number): ViewportAction => ({ type: 'pan', fraction });
-  const zoom = (factor: number): ViewportAction => ({ type: 'zoomToCursor', factor });
+  const createPanAction = (fraction: number): ViewportAction => ({ type: 'pan', fraction });
+  const createZoomAction = (factor: number): ViewportAction => ({ type: 'zoomToCursor', factor });
   const isZoomed = hasEarlier || hasLater;
   const canZoomIn = Math.round(getDurationMs(range)) > MIN_RANGE_MS;
   return [
-    { label: 'Earlier', icon: 'arrow-left', action: pan(-PAN_FRACTION), isEnabled: hasEarlier },
-    { label: 'Zoom out', icon: 'zoom-out', action: zoom(1 / ZOOM_FACTOR), isEnabled: isZoomed },
+    {
+      label: 'Earlier',
+      icon: 'arrow-left',
+      action: createPanAction(-PAN_FRACTION),
+      isEnabled: hasEarlier,
+    },
+    {
+      label: 'Zoom out',
+      icon: 'zoom-out',
+      action: createZoomAction(1 / ZOOM_FACTOR),
+      isEnabled: isZoomed,
+    },
     { label: 'Whole log', icon: 'maximize', action: { type: 'reset' }, isEnabled: isZoomed },
-    { label: 'Zoom in', icon: 'zoom-in', action: zoom(ZOOM_FACTOR), isEnabled: canZoomIn },
-    { label: 'Later', icon: 'arrow-right', action: pan(PAN_FRACTION), isEnabled: hasLater },
+    {
+      label: 'Zoom in',
+      icon: 'zoom-in',
+      action: createZoomAction(ZOOM_FACTOR),
+      isEnabled: canZoomIn,
+    },
+    {
+      label: 'Later',
+      icon: 'arrow-right',
+      action: createPanAction(PAN_FRACTION),
+      isEnabled: hasLater,
+    },
   ];
 }
 

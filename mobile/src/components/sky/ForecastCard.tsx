@@ -16,7 +16,7 @@ interface ForecastCardProps {
   children: ReactNode;
 }
 
-/** The figures stand above the chart, where a dragging hand does not hide them. */
+/** The figures are above the chart, so that they stay visible during a drag. */
 export function ForecastCard({ sky, hasHeading, children }: ForecastCardProps): ReactElement {
   const assessment = useMemo(() => assessSky(sky), [sky]);
   const { forecast, verdict } = assessment;

@@ -35,7 +35,8 @@ export function SkySummaryCard({
   const figure = forecast
     ? `${formatTimeShare(forecast.timeBlockedPct)} of time blocked`
     : `${formatPercent(blockedPct)} of sky blocked`;
-  const unknownPlace = sky.northReference === 'magnetic' ? NORTH_LABELS.magnetic : 'No position';
+  const missingPositionLabel =
+    sky.northReference === 'magnetic' ? NORTH_LABELS.magnetic : 'No position';
   return (
     <Card edgeTone={verdict.tone} onPress={onPress} style={styles.card}>
       <Row>
@@ -58,7 +59,7 @@ export function SkySummaryCard({
           {formatDateTime(recordedAt)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {sky.position ? formatPosition(sky.position) : unknownPlace}
+          {sky.position ? formatPosition(sky.position) : missingPositionLabel}
         </AppText>
       </Row>
     </Card>

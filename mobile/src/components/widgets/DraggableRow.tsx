@@ -19,7 +19,7 @@ export const ROW_GAP = SPACE.x2;
 
 const SETTLE_TIMING = { duration: 150 };
 /** Below the scroll view's own threshold, so a touch on the handle drags and never scrolls. */
-const DRAG_THRESHOLD = 2;
+const MIN_DRAG_DISTANCE = 2;
 
 interface DraggableRowProps {
   widgetId: WidgetId;
@@ -46,7 +46,7 @@ export function DraggableRow({
   const dragTop = useSharedValue<number | null>(null);
 
   const dragGesture = Gesture.Pan()
-    .minDistance(DRAG_THRESHOLD)
+    .minDistance(MIN_DRAG_DISTANCE)
     .onStart(() => {
       startTop.set(order.get().indexOf(widgetId) * rowPitch);
     })

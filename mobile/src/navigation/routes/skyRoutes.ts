@@ -4,7 +4,7 @@ import { ObstructionAnalysisScreen } from '../../screens/position/ObstructionAna
 import { ObstructionScanScreen } from '../../screens/position/ObstructionScanScreen';
 import { PreSetupScreen } from '../../screens/position/PreSetupScreen';
 import { CompareSurveysScreen } from '../../screens/sky/CompareSurveysScreen';
-import { SectorPhotoRecovery } from '../../screens/sky/SectorPhotoRecovery';
+import { SkyLifecycle } from '../../screens/sky/SkyLifecycle';
 import { SurveyScreen } from '../../screens/sky/SurveyScreen';
 import { SurveysScreen } from '../../screens/sky/SurveysScreen';
 import type { RouteGroup } from '../../types/navigation.types';
@@ -21,5 +21,5 @@ export const skyRoutes: RouteGroup<SkyParams> = {
     Survey: SurveyScreen,
     CompareSurveys: CompareSurveysScreen,
   },
-  Lifecycle: SectorPhotoRecovery,
+  Lifecycle: SkyLifecycle,
 };

@@ -13,11 +13,11 @@ const PENDING_MESSAGE =
   'The phone could not store this yet, and keeps trying. Free some space before you close the app.';
 
 export function QueuedMediaCard({ item }: { item: QueuedMedia }): ReactElement {
-  const [retry] = useAsyncAction(() => retryItem(mediaQueueStore, item.id), 'Could not retry');
-  const [remove] = useAsyncAction(() => deleteMedia(item.id), 'Could not remove it');
+  const [retrySave] = useAsyncAction(() => retryItem(mediaQueueStore, item.id), 'Could not retry');
+  const [removeMedia] = useAsyncAction(() => deleteMedia(item.id), 'Could not remove it');
   const failedActions: ButtonProps[] = [
-    { label: 'Retry', onPress: retry },
-    { label: 'Remove', variant: 'destructive', onPress: remove },
+    { label: 'Retry', onPress: retrySave },
+    { label: 'Remove', variant: 'destructive', onPress: removeMedia },
   ];
   return (
     <DeliveryCard

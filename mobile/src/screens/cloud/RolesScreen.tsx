@@ -17,10 +17,10 @@ import { getUserMessage } from '../../domain/errors';
 import { FAILURE_MESSAGES } from '../../domain/outbox/refusalError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useHasAdvancedRole } from '../../hooks/useHasAdvancedRole';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useAccountStore } from '../../store/accountStore';
 import { assignRole } from '../../store/roleAssignment';
-import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
+import { SessionExpiredBanner } from '../common/SessionExpiredBanner';
 
 const formSchema = z.object({ email: emailSchema, role: roleSchema });
 
@@ -77,7 +77,7 @@ function RoleForm(): ReactElement {
 
 export function RolesScreen(): ReactElement {
   // A demotion can arrive while the screen is open.
-  const isAdvanced = useAccountStore(({ user }) => user?.role === 'advanced');
+  const isAdvanced = useHasAdvancedRole();
   return isAdvanced ? (
     <RoleForm />
   ) : (

@@ -48,19 +48,22 @@ export function ShareCard({ share, nowMs }: ShareCardProps): ReactElement {
   const state = getShareState(share, nowMs);
   const uploadedFraction = useUploadProgressStore((fractions) => fractions[share.id]);
   const isUploading = state === 'queued' && uploadedFraction !== undefined;
-  const [copy] = useAsyncAction(() => copyLink(share), 'Could not copy the link');
-  const [revoke] = useAsyncAction(() => confirmAndRevoke(share), 'Could not stop sharing');
-  const [retry] = useAsyncAction(() => retryItem(reportShareStore, share.id), 'Could not retry');
+  const [handleCopy] = useAsyncAction(() => copyLink(share), 'Could not copy the link');
+  const [handleRevoke] = useAsyncAction(() => confirmAndRevoke(share), 'Could not stop sharing');
+  const [handleRetry] = useAsyncAction(
+    () => retryItem(reportShareStore, share.id),
+    'Could not retry',
+  );
 
   const actionsByState: Partial<Record<ShareState, ButtonProps[]>> = {
-    queued: [{ label: 'Cancel upload', onPress: revoke }],
+    queued: [{ label: 'Cancel upload', onPress: handleRevoke }],
     failed: [
-      { label: 'Retry', onPress: retry },
-      { label: 'Remove', variant: 'destructive', onPress: revoke },
+      { label: 'Retry', onPress: handleRetry },
+      { label: 'Remove', variant: 'destructive', onPress: handleRevoke },
     ],
     open: [
-      { label: 'Copy link', icon: 'copy', onPress: copy },
-      { label: 'Revoke', variant: 'destructive', onPress: revoke },
+      { label: 'Copy link', icon: 'copy', onPress: handleCopy },
+      { label: 'Revoke', variant: 'destructive', onPress: handleRevoke },
     ],
   };
 

@@ -16,7 +16,7 @@ import { queueReportShare, reportShareStore } from '../../store/reportShareStore
 import { reportStore } from '../../store/reportStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { ReportRevision } from '../../types/report.types';
-import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
+import { SessionExpiredBanner } from '../common/SessionExpiredBanner';
 import { ShareCard } from './ShareCard';
 
 function useRevision(installationId: string, revisionId: string): ReportRevision {

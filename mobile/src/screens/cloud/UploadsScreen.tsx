@@ -13,7 +13,7 @@ import { useOutboxEntries } from '../../hooks/useOutboxEntries';
 import { showToast } from '../../store/dialogStore';
 import { flushOutbox } from '../../store/outbox/outbox';
 import type { OutboxEntry } from '../../types/outbox.types';
-import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
+import { SessionExpiredBanner } from '../common/SessionExpiredBanner';
 import { WarrantyCard } from '../warranty/WarrantyCard';
 import { QueuedMediaCard } from './QueuedMediaCard';
 import { ShareCard } from './ShareCard';

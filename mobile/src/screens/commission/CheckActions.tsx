@@ -6,12 +6,12 @@ import { WIZARD_PAGES } from '../../constants/wizard';
 import { CHECK_TIMEOUTS_MS } from '../../domain/commissioning/commissioningRun';
 import type { CheckResult } from '../../types/commissioning.types';
 import type { WizardPage } from '../../types/job.types';
-import { TerminalPageButton } from './TerminalPageButton';
+import { TerminalPageButton } from '../common/TerminalPageButton';
 
 /** Help is offered long before a 15-minute allowance runs out. */
 const TROUBLESHOOT_AFTER_MS = 30_000;
 
-function formatMinutesAndSeconds(durationMs: number): string {
+function formatTimerValue(durationMs: number): string {
   const seconds = Math.floor(durationMs / 1000);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
@@ -63,7 +63,7 @@ export function CheckActions({
     <>
       <ProgressBar label="Time used" fraction={waitedMs / timeoutMs} />
       <AppText variant="caption" color="textSecondary">
-        {`Waited ${formatMinutesAndSeconds(waitedMs)} of up to ${formatMinutesAndSeconds(timeoutMs)}. Keep this page open.`}
+        {`Waited ${formatTimerValue(waitedMs)} of up to ${formatTimerValue(timeoutMs)}. Keep this page open.`}
       </AppText>
       {waitedMs >= TROUBLESHOOT_AFTER_MS && troubleshootButton}
     </>

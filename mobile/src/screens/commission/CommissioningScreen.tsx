@@ -14,6 +14,7 @@ import { summarizeRun } from '../../domain/commissioning/runSummary';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCommissioningRunner } from '../../hooks/useCommissioningRunner';
+import { useIsTerminalConnected } from '../../hooks/useIsTerminalConnected';
 import { useJob } from '../../hooks/useJob';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useJobBlockage } from '../../hooks/useSky';
@@ -24,7 +25,6 @@ import {
   confirmCheck,
   useCommissioningRun,
 } from '../../store/commissioningStore';
-import { useTerminalStore } from '../../store/terminalStore';
 import type { CheckId, CommissioningRun } from '../../types/commissioning.types';
 import type { ScreenProps } from '../../types/navigation.types';
 import { WizardScreen } from '../jobs/WizardScreen';
@@ -52,7 +52,7 @@ export function CommissioningScreen({ route }: ScreenProps<'Commissioning'>): Re
   const job = useJob(installationId);
   const run = useCommissioningRun(installationId);
   const { config, isSaved } = useJobBlockage(installationId);
-  const isConnected = useTerminalStore(({ linkState }) => linkState === 'connected');
+  const isConnected = useIsTerminalConnected();
   const isMotionReduced = useReducedMotion();
   const checks = run?.checks ?? PENDING_CHECKS;
   const check = run ? getCurrentCheck(run) : undefined;
@@ -87,7 +87,7 @@ export function CommissioningScreen({ route }: ScreenProps<'Commissioning'>): Re
     }
   }
 
-  const saveProblem = useCommissioningRunner(job, announceResult);
+  const saveErrorMessage = useCommissioningRunner(job, announceResult);
 
   function getMainAction(): Partial<ButtonProps> {
     if (phase === 'passed') {
@@ -119,8 +119,8 @@ export function CommissioningScreen({ route }: ScreenProps<'Commissioning'>): Re
 
   return (
     <WizardScreen installationId={installationId} page="Commissioning" action={getMainAction()}>
-      {saveProblem !== null && (
-        <Banner tone="fault" title="Progress not saved" message={saveProblem} />
+      {saveErrorMessage !== null && (
+        <Banner tone="fault" title="Progress not saved" message={saveErrorMessage} />
       )}
       <Panes>
         <>

@@ -26,10 +26,10 @@ import {
 import { selectLiveDriver, useTerminalStore } from '../../store/terminalStore';
 import type { Installation } from '../../types/job.types';
 import type { ScreenProps } from '../../types/navigation.types';
+import { TerminalPageButton } from '../common/TerminalPageButton';
 import { WizardScreen } from '../jobs/WizardScreen';
 import { EphemerisSources } from './EphemerisSources';
 import { runWithRetryDialog } from './retryDialog';
-import { TerminalPageButton } from './TerminalPageButton';
 
 async function uploadAndResume(job: Installation): Promise<void> {
   await uploadEphemeris(job.id);
@@ -50,7 +50,7 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
   const identity = useTerminalStore((state) => state.identity);
   const serialMismatch = driver && identity && findSerialMismatch({ job, identity });
   const isDone = isEphemerisStepDone(job, upload, file);
-  const isLoadedByHand = driver !== null && !driver.uploadEphemeris && !serialMismatch;
+  const isLoadedManually = driver !== null && !driver.uploadEphemeris && !serialMismatch;
 
   const [shareFile] = useAsyncAction(shareEphemerisFile, 'Could not save a copy');
   const confirmAction = useSaveAndContinue(installationId, 'Ephemeris', async () => {
@@ -73,7 +73,7 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
     if (isDone) {
       return { isDisabled: uploadAction.isBusy };
     }
-    if (isLoadedByHand) {
+    if (isLoadedManually) {
       return { label: 'I have loaded it', ...confirmAction };
     }
     if (!file) {
@@ -102,7 +102,7 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
       {upload && fraction === null && !uploadAction.isBusy && (
         <UploadStatusBanner upload={upload} />
       )}
-      {isLoadedByHand && !isDone && (
+      {isLoadedManually && !isDone && (
         <Card edgeTone="action">
           <AppText role="heading" variant="heading">
             Load it on the terminal’s page
@@ -128,7 +128,7 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
           {isDone && driver?.uploadEphemeris && (
             <Button label="Upload again" variant="secondary" icon="upload" {...uploadAction} />
           )}
-          {isLoadedByHand && (
+          {isLoadedManually && (
             <Button
               label="Save a copy for the browser"
               variant="secondary"
@@ -138,9 +138,9 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
           )}
         </EphemerisFileCard>
       )}
-      {!file && !isLoadedByHand && <NoEphemerisState />}
+      {!file && !isLoadedManually && <NoEphemerisState />}
       <EphemerisSources
-        onPickFile={file || isLoadedByHand || isDone ? pickAction.onPress : undefined}
+        onPickFile={file || isLoadedManually || isDone ? pickAction.onPress : undefined}
         isDisabled={uploadAction.isBusy}
       />
     </WizardScreen>

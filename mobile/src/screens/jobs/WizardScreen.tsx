@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { compact, noop } from 'es-toolkit';
 import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import type { ScrollView } from 'react-native';
 import { Button, IconButton, type ButtonProps } from '../../components/base/Button';
@@ -54,9 +54,7 @@ export function WizardScreen({
   return (
     <Screen
       title={title}
-      subtitle={[job.terminalSerial, JOB_STATE_APPEARANCES[job.state].label]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={compact([job.terminalSerial, JOB_STATE_APPEARANCES[job.state].label]).join(' · ')}
       headerActions={
         <IconButton label="All pages" icon="list" onPress={() => setIsPageListOpen(true)} />
       }

@@ -1,5 +1,4 @@
-import { useReducer, useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useReducer, useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/base/Button';
 import { Screen } from '../../components/base/Screen';
 import { SegmentedControl } from '../../components/base/SegmentedControl';
@@ -11,6 +10,7 @@ import {
   type ViewportAction,
 } from '../../domain/logs/logViewport';
 import { useLogJob } from '../../hooks/useLogJob';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import type { LogFile } from '../../types/log.types';
 import type { Finding, LogAnalysis } from '../../types/logAnalysis.types';
 import { ChartsTab } from './ChartsTab';
@@ -44,11 +44,11 @@ export function LogAnalysisView({
     createViewport,
   );
   const logJob = useLogJob(serial);
-  const scrollRef = useRef<ScrollView>(null);
+  const [scrollRef, scrollToTop] = useScrollReset();
 
   function openTab(nextTab: Tab): void {
     setTab(nextTab);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    scrollToTop();
   }
 
   function showFinding(finding: Finding): void {

@@ -7,9 +7,9 @@ import { Card, Divider } from '../../components/base/Card';
 import { FormField } from '../../components/base/FormField';
 import { Icon } from '../../components/base/Icon';
 import { Row } from '../../components/base/Layout';
+import { NumberedSteps } from '../../components/base/NumberedSteps';
 import { Panes } from '../../components/base/Panes';
 import { Screen } from '../../components/base/Screen';
-import { NumberedSteps } from '../../components/monitor/NumberedSteps';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWifiInfo } from '../../hooks/useWifiInfo';
@@ -79,7 +79,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactElem
     scrollRef.current?.scrollTo({ y: 0 });
   }, [failure]);
 
-  const [connect, isConnecting] = useAsyncAction(
+  const [submitForm, isConnecting] = useAsyncAction(
     handleSubmit(async (request) => {
       Keyboard.dismiss();
       try {
@@ -102,7 +102,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactElem
     autoComplete: 'off',
     autoCorrect: false,
     returnKeyType: 'go',
-    onSubmitEditing: () => connect(),
+    onSubmitEditing: () => submitForm(),
   } as const;
 
   return (
@@ -110,7 +110,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactElem
       title="Connect terminal"
       scrollRef={scrollRef}
       footer={
-        <Button label={failure ? 'Retry' : 'Connect'} isBusy={isConnecting} onPress={connect} />
+        <Button label={failure ? 'Retry' : 'Connect'} isBusy={isConnecting} onPress={submitForm} />
       }
     >
       <Panes>

@@ -11,14 +11,14 @@ import { useRecordList } from '../../hooks/useRecords';
 import { jobStore } from '../../store/jobStore';
 import { useTerminalStore } from '../../store/terminalStore';
 import type { ScreenProps } from '../../types/navigation.types';
-import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
-import { EphemerisRow } from '../commission/EphemerisRow';
+import { EphemerisRow } from '../common/EphemerisRow';
+import { SessionExpiredBanner } from '../common/SessionExpiredBanner';
+import { UploadsRow } from '../common/UploadsRow';
 import { UnreadableRecordsBanner } from '../jobs/UnreadableRecordsBanner';
 import { MigrationNotice } from './MigrationNotice';
 import { NoTerminalCard } from './NoTerminalCard';
 import { TerminalDetailLinks } from './TerminalDetailLinks';
 import { TerminalStatusCard } from './TerminalStatusCard';
-import { UploadsRow } from './UploadsRow';
 import { WidgetGrid } from './WidgetGrid';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {

@@ -4,7 +4,7 @@ import { showDialog, showErrorDialog } from '../../store/dialogStore';
 import { reconnectTerminal, startTerminalSession } from '../../store/terminalConnection';
 import { pollNow, useTerminalStore } from '../../store/terminalStore';
 
-function showLossDialog(signal: AbortSignal): void {
+function showLinkLossDialog(signal: AbortSignal): void {
   const cause = useTerminalStore.getState().linkErrors.at(-1)?.message;
   void showDialog(
     {
@@ -18,7 +18,7 @@ function showLossDialog(signal: AbortSignal): void {
   );
 }
 
-async function offerOtherTerminal(signal: AbortSignal): Promise<void> {
+async function showTerminalSwitchDialog(signal: AbortSignal): Promise<void> {
   const { identity, otherSerial } = useTerminalStore.getState();
   const actionId = await showDialog(
     {
@@ -32,7 +32,9 @@ async function offerOtherTerminal(signal: AbortSignal): Promise<void> {
     signal,
   );
   if (actionId === 'switch') {
-    await reconnectTerminal().catch((error: unknown) => showErrorDialog('Could not connect', error));
+    await reconnectTerminal().catch((error: unknown) =>
+      showErrorDialog('Could not connect', error),
+    );
   }
 }
 
@@ -46,9 +48,9 @@ export function MonitorLifecycle(): null {
   useEffect(() => {
     const controller = new AbortController();
     if (linkState === 'lost') {
-      showLossDialog(controller.signal);
+      showLinkLossDialog(controller.signal);
     } else if (linkState === 'otherTerminal') {
-      void offerOtherTerminal(controller.signal);
+      void showTerminalSwitchDialog(controller.signal);
     }
     return () => controller.abort();
   }, [linkState]);

@@ -7,7 +7,7 @@ import { ServiceStageList } from '../../components/monitor/ServiceStageList';
 import { OFFLINE_REASON_TEXTS } from '../../domain/readings/offlineReasons';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { OfflineReason, Reading } from '../../types/reading.types';
-import { TerminalPageButton } from '../commission/TerminalPageButton';
+import { TerminalPageButton } from '../common/TerminalPageButton';
 
 interface ServiceReasonSheetProps {
   reading: Reading;

@@ -10,7 +10,7 @@ import {
 import { useLatestReading } from '../../hooks/useLatestReading';
 import { useTerminalStore } from '../../store/terminalStore';
 import type { ValueGroup } from '../../types/widget.types';
-import { CopyableValues } from './CopyableValues';
+import { CopyableValues } from '../common/CopyableValues';
 import { NoTerminalCard } from './NoTerminalCard';
 
 interface ValueGroupsScreenProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Grid } from '../../components/base/Layout';
-import { HeadingCard } from '../../components/monitor/HeadingCard';
-import { LevelCard } from '../../components/monitor/LevelCard';
+import { HeadingCard } from '../../components/position/HeadingCard';
+import { LevelCard } from '../../components/position/LevelCard';
 import { isWithinTolerance } from '../../domain/readings/levelRule';
 import { getAntennaLabel } from '../../domain/readings/terminalLabels';
-import { useArrivalHaptic } from '../../hooks/useArrivalHaptic';
+import { useOnTargetHaptic } from '../../hooks/useOnTargetHaptic';
 import { useListColumnCount } from '../../theme';
 import type { AlignmentMeasurement, LevelTarget } from '../../types/alignment.types';
 
@@ -22,7 +22,7 @@ export function AlignmentGauges({
   targetHeadingDeg,
 }: AlignmentGaugesProps): ReactElement {
   const columnCount = useListColumnCount();
-  useArrivalHaptic(
+  useOnTargetHaptic(
     level && level.antennas.filter((attitude) => isWithinTolerance(attitude, target)).length,
   );
   return (

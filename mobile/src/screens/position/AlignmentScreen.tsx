@@ -23,9 +23,9 @@ import { saveMeasurement } from '../../store/alignmentStore';
 import { showToast } from '../../store/dialogStore';
 import type { Alignment } from '../../types/alignment.types';
 import type { ScreenProps } from '../../types/navigation.types';
+import { JobTerminalRow } from '../common/JobTerminalRow';
 import { WizardScreen } from '../jobs/WizardScreen';
 import { AlignmentGauges } from './AlignmentGauges';
-import { JobTerminalRow } from './JobTerminalRow';
 import { LevelTargetSheet } from './LevelTargetSheet';
 
 function describeSavedLevel({ level, measuredAt }: Alignment): string | undefined {

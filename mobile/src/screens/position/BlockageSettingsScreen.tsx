@@ -1,11 +1,11 @@
-import { useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ReactElement } from 'react';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow, SwitchRow } from '../../components/base/ListRow';
 import { ZoneStatus } from '../../components/sky/ZoneStatus';
 import { isSkyUnsurveyed } from '../../domain/sky/skySurvey';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useJob } from '../../hooks/useJob';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { useJobBlockage } from '../../hooks/useSky';
 import { confirmAndSaveBlockage } from '../../store/blockageSaving';
 import { updateBlockageDraft } from '../../store/blockageStore';
@@ -23,11 +23,11 @@ export function BlockageSettingsScreen({
   const job = useJob(route.params.installationId);
   const { draft, isSaved } = useJobBlockage(job.id);
   const confirmation = useZoneConfirmation(job.id);
-  const scrollRef = useRef<ScrollView>(null);
+  const [scrollRef, scrollToTop] = useScrollReset();
 
   const [saveSettings, isSaving] = useAsyncAction(async () => {
     await confirmAndSaveBlockage(job);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    scrollToTop();
   }, 'Could not save the blockage settings');
   const [setProhibited] = useAsyncAction(
     (transmissionProhibited: boolean) =>

@@ -7,7 +7,7 @@ import { Card } from '../../components/base/Card';
 import { IconTile } from '../../components/base/Icon';
 import { Column } from '../../components/base/Layout';
 import { Section } from '../../components/base/ListGroup';
-import { NumberedSteps } from '../../components/monitor/NumberedSteps';
+import { NumberedSteps } from '../../components/base/NumberedSteps';
 import { formatDateTime } from '../../domain/format/dates';
 import { getLteVerdict, LTE_APPEARANCES } from '../../domain/readings/lteVerdict';
 import { useAlignment } from '../../hooks/useAlignment';
@@ -20,8 +20,8 @@ import { saveLteVerdict } from '../../store/alignmentStore';
 import type { LteVerdict } from '../../types/alignment.types';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { StateAppearance } from '../../types/theme.types';
+import { JobTerminalRow } from '../common/JobTerminalRow';
 import { WizardScreen } from '../jobs/WizardScreen';
-import { JobTerminalRow } from './JobTerminalRow';
 
 type CheckState = LteVerdict | 'testing';
 

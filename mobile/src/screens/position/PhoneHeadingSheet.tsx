@@ -3,7 +3,7 @@ import { AppText } from '../../components/base/AppText';
 import { Banner } from '../../components/base/Banner';
 import { Button } from '../../components/base/Button';
 import { Sheet } from '../../components/base/Sheet';
-import { HeadingCard } from '../../components/monitor/HeadingCard';
+import { HeadingCard } from '../../components/position/HeadingCard';
 import { roundHeading } from '../../domain/sky/blockageDraft';
 import { usePermission } from '../../hooks/usePermission';
 import { usePhoneLevel } from '../../hooks/usePhoneLevel';

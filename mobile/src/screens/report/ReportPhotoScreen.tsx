@@ -40,7 +40,7 @@ export function ReportPhotoScreen({ navigation, route }: ScreenProps<'ReportPhot
     (subject: PhotoSubject | null) => describePhoto(installationId, photoId, { subject }),
     'Could not save the subject',
   );
-  const [moveBy] = useAsyncAction(
+  const [movePhotoBy] = useAsyncAction(
     (offset: -1 | 1) => movePhoto(installationId, photoId, offset),
     'Could not move the photo',
   );
@@ -85,7 +85,7 @@ export function ReportPhotoScreen({ navigation, route }: ScreenProps<'ReportPhot
               variant="secondary"
               isFlexible
               isDisabled={index === 0}
-              onPress={() => moveBy(-1)}
+              onPress={() => movePhotoBy(-1)}
             />
             <Button
               label="Move later"
@@ -93,7 +93,7 @@ export function ReportPhotoScreen({ navigation, route }: ScreenProps<'ReportPhot
               variant="secondary"
               isFlexible
               isDisabled={index === photos.length - 1}
-              onPress={() => moveBy(1)}
+              onPress={() => movePhotoBy(1)}
             />
           </ButtonRow>
         </>

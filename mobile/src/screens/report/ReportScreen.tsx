@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { Button, type ButtonProps } from '../../components/base/Button';
 import { FormField } from '../../components/base/FormField';
 import { Panes } from '../../components/base/Panes';
@@ -8,6 +8,7 @@ import { isLatestRevisionCurrent } from '../../domain/report/revisionStatus';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useReportRecords } from '../../hooks/useReport';
 import { useReportForm } from '../../hooks/useReportForm';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { playSuccessHaptic } from '../../services/haptics.service';
 import { requestConfirmation } from '../../store/dialogStore';
 import { generateReport } from '../../store/reportGeneration';
@@ -38,7 +39,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   const { form, autosave } = useReportForm(installationId);
   const { isValid } = form.formState;
   const hasLiveReading = useTerminalStore((state) => selectLiveReading(state) !== null);
-  const scrollRef = useRef<ScrollView>(null);
+  const [scrollRef, scrollToTop] = useScrollReset();
   const revision = records.report.revisions.at(-1);
   const isCurrent = isLatestRevisionCurrent(records) && autosave.failureMessage === null;
 
@@ -60,7 +61,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
     await stopServiceTest(installationId);
     await generateReport(installationId);
     playSuccessHaptic();
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    scrollToTop();
   }, 'Could not generate the PDF');
 
   const action: ButtonProps =

@@ -33,7 +33,7 @@ export function SignatureScreen({ navigation, route }: ScreenProps<'Signature'>)
   const hasChanges = formState.isDirty || path !== savedPath;
   const isRemoval = signature !== null && path === '';
   const releaseGuard = useDiscardGuard(hasChanges);
-  const [submit, isSaving] = useAsyncAction(
+  const [submitForm, isSaving] = useAsyncAction(
     handleSubmit(async ({ name }) => {
       if (isRemoval) {
         await deleteSignature(installationId, signer);
@@ -60,14 +60,14 @@ export function SignatureScreen({ navigation, route }: ScreenProps<'Signature'>)
             label="Remove signature"
             variant="destructive"
             isBusy={isSaving}
-            onPress={submit}
+            onPress={submitForm}
           />
         ) : (
           <Button
             label="Save signature"
             isBusy={isSaving}
             isDisabled={path === ''}
-            onPress={submit}
+            onPress={submitForm}
           />
         )
       }

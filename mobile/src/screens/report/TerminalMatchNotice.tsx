@@ -4,7 +4,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useTerminalMatch } from '../../hooks/useReport';
 import { confirmJobTerminal } from '../../store/terminalSnapshotStore';
 import type { Installation } from '../../types/job.types';
-import { JobTerminalRow } from '../position/JobTerminalRow';
+import { JobTerminalRow } from '../common/JobTerminalRow';
 
 /** Says why the connected terminal's readings are not used. Renders nothing while they are. */
 export function TerminalMatchNotice({ job }: { job: Installation }): ReactElement {

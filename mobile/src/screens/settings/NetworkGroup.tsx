@@ -6,8 +6,8 @@ import { ListRow } from '../../components/base/ListRow';
 import { listNetworkValues } from '../../domain/readings/valueGroups';
 import { useNetworkSettings } from '../../hooks/useNetworkSettings';
 import { selectLiveDriver, useTerminalStore } from '../../store/terminalStore';
-import { TerminalPageButton } from '../commission/TerminalPageButton';
-import { CopyableValues } from '../monitor/CopyableValues';
+import { CopyableValues } from '../common/CopyableValues';
+import { TerminalPageButton } from '../common/TerminalPageButton';
 
 const TITLE = 'Network (read-only)';
 

@@ -3,8 +3,8 @@ import { Section } from '../../components/base/ListGroup';
 import { Panes } from '../../components/base/Panes';
 import { Screen } from '../../components/base/Screen';
 import { SegmentedControl } from '../../components/base/SegmentedControl';
+import { useHasAdvancedRole } from '../../hooks/useHasAdvancedRole';
 import { useSettings } from '../../hooks/useSettings';
-import { useAccountStore } from '../../store/accountStore';
 import { showErrorDialog } from '../../store/dialogStore';
 import { updateSettings, type Settings } from '../../store/settingsStore';
 import { useTerminalStore } from '../../store/terminalStore';
@@ -40,7 +40,7 @@ function saveSettings(changes: Partial<Settings>): void {
 
 function GeneralSettings(): ReactElement {
   const settings = useSettings();
-  const isAdvanced = useAccountStore(({ user }) => user?.role === 'advanced');
+  const isAdvanced = useHasAdvancedRole();
   return (
     <Panes>
       <>

@@ -4,6 +4,7 @@ import { ListRow } from '../../components/base/ListRow';
 import { getSerialLabel } from '../../domain/readings/terminalLabels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsTerminalConnected } from '../../hooks/useIsTerminalConnected';
 import { requestConfirmation } from '../../store/dialogStore';
 import { confirmAndRebootTerminal } from '../../store/terminalCommands';
 import { disconnectTerminal } from '../../store/terminalConnection';
@@ -24,9 +25,9 @@ export function TerminalGroup({ isAdvanced }: { isAdvanced: boolean }): ReactEle
   const navigation = useAppNavigation();
   const driver = useTerminalStore((state) => state.driver);
   const identity = useTerminalStore((state) => state.identity);
-  const isConnected = useTerminalStore(({ linkState }) => linkState === 'connected');
-  const [reboot] = useAsyncAction(confirmAndRebootTerminal, 'The reboot is not confirmed');
-  const [disconnect] = useAsyncAction(confirmAndDisconnect, 'Could not forget the terminal');
+  const isConnected = useIsTerminalConnected();
+  const [requestReboot] = useAsyncAction(confirmAndRebootTerminal, 'The reboot is not confirmed');
+  const [requestDisconnect] = useAsyncAction(confirmAndDisconnect, 'Could not forget the terminal');
   const isReadOnly = driver !== null && !driver.rebootTerminal;
   const commandProps = {
     isDisabled: !isConnected,
@@ -50,7 +51,13 @@ export function TerminalGroup({ isAdvanced }: { isAdvanced: boolean }): ReactEle
         />
       )}
       {isAdvanced && !isReadOnly && (
-        <ListRow {...commandProps} icon="power" tone="fault" label="Reboot" onPress={reboot} />
+        <ListRow
+          {...commandProps}
+          icon="power"
+          tone="fault"
+          label="Reboot"
+          onPress={requestReboot}
+        />
       )}
       {identity && (
         <ListRow
@@ -59,7 +66,7 @@ export function TerminalGroup({ isAdvanced }: { isAdvanced: boolean }): ReactEle
           label="Disconnect"
 
           accessory={null}
-          onPress={disconnect}
+          onPress={requestDisconnect}
         />
       )}
     </ListGroup>

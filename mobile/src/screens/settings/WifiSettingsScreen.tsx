@@ -4,8 +4,8 @@ import { Banner } from '../../components/base/Banner';
 import { Button } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
 import { FormField } from '../../components/base/FormField';
+import { NumberedSteps } from '../../components/base/NumberedSteps';
 import { Screen } from '../../components/base/Screen';
-import { NumberedSteps } from '../../components/monitor/NumberedSteps';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useNetworkSettings } from '../../hooks/useNetworkSettings';
@@ -15,7 +15,7 @@ import { changeWifiSettings } from '../../store/terminalCommands';
 import { useTerminalStore } from '../../store/terminalStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { WifiSettings } from '../../types/terminal.types';
-import { CopyableValues } from '../monitor/CopyableValues';
+import { CopyableValues } from '../common/CopyableValues';
 
 const TITLE = 'Connection box Wi-Fi';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { EphemerisRow } from '../commission/EphemerisRow';
-import { UploadsRow } from '../monitor/UploadsRow';
+import { EphemerisRow } from '../common/EphemerisRow';
+import { UploadsRow } from '../common/UploadsRow';
 
 export function WorkGroup(): ReactElement {
   const navigation = useAppNavigation();

@@ -35,7 +35,7 @@ export function SkyEditor({ target }: { target: SkyTarget }): ReactElement {
   const sky = useSky(target);
   const [selectedId, setSelectedId] = useState<string>();
   const [sheet, setSheet] = useState<'sector' | 'minElevation' | null>(null);
-  const [startAgain] = useAsyncAction(confirmAndResetSky, 'Could not clear the sky');
+  const [resetSky] = useAsyncAction(confirmAndResetSky, 'Could not clear the sky');
 
   function openSector(sectorId?: string): void {
     setSelectedId(sectorId);
@@ -72,7 +72,7 @@ export function SkyEditor({ target }: { target: SkyTarget }): ReactElement {
                 icon="refresh-ccw"
                 tone="fault"
                 accessory={null}
-                onPress={() => startAgain(target)}
+                onPress={() => resetSky(target)}
               />
             )}
           </ListGroup>

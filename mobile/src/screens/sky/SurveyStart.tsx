@@ -17,7 +17,7 @@ interface SurveyStartProps {
   onCleared?: () => void;
 }
 
-/** The ways into an unsurveyed sky, beside the main action of `useSurveyStartAction`. */
+/** The actions on an unsurveyed sky, other than that of `useSurveyStartAction`. */
 export function SurveyStart({ target, onTypeSector, onCleared }: SurveyStartProps): ReactElement {
   const sky = useSky(target);
   const isCameraDenied = useIsPermissionDenied('camera');

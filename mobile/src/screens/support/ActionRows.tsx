@@ -4,8 +4,8 @@ import { Banner } from '../../components/base/Banner';
 import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
 import { getActionText } from '../../constants/troubleshooting/actions';
+import { useHasAdvancedRole } from '../../hooks/useHasAdvancedRole';
 import { useRemedyAction } from '../../hooks/useRemedyAction';
-import { useAccountStore } from '../../store/accountStore';
 import { SPACE, usePalette } from '../../theme';
 import type { RemedyAction } from '../../types/troubleshooting.types';
 
@@ -52,7 +52,7 @@ export function ActionRows({
   jobId,
   children,
 }: ActionRowsProps): ReactElement | null {
-  const canReboot = useAccountStore(({ user }) => user?.role === 'advanced');
+  const canReboot = useHasAdvancedRole();
   const permittedActions = actions.filter((action) => action !== 'reboot' || canReboot);
   if (permittedActions.length === 0 && !children) {
     return null;

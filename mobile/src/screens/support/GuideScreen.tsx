@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { Banner } from '../../components/base/Banner';
+import { NumberedRow } from '../../components/base/NumberedRow';
 import { Screen } from '../../components/base/Screen';
 import { IconList } from '../../components/support/IconList';
-import { NumberedRow } from '../../components/support/NumberedRow';
 import { SceneCard } from '../../components/support/SceneCard';
 import { GUIDE_LIST_TITLES, GUIDES } from '../../constants/guides/guides';
 import type { ScreenProps } from '../../types/navigation.types';

@@ -4,7 +4,7 @@ import { Banner } from '../../components/base/Banner';
 import { Button } from '../../components/base/Button';
 import { Column } from '../../components/base/Layout';
 import { ListRow } from '../../components/base/ListRow';
-import { NumberedSteps } from '../../components/monitor/NumberedSteps';
+import { NumberedSteps } from '../../components/base/NumberedSteps';
 import { SceneCard } from '../../components/support/SceneCard';
 import { GUIDES } from '../../constants/guides/guides';
 import { getActionText } from '../../constants/troubleshooting/actions';

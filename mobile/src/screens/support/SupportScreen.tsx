@@ -1,18 +1,18 @@
-import { useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components/base/Screen';
 import { SearchField } from '../../components/base/SearchField';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { SupportMenu } from './SupportMenu';
 import { SupportSearchResults } from './SupportSearchResults';
 
 export function SupportScreen(): ReactElement {
   const [query, setQuery] = useState('');
-  const scrollRef = useRef<ScrollView>(null);
+  const [scrollRef, scrollToTop] = useScrollReset();
   const isSearching = query.trim() !== '';
 
   function updateQuery(text: string): void {
     setQuery(text);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    scrollToTop();
   }
 
   return (

@@ -1,5 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/base/Button';
 import { DoubleTapGuard } from '../../components/base/DoubleTapGuard';
 import { Screen } from '../../components/base/Screen';
@@ -8,6 +7,7 @@ import { AnswerButtons, AnswerHistory, QuestionCard } from '../../components/sup
 import { SYMPTOMS } from '../../constants/troubleshooting/symptoms';
 import { deriveFindings } from '../../domain/support/findings';
 import { getSymptomId, isDecision, traverseTree } from '../../domain/support/troubleshootingTree';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { readObservations } from '../../store/supportObservations';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { Findings } from '../../types/troubleshooting.types';
@@ -20,7 +20,7 @@ export function TroubleshootingScreen({ route }: ScreenProps<'Troubleshooting'>)
   // A snapshot, so that a new reading never replaces the question or remedy on screen.
   const [findings, setFindings] = useState<Findings | null>(null);
   const [userAnswers, setUserAnswers] = useState<boolean[]>([]);
-  const scrollRef = useRef<ScrollView>(null);
+  const [scrollRef, scrollToTop] = useScrollReset();
 
   useEffect(() => {
     if (!findings) {
@@ -30,7 +30,7 @@ export function TroubleshootingScreen({ route }: ScreenProps<'Troubleshooting'>)
 
   function updateAnswers(answers: boolean[]): void {
     setUserAnswers(answers);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    scrollToTop();
   }
 
   function restartDiagnosis(): void {

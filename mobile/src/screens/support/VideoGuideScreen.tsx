@@ -1,7 +1,7 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
-import { useRef, type ReactElement } from 'react';
-import { useWindowDimensions, View, type ScrollView } from 'react-native';
+import { type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../components/base/Banner';
 import { Button } from '../../components/base/Button';
 import { Icon } from '../../components/base/Icon';
@@ -15,6 +15,7 @@ import {
   VIDEO_GUIDES,
   VIDEO_SIZE,
 } from '../../constants/guides/videoGuides';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { VIDEO_ASSETS } from '../../services/guideAssets.service';
 import { createStyleHook, RADIUS } from '../../theme';
 import type { ScreenProps } from '../../types/navigation.types';
@@ -23,7 +24,7 @@ const ASPECT_RATIO = VIDEO_SIZE.width / VIDEO_SIZE.height;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.68;
 const END_TOLERANCE_S = 0.2;
 
-function playFrom(player: VideoPlayer, timeS: number): void {
+function playFromTime(player: VideoPlayer, timeS: number): void {
   player.currentTime = timeS;
   player.play();
 }
@@ -33,7 +34,7 @@ function togglePlayback(player: VideoPlayer): void {
     player.pause();
   } else if (player.currentTime >= player.duration - END_TOLERANCE_S) {
     // The native players do not rewind when `play` is called at the end.
-    playFrom(player, 0);
+    playFromTime(player, 0);
   } else {
     player.play();
   }
@@ -42,7 +43,7 @@ function togglePlayback(player: VideoPlayer): void {
 export function VideoGuideScreen({ route }: ScreenProps<'VideoGuide'>): ReactElement {
   const { videoId } = route.params;
   const styles = useStyles();
-  const scrollRef = useRef<ScrollView>(null);
+  const [scrollRef, scrollToTop] = useScrollReset();
   const maxWidth = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION * ASPECT_RATIO;
   const player = useVideoPlayer(VIDEO_ASSETS[videoId], (newPlayer) => {
     // The videos are silent, and a muted player does not interrupt other audio.
@@ -52,8 +53,8 @@ export function VideoGuideScreen({ route }: ScreenProps<'VideoGuide'>): ReactEle
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 
   function playCaption(captionIndex: number): void {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-    playFrom(player, captionIndex * CAPTION_DURATION_S);
+    scrollToTop();
+    playFromTime(player, captionIndex * CAPTION_DURATION_S);
   }
 
   return (

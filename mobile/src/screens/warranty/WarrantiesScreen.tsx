@@ -7,7 +7,7 @@ import { sortByUrgency } from '../../domain/outbox/deliveryState';
 import { useRecordList } from '../../hooks/useRecords';
 import { warrantyStore } from '../../store/warrantyStore';
 import type { ScreenProps } from '../../types/navigation.types';
-import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
+import { SessionExpiredBanner } from '../common/SessionExpiredBanner';
 import { WarrantyCard } from './WarrantyCard';
 
 export function WarrantiesScreen({ navigation }: ScreenProps<'Warranties'>): ReactElement {

@@ -29,18 +29,25 @@ async function confirmAndDiscard({ id, serial }: Warranty): Promise<void> {
 export function WarrantyCard({ warranty }: { warranty: Warranty }): ReactElement {
   const { id: warrantyId, status, changedSerial } = warranty;
   const navigation = useAppNavigation();
-  const [retry] = useAsyncAction(() => retryItem(warrantyStore, warrantyId), 'Could not retry');
-  const [discard] = useAsyncAction(() => confirmAndDiscard(warranty), 'Could not discard it');
+  const [handleRetry] = useAsyncAction(
+    () => retryItem(warrantyStore, warrantyId),
+    'Could not retry',
+  );
+  const [handleDiscard] = useAsyncAction(() => confirmAndDiscard(warranty), 'Could not discard it');
 
   const editAction: ButtonProps = {
     label: changedSerial === null ? 'Edit' : 'Correct the serial',
     onPress: () => navigation.navigate('WarrantyForm', { warrantyId }),
   };
-  const discardAction: ButtonProps = { label: 'Discard', variant: 'destructive', onPress: discard };
+  const discardAction: ButtonProps = {
+    label: 'Discard',
+    variant: 'destructive',
+    onPress: handleDiscard,
+  };
   const actionsByStatus: Record<DeliveryStatus, ButtonProps[]> = {
     sent: [editAction],
     pending: [editAction, discardAction],
-    failed: [{ label: 'Retry', onPress: retry }, editAction, discardAction],
+    failed: [{ label: 'Retry', onPress: handleRetry }, editAction, discardAction],
   };
 
   return (

@@ -5,7 +5,7 @@ import { playSuccessHaptic } from '../services/haptics.service';
 const DEBOUNCE_MS = 400;
 
 /** Vibrates each time `onTargetCount` rises. Null means that nothing is being measured. */
-export function useArrivalHaptic(onTargetCount: number | null): void {
+export function useOnTargetHaptic(onTargetCount: number | null): void {
   const settledCountRef = useRef(onTargetCount);
   useEffect(() => {
     const timer = setTimeout(() => {

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/base/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -15,7 +16,7 @@ export function UploadsRow(): ReactElement {
       icon="upload-cloud"
       tone={failedCount > 0 ? 'caution' : 'action'}
       label="Uploads"
-      hint={counts.filter(Boolean).join(' · ') || 'Nothing waiting'}
+      hint={compact(counts).join(' · ') || 'Nothing waiting'}
       onPress={() => navigation.navigate('Uploads')}
     />
   );

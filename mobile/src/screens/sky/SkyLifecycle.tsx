@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { showErrorDialog } from '../../store/dialogStore';
 import { recoverSectorPhoto } from '../../store/sectorPhotos';
 
-export function SectorPhotoRecovery(): null {
+export function SkyLifecycle(): null {
   useEffect(() => {
     recoverSectorPhoto().catch((error) => showErrorDialog('Could not add the sector photo', error));
   }, []);

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, RADIUS, SPACE } from '../../theme';
-import { AppText } from '../base/AppText';
-import { Row } from '../base/Layout';
+import { AppText } from './AppText';
+import { Row } from './Layout';
 
 const BADGE_SIZE = 26;
 

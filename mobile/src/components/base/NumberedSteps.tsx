@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../base/AppText';
-import { Column } from '../base/Layout';
-import { NumberedRow } from '../support/NumberedRow';
+import { AppText } from './AppText';
+import { Column } from './Layout';
+import { NumberedRow } from './NumberedRow';
 
 export function NumberedSteps({ steps }: { steps: readonly string[] }): ReactElement {
   return (
