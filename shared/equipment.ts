@@ -15,3 +15,7 @@ export const geoPositionSchema = z.object({
   longitudeDeg: z.number().min(-180).max(180),
 });
 export type GeoPosition = z.infer<typeof geoPositionSchema>;
+
+export const positionFixSchema = z.enum(['none', '2d', '3d']);
+
+export const northCalibrationSchema = z.enum(['notStarted', 'running', 'complete']);

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { antennaTypeSchema, geoPositionSchema, serialSchema } from './equipment';
+import {
+  antennaTypeSchema,
+  geoPositionSchema,
+  northCalibrationSchema,
+  positionFixSchema,
+  serialSchema,
+} from './equipment';
 import { terminalZonesSchema } from './sector';
 
 // The Boresight terminal API. docs/terminal-api.md describes it for implementers.
@@ -25,7 +31,7 @@ export const MAX_EPHEMERIS_BYTES = 5_000_000;
 export const MAX_EPHEMERIS_PART_BYTES = 64 * 1024;
 export const MAX_LOG_RANGE_BYTES = 256 * 1024;
 
-/** A missing or invalid value parses as null, so it costs only that value. */
+/** A missing or invalid value parses as null, so the rest of the response is still valid. */
 export function allowUnreported<Output>(schema: z.ZodType<Output>): z.ZodType<Output | null> {
   return schema.nullable().catch(null);
 }
@@ -74,9 +80,9 @@ export const statusResponseSchema = z.object({
   lteInterference: reportedBoolean,
   blockageDetected: reportedBoolean,
   ephemerisLoaded: reportedBoolean,
-  positionFix: allowUnreported(z.enum(['none', '2d', '3d'])),
+  positionFix: allowUnreported(positionFixSchema),
   position: allowUnreported(geoPositionSchema),
-  northCalibration: allowUnreported(z.enum(['notStarted', 'running', 'complete'])),
+  northCalibration: allowUnreported(northCalibrationSchema),
   northOffsetDeg: reportedNumber,
   antennas: z.array(antennaResponseSchema).max(2).catch([]),
 });

@@ -26,3 +26,8 @@ export function getPointAtBearing(center: Point, radius: number, bearingDeg: num
     y: center.y - radius * Math.cos(bearingRad),
   };
 }
+
+/** The smaller angle between two bearings, in [0, 180]. */
+export function getSeparationDeg(firstDeg: number, secondDeg: number): number {
+  return Math.abs(getSignedAngleDifference(firstDeg, secondDeg));
+}

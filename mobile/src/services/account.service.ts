@@ -37,7 +37,7 @@ const AUTH_ERROR_MESSAGES: Record<string, string> = {
 };
 
 /** Adds a timeout to an Auth call, and translates its known failures for the user. */
-export async function runAuthRequest<Result>(
+async function runAuthRequest<Result>(
   sendRequest: (auth: Auth) => Promise<Result>,
 ): Promise<Result> {
   try {

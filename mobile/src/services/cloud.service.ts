@@ -19,7 +19,7 @@ const LONG_TIMEOUT_MS = 120_000;
 const LONG_CALLS: readonly CloudCallName[] = ['uploadReportPart', 'shareReport', 'deleteAccount'];
 
 const SIGNED_OUT_MESSAGE = 'Your sign-in has expired. Sign in again, then retry.';
-const NO_REPLY_MESSAGE =
+const NO_RESPONSE_MESSAGE =
   'The server did not answer. This needs the internet: try mobile data or another Wi-Fi.';
 
 // Firestore logs each offline request as an error. Offline is normal here, and the call rejects too.
@@ -30,7 +30,7 @@ function translateError(error: unknown): UserFacingError {
   const reason = refusalDetailsSchema.safeParse(details).data?.refusalReason;
   return reason
     ? new RefusalError(reason, { cause: error })
-    : new UserFacingError(NO_REPLY_MESSAGE, { cause: error });
+    : new UserFacingError(NO_RESPONSE_MESSAGE, { cause: error });
 }
 
 /** `timeoutMs` also covers the token refresh, which the SDK's own timeout does not. */

@@ -6,7 +6,8 @@ const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 const NO_INTERNET_MESSAGE =
   'The address could not be reached. A terminal’s Wi-Fi has no internet before commissioning: switch to mobile data, check the address, then try again.';
-const CUT_OFF_MESSAGE = 'The download was cut off. Try again where the signal is better.';
+const TRUNCATED_DOWNLOAD_MESSAGE =
+  'The download was cut off. Try again where the signal is better.';
 
 function assertUsableResponse({ ok, status, url }: Response): void {
   if (url.startsWith('http:')) {
@@ -38,7 +39,7 @@ async function readBody(response: Response): Promise<Uint8Array> {
   const reader = response.body?.getReader();
   while (reader) {
     const { done, value } = await reader.read().catch(() => {
-      throw new UserFacingError(CUT_OFF_MESSAGE);
+      throw new UserFacingError(TRUNCATED_DOWNLOAD_MESSAGE);
     });
     if (done) {
       break;
@@ -49,7 +50,7 @@ async function readBody(response: Response): Promise<Uint8Array> {
   }
   // Android can end a cut-off body without an error. A decompressed body is longer than declared.
   if (sizeBytes < declaredBytes) {
-    throw new UserFacingError(CUT_OFF_MESSAGE);
+    throw new UserFacingError(TRUNCATED_DOWNLOAD_MESSAGE);
   }
   return buffer.slice(0, sizeBytes);
 }

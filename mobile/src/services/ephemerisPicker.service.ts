@@ -7,7 +7,7 @@ interface PickedFile {
   bytes: Uint8Array;
 }
 
-/** Resolves to null when the user cancels. Any type is offered, since the terminal judges it. */
+/** Resolves to null when the user cancels. Any type is offered: the terminal validates it. */
 export async function pickEphemerisDocument(): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
   if (!asset) {

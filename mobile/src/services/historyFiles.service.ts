@@ -36,7 +36,7 @@ async function readFileText(key: string): Promise<string> {
   return bytes ? new TextDecoder().decode(bytes) : '';
 }
 
-/** A corrupt line costs only its own point. */
+/** Skips corrupt lines. */
 function parsePoints(text: string): HistoryPoint[] {
   return text
     .split('\n')

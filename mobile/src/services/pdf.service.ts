@@ -1,6 +1,7 @@
 import { TimeoutError, withTimeout } from 'es-toolkit';
 import { UserFacingError } from '../domain/errors';
 import type { PageLayout } from '../types/ports.types';
+import { shareBytesAsFile } from './fileSharing.service';
 import { getPorts } from './ports.service';
 
 export const PDF_MIME = 'application/pdf';
@@ -22,7 +23,5 @@ export async function printPdf(markup: string, layout: PageLayout): Promise<Uint
 
 /** Shares a cache copy, because the recipient sees the name of the file on disk. */
 export async function sharePdfFile(uri: string, fileName: string): Promise<void> {
-  const { files, system } = getPorts();
-  const namedUri = await files.writeCacheFile(fileName, await files.readBytes(uri), PDF_MIME);
-  await system.shareFile(namedUri, PDF_MIME);
+  await shareBytesAsFile(fileName, await getPorts().files.readBytes(uri), PDF_MIME);
 }

@@ -1,9 +1,10 @@
 import type { GeoPosition } from '@boresight/shared/equipment';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { withTimeout } from 'es-toolkit';
 import { Accuracy, getCurrentPositionAsync, getLastKnownPositionAsync } from 'expo-location';
 import { UserFacingError } from '../domain/errors';
 
-const MAX_FIX_AGE_MS = 2 * 60_000;
+const MAX_FIX_AGE_MS = 2 * millisecondsInMinute;
 const MAX_FIX_ERROR_M = 100;
 const FIX_TIMEOUT_MS = 30_000;
 

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { Base64 } from 'js-base64';
 import type { Keychain } from '../types/ports.types';
 import { createTaskQueue } from './taskQueue.service';
@@ -13,7 +14,7 @@ interface SecretManifest {
 
 function getChunkKeys(key: string, { slot, chunkCount }: SecretManifest): string[] {
   const encodedKey = Base64.encodeURI(key);
-  return Array.from({ length: chunkCount }, (_, index) => `${encodedKey}.${slot}.${index}`);
+  return range(chunkCount).map((index) => `${encodedKey}.${slot}.${index}`);
 }
 
 /** Wraps `keychain` so that it accepts any key, such as Firebase's, and values of any length. */

@@ -11,9 +11,9 @@ import { assertSessionIsCurrent, getRecordSession, loadRecords } from './records
 import { listRecords, listRecordStores } from './records/recordStore';
 import { closeConnection } from './terminalConnection';
 
-const LOST_REPLY_RETRY_COUNT = 1;
+const LOST_RESPONSE_RETRY_COUNT = 1;
 
-/** No reply arrived, so the server may or may not have deleted the account. */
+/** No response arrived, so the server may or may not have deleted the account. */
 export class UnconfirmedDeletionError extends UserFacingError {
   constructor(options: ErrorOptions) {
     super(
@@ -54,7 +54,7 @@ export async function eraseAccountFromPhone(): Promise<void> {
 
 async function deleteCloudAccount(userId: string): Promise<void> {
   try {
-    await retry(() => callCloud('deleteAccount', { userId }), LOST_REPLY_RETRY_COUNT);
+    await retry(() => callCloud('deleteAccount', { userId }), LOST_RESPONSE_RETRY_COUNT);
   } catch (error) {
     throw error instanceof RefusalError ? error : new UnconfirmedDeletionError({ cause: error });
   }

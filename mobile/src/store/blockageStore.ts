@@ -103,18 +103,18 @@ export function saveBlockageDraft(installationId: string): Promise<void> {
 
 /**
  * The first position of a saved config completes it and is not an edit, so it is saved at once.
- * That lets a magnetic survey reach a terminal as soon as the terminal reports where it stands.
+ * That lets a magnetic survey reach a terminal as soon as the terminal reports its position.
  */
 export function setJobPosition(installationId: string, position: SitePosition): Promise<void> {
-  function locate<Values extends BlockageValues>(values: Values): Values {
+  function applySitePosition<Values extends BlockageValues>(values: Values): Values {
     return { ...values, ...applyPosition(values, position, Date.now()) };
   }
   return runBlockageTransaction(installationId, (transaction) => {
     const draft = getBlockageDraft(installationId, transaction);
-    transaction.putRecord(blockageDraftStore, installationId, locate(draft));
+    transaction.putRecord(blockageDraftStore, installationId, applySitePosition(draft));
     const config = transaction.getRecord(blockageStore, installationId);
     if (config?.position === null) {
-      stageConfig(transaction, installationId, locate(config));
+      stageConfig(transaction, installationId, applySitePosition(config));
     }
   });
 }

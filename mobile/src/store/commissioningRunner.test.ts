@@ -15,8 +15,7 @@ import {
   restartCommissioning,
 } from './commissioningStore';
 import { uploadEphemeris } from './ephemerisStore';
-import { loadJobRecords, updateJob } from './jobStore';
-import { requireJob } from './jobTerminal';
+import { loadJobRecords, requireJob, updateJob } from './jobStore';
 import { openRecordSession } from './records/recordSession';
 import { updateSettings } from './settingsStore';
 import { startMonitoring, stopMonitoring } from './terminalStore';

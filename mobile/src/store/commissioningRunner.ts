@@ -13,7 +13,8 @@ import {
   restartCommissioning,
   updateRun,
 } from './commissioningStore';
-import { requireJob, requireJobDriver } from './jobTerminal';
+import { requireJob } from './jobStore';
+import { requireJobDriver } from './jobTerminal';
 import { getRecord } from './records/recordStore';
 import { saveRunSnapshot } from './terminalSnapshotStore';
 import { pollNow, requestFastPolling, subscribeToReadings } from './terminalStore';
@@ -29,7 +30,7 @@ interface RunnerListeners {
   onError(error: unknown): void;
 }
 
-/** What a runner holds in memory. Losing it costs at most one save interval of waiting time. */
+/** In-memory state. A restart loses at most `WAIT_SAVE_INTERVAL_MS` of waiting time. */
 interface RunnerState {
   installationId: string;
   runningCheckId: CheckId | null;

@@ -15,11 +15,11 @@ import {
 } from '../types/commissioning.types';
 import { getAlignment } from './alignmentStore';
 import { blockageStore } from './blockageStore';
-import { createCurrentRecordSelectors } from './currentJobRecord';
+import { createCurrentRecordSelectors, hasCurrentSetup } from './currentJobRecord';
 import { requestConfirmation } from './dialogStore';
 import { getEphemerisUpload } from './ephemerisStore';
-import { loadJobRecords, stageJobUpdate } from './jobStore';
-import { requireJob, requireJobDriver } from './jobTerminal';
+import { loadJobRecords, requireJob, stageJobUpdate } from './jobStore';
+import { requireJobDriver } from './jobTerminal';
 import { createRecordStore, getRecord } from './records/recordStore';
 import { runTransaction } from './records/transaction';
 import { confirmJobTerminal, getTerminalMatch } from './terminalSnapshotStore';
@@ -40,7 +40,7 @@ const commissioningStore = createRecordStore({
 /** Null once the serial, antenna or zones have changed. */
 export const [getCommissioningRun, useCommissioningRun] = createCurrentRecordSelectors(
   commissioningStore,
-  (run, job) => run.setupRevision === job.setupRevision,
+  hasCurrentSetup,
 );
 
 /**

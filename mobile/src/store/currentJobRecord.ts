@@ -11,7 +11,7 @@ type RecordSelector<Value> = (installationId: string) => Value | null;
  */
 export function createCurrentRecordSelectors<Value>(
   store: RecordStore<Value>,
-  isCurrent: (record: Value, job: Installation) => boolean,
+  isCurrent: (record: NoInfer<Value>, job: Installation) => boolean,
 ): [getCurrentRecord: RecordSelector<Value>, useCurrentRecord: RecordSelector<Value>] {
   function getCurrentRecord(installationId: string): Value | null {
     const record = getRecord(store, installationId);
@@ -26,4 +26,8 @@ export function createCurrentRecordSelectors<Value>(
   }
 
   return [getCurrentRecord, useCurrentRecord];
+}
+
+export function hasCurrentSetup(record: { setupRevision: number }, job: Installation): boolean {
+  return record.setupRevision === job.setupRevision;
 }

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { omit, pick } from 'es-toolkit';
 import { getAppVersion } from '../services/appVersion.service';
-import { getPorts } from '../services/ports.service';
+import { shareBytesAsFile } from '../services/fileSharing.service';
 import { readWifiInfo } from '../services/wifiInfo.service';
 import type { Installation } from '../types/job.types';
 import { getCurrentRole } from './accountStore';
@@ -16,11 +16,11 @@ import { getZoneConfirmation } from './zoneConfirmationStore';
 // Fields are selected by name. The file must never hold credentials, the ephemeris URL (it can
 // carry a token), the account's e-mail address, or the site's name or position.
 
-const MIME = 'application/json';
+const JSON_MIME = 'application/json';
 const MAX_READING_COUNT = 120;
 const TIME_KEY_PATTERN = /^at$|At$/;
 
-async function describeJob(job: Installation): Promise<object> {
+async function collectJobDiagnostics(job: Installation): Promise<object> {
   await loadJobRecords(job.id);
   const upload = getEphemerisUpload(job.id);
   return {
@@ -48,7 +48,7 @@ async function collectDiagnostics(job: Installation | undefined): Promise<object
       errors: linkErrors,
     },
     terminal: identity,
-    installation: job ? await describeJob(job) : null,
+    installation: job ? await collectJobDiagnostics(job) : null,
     latestReading: reading && omit(reading, ['position']),
     recentReadings: useReadingHistoryStore.getState().recentPoints.slice(-MAX_READING_COUNT),
   };
@@ -59,11 +59,7 @@ function replaceEpochTime(key: string, value: unknown): unknown {
 }
 
 export async function shareDiagnostics(job: Installation | undefined): Promise<void> {
-  const { files, system } = getPorts();
   const text = JSON.stringify(await collectDiagnostics(job), replaceEpochTime, 2);
   const fileName = `boresight-diagnostics-${format(Date.now(), 'yyyy-MM-dd-HHmm')}.json`;
-  await system.shareFile(
-    await files.writeCacheFile(fileName, new TextEncoder().encode(text), MIME),
-    MIME,
-  );
+  await shareBytesAsFile(fileName, new TextEncoder().encode(text), JSON_MIME);
 }

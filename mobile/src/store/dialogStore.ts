@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import { create } from 'zustand';
 import { getUserMessage } from '../domain/errors';
 import type { DialogContent } from '../types/dialog.types';
@@ -24,9 +25,7 @@ export function showDialog<ActionId extends string = never>(
     const dialog: QueuedDialog = {
       content,
       close(actionId) {
-        useDialogStore.setState(({ dialogs }) => ({
-          dialogs: dialogs.filter((queued) => queued !== dialog),
-        }));
+        useDialogStore.setState(({ dialogs }) => ({ dialogs: without(dialogs, dialog) }));
         resolve(actionId as ActionId | null);
       },
     };

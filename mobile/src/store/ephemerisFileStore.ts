@@ -9,14 +9,13 @@ import { pickEphemerisDocument } from '../services/ephemerisPicker.service';
 import { shareBytesAsFile } from '../services/fileSharing.service';
 import { UserFacingError } from '../domain/errors';
 import { ephemerisFileSchema, type EphemerisFile } from '../types/ephemeris.types';
-import { createMediaKey, deleteMedia, readMedia } from './mediaQueueStore';
+import { BINARY_MIME, createMediaKey, deleteUnreferencedMedia, readMedia } from './mediaQueueStore';
 import { saveMediaWithRecords } from './mediaTransaction';
 import { assertSessionIsCurrent, getRecordSession } from './records/recordSession';
 import { createRecordStore, getRecord } from './records/recordStore';
 import { runTransaction, type Transaction } from './records/transaction';
 
 const RECORD_ID = 'recent';
-const MIME = 'application/octet-stream';
 /** Earlier files are kept so that a wrong pick, with no internet, does not lose the right one. */
 const MAX_FILE_COUNT = 3;
 const NO_FILES: EphemerisFile[] = [];
@@ -66,10 +65,10 @@ export async function importEphemerisFile(
   const sha256 = await computeSha256Hex(bytes);
   const file = { fileName, sizeBytes: bytes.length, mediaKey, sha256, summary, sourceUrl };
   const unusedKeys = await saveMediaWithRecords(
-    { key: mediaKey, mime: MIME, bytes },
+    { key: mediaKey, mime: BINARY_MIME, bytes },
     (transaction) => stageSelection(transaction, file),
   );
-  await Promise.allSettled(unusedKeys.map(deleteMedia));
+  await deleteUnreferencedMedia(unusedKeys);
 }
 
 export async function pickEphemerisFile(): Promise<void> {
@@ -97,5 +96,5 @@ export async function readEphemerisFile({ mediaKey }: EphemerisFile): Promise<Ui
 /** The share sheet can save the file where a browser can upload it from. */
 export async function shareEphemerisFile(file: EphemerisFile): Promise<void> {
   const fileName = file.fileName.replace(/[^\w.-]/g, '_');
-  await shareBytesAsFile(fileName, await readEphemerisFile(file), MIME);
+  await shareBytesAsFile(fileName, await readEphemerisFile(file), BINARY_MIME);
 }

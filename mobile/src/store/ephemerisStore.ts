@@ -13,8 +13,8 @@ import type { Installation } from '../types/job.types';
 import { createCurrentRecordSelectors } from './currentJobRecord';
 import { requestConfirmation } from './dialogStore';
 import { getEphemerisFiles, readEphemerisFile } from './ephemerisFileStore';
-import { loadJobRecords, stageJobUpdate } from './jobStore';
-import { requireJob, requireJobDriver } from './jobTerminal';
+import { loadJobRecords, requireJob, stageJobUpdate } from './jobStore';
+import { requireJobDriver } from './jobTerminal';
 import { createRecordStore } from './records/recordStore';
 import { runTransaction } from './records/transaction';
 
@@ -26,7 +26,7 @@ const ephemerisUploadStore = createRecordStore({
 });
 
 /** `fraction` is null while no upload runs. */
-export const useUploadProgressStore = create<{ fraction: number | null }>(() => ({
+export const useEphemerisProgressStore = create<{ fraction: number | null }>(() => ({
   fraction: null,
 }));
 
@@ -105,13 +105,13 @@ export function uploadEphemeris(installationId: string): Promise<void> {
     try {
       const bytes = await readEphemerisFile(file);
       await driver.uploadEphemeris(file.fileName, bytes, (fraction) =>
-        useUploadProgressStore.setState({ fraction }),
+        useEphemerisProgressStore.setState({ fraction }),
       );
     } catch (error) {
       await saveUpload(job, file, 'failed', getUserMessage(error)).catch(noop);
       throw error;
     } finally {
-      useUploadProgressStore.setState({ fraction: null });
+      useEphemerisProgressStore.setState({ fraction: null });
     }
     await saveUpload(job, file, 'done');
   });

@@ -1,8 +1,7 @@
 import { JOB_ID, startCommissioningHarness } from '../../../test/support/commissioningHarness';
 import { listMissingRequirements } from '../domain/jobs/jobRequirements';
 import { changeJobAntenna } from './jobAntenna';
-import { updateJob } from './jobStore';
-import { requireJob } from './jobTerminal';
+import { requireJob, updateJob } from './jobStore';
 
 beforeEach(startCommissioningHarness);
 

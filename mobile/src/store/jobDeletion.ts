@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { isDiskFullError } from '../domain/errors';
 import { jobStore, loadJobRecords } from './jobStore';
-import { deleteMedia } from './mediaQueueStore';
+import { deleteUnreferencedMedia } from './mediaQueueStore';
 import { listRecordStores, type RecordStore } from './records/recordStore';
 import { runTransaction, type Transaction } from './records/transaction';
 import { stageShareCancellation } from './reportShareStore';
@@ -29,7 +29,7 @@ async function deleteAtomically(installationId: string): Promise<void> {
       stageRecordDeletion(transaction, store, installationId),
     );
   });
-  await Promise.allSettled(mediaKeys.map(deleteMedia));
+  await deleteUnreferencedMedia(mediaKeys);
 }
 
 /** A transaction of one record writes no journal, so this needs no free space. */
@@ -38,7 +38,7 @@ async function deleteRecordByRecord(installationId: string): Promise<void> {
     const mediaKeys = await runTransaction((transaction) =>
       stageRecordDeletion(transaction, store, installationId),
     );
-    await Promise.allSettled(mediaKeys.map(deleteMedia));
+    await deleteUnreferencedMedia(mediaKeys);
   }
   // An upload that is not cancelled fails by itself, since its PDF is gone.
   await runTransaction((transaction) => stageShareCancellation(transaction, installationId)).catch(

@@ -1,7 +1,7 @@
 import { JOB_ID, startCommissioningHarness } from '../../../test/support/commissioningHarness';
 import { getAlignment, saveLteVerdict, saveMeasurement, updateAlignment } from './alignmentStore';
 import { changeJobSerials } from './jobSerial';
-import { requireJob } from './jobTerminal';
+import { requireJob } from './jobStore';
 
 const ATTITUDES = [{ pitchDeg: 1, rollDeg: 0, tiltDeg: 1 }];
 

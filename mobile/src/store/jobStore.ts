@@ -7,7 +7,7 @@ import { createId } from '../services/crypto.service';
 import { installationSchema, type Installation, type WizardPage } from '../types/job.types';
 import { requestConfirmation } from './dialogStore';
 import { getRecordSession, loadRecords } from './records/recordSession';
-import { createRecordStore, listRecords, listRecordStores } from './records/recordStore';
+import { createRecordStore, getRecord, listRecords, listRecordStores } from './records/recordStore';
 import { runTransaction, type Transaction } from './records/transaction';
 
 /** `state` and `setupRevision` change only through events. */
@@ -98,4 +98,12 @@ export async function confirmSetupChange(job: Installation, subject: string): Pr
       confirmLabel: 'Change and commission again',
     })
   );
+}
+
+export function requireJob(installationId: string): Installation {
+  const job = getRecord(jobStore, installationId);
+  if (!job) {
+    throw new JobDeletedError();
+  }
+  return job;
 }

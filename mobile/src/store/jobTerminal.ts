@@ -2,17 +2,7 @@ import { findSerialMismatch } from '../domain/commissioning/equipmentChecks';
 import { TerminalError } from '../services/terminal/terminalError';
 import type { Installation } from '../types/job.types';
 import type { TerminalDriver } from '../types/terminal.types';
-import { JobDeletedError, jobStore } from './jobStore';
-import { getRecord } from './records/recordStore';
 import { selectLiveDriver, useTerminalStore } from './terminalStore';
-
-export function requireJob(installationId: string): Installation {
-  const job = getRecord(jobStore, installationId);
-  if (!job) {
-    throw new JobDeletedError();
-  }
-  return job;
-}
 
 /** The driver for a change on behalf of `job`. Throws unless the job's own terminal is connected. */
 export function requireJobDriver(job: Installation): TerminalDriver {

@@ -3,7 +3,8 @@ import { createByteSource, listColumns } from '../../../test/support/logFixtures
 import { startOutboxHarness } from '../../../test/support/outboxHarness';
 import { createTaskRunner } from '../services/taskRunner.service';
 import { cancelLogImport, importLog } from './logImportStore';
-import { deleteLog, loadLogAnalysis, loadLogTable, logStore } from './logStore';
+import { loadLogAnalysis, loadLogTable } from './logLoading';
+import { deleteLog, logStore } from './logStore';
 import { listRecords } from './records/recordStore';
 
 let harness;

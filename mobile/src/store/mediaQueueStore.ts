@@ -9,6 +9,8 @@ import { assertSessionIsCurrent, getRecordSession } from './records/recordSessio
 import { createRecordStore, getRecord, listRecords } from './records/recordStore';
 import { deleteRecord, updateRecord } from './records/transaction';
 
+export const BINARY_MIME = 'application/octet-stream';
+
 /** `sourceUri` is a cache file from a picker, the camera or the printer. */
 type MediaInput = { key: string; mime: string } & ({ sourceUri: string } | { bytes: Uint8Array });
 
@@ -87,6 +89,11 @@ export function deleteMedia(key: string): Promise<void> {
     await getPorts().mediaStore.delete(key);
     await dequeueMedia(key);
   });
+}
+
+/** Never rejects: no record references `keys`, so a failure only leaves an orphaned file. */
+export async function deleteUnreferencedMedia(keys: readonly string[]): Promise<void> {
+  await Promise.allSettled(keys.map(deleteMedia));
 }
 
 /** The cache files that `clearCache` must retain. */

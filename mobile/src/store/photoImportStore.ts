@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { asyncNoop, noop } from 'es-toolkit';
 import { create } from 'zustand';
 import { getUserMessage } from '../domain/errors';
 import { formatCount } from '../domain/format/units';
@@ -37,7 +37,7 @@ export const usePhotoImportStore = create<{
 const enqueueImport = createTaskQueue();
 
 export function waitForPhotoImports(): Promise<void> {
-  return enqueueImport(async () => {});
+  return enqueueImport(asyncNoop);
 }
 
 export function showPhotoLimitDialog(): void {

@@ -45,8 +45,8 @@ async function downloadProfile(): Promise<void> {
   assertSessionIsCurrent(session);
   await runTransaction((transaction) => {
     const { name, company } = getProfile();
-    const wasEditedMeanwhile = transaction.getRecord(profileStore, PROFILE_ID) !== profile;
-    if (!wasEditedMeanwhile && (fields.name !== name || fields.company !== company)) {
+    const wasEditedConcurrently = transaction.getRecord(profileStore, PROFILE_ID) !== profile;
+    if (!wasEditedConcurrently && (fields.name !== name || fields.company !== company)) {
       const item = markItemSent(profile ?? createOutboxItem(PROFILE_ID, Date.now()));
       transaction.putRecord(profileStore, PROFILE_ID, { ...item, ...fields });
     }

@@ -1,4 +1,5 @@
 import { noop } from 'es-toolkit';
+import { NORTH_CALIBRATION_TIMEOUT_MS } from '../domain/commissioning/commissioningRun';
 import { UserFacingError } from '../domain/errors';
 import { formatCount, formatDegrees } from '../domain/format/units';
 import type { Installation } from '../types/job.types';
@@ -15,7 +16,6 @@ import { useTerminalStore } from './terminalStore';
 import { pollReading, pollUntil } from './terminalWaits';
 import { getZoneConfirmation, sendZones } from './zoneConfirmationStore';
 
-const CALIBRATION_TIMEOUT_MS = 15 * 60_000;
 const REBOOT_TIMEOUT_MS = 120_000;
 const UNSUPPORTED_MESSAGE = 'This terminal offers that only on its own web page. Do it there.';
 
@@ -82,7 +82,7 @@ const calibrateNorth: RecoveryHandler = async (job) => {
   const { reading: previousReading } = useTerminalStore.getState();
   const isComplete = await pollUntil(
     ({ reading }) => reading !== previousReading && reading?.northCalibration === 'complete',
-    CALIBRATION_TIMEOUT_MS,
+    NORTH_CALIBRATION_TIMEOUT_MS,
   );
   if (!isComplete) {
     throw new UserFacingError(

@@ -2,7 +2,7 @@ import { buildReportPhoto } from '../../../test/support/reportFixtures';
 import { JOB, receiveReading, startReportHarness } from '../../../test/support/reportHarness';
 import { createPhotoFields } from '../domain/report/reportPhotos';
 import { deleteJob } from './jobDeletion';
-import { requireJob } from './jobTerminal';
+import { requireJob } from './jobStore';
 import { readMedia } from './mediaQueueStore';
 import { generateReport } from './reportGeneration';
 import { getReport, updateReport } from './reportStore';

@@ -13,7 +13,7 @@ import {
   type PhotoRequest,
   type ReportPhoto,
 } from '../types/report.types';
-import { createMediaKey, deleteMedia } from './mediaQueueStore';
+import { createMediaKey, deleteUnreferencedMedia } from './mediaQueueStore';
 import { saveMediaWithRecords } from './mediaTransaction';
 import { runTransaction, type Transaction } from './records/transaction';
 import { getReport, stageReportUpdate } from './reportStore';
@@ -37,7 +37,7 @@ async function updatePhotos(installationId: string, getNextPhotos: PhotoUpdate):
   const removedKeys = await runTransaction((transaction) =>
     stagePhotos(transaction, installationId, getNextPhotos),
   );
-  await Promise.allSettled(removedKeys.map(deleteMedia));
+  await deleteUnreferencedMedia(removedKeys);
 }
 
 /** How many photos `request` can store. A retake always has room for one. */
@@ -54,10 +54,10 @@ export async function savePhoto(request: PhotoRequest, sourceUri: string): Promi
   const replacedKeys = await saveMediaWithRecords({ key, mime: PHOTO_MIME, bytes }, (transaction) =>
     stagePhotos(transaction, installationId, (photos) => insertPhoto(photos, photo)),
   );
-  await Promise.allSettled(replacedKeys.map(deleteMedia));
+  await deleteUnreferencedMedia(replacedKeys);
 }
 
-export function describePhoto(
+export function updatePhotoDetails(
   installationId: string,
   photoId: string,
   changes: Partial<Pick<PhotoDetails, 'subject' | 'caption'>>,

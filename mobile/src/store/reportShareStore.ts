@@ -22,7 +22,7 @@ export const reportShareStore = createRecordStore({
 });
 
 /** The uploaded fraction by share id. Undefined while an upload waits for its next attempt. */
-export const useUploadProgressStore = create<Record<string, number | undefined>>(() => ({}));
+export const useShareProgressStore = create<Record<string, number | undefined>>(() => ({}));
 
 /** Does nothing when the revision already has an active share. */
 export function queueReportShare(
@@ -87,7 +87,7 @@ export async function sendReportShare(
 
   function onProgress(fraction: number): void {
     assertIsCurrent();
-    useUploadProgressStore.setState({ [reportId]: fraction });
+    useShareProgressStore.setState({ [reportId]: fraction });
   }
 
   try {
@@ -95,7 +95,7 @@ export async function sendReportShare(
     await markRevisionUploaded(share.installationId, share.revisionId);
     return { ...share, link };
   } catch (error) {
-    useUploadProgressStore.setState({ [reportId]: undefined });
+    useShareProgressStore.setState({ [reportId]: undefined });
     throw error;
   }
 }

@@ -6,7 +6,7 @@ import {
   type Signatures,
   type Signer,
 } from '../types/report.types';
-import { requireJob } from './jobTerminal';
+import { requireJob } from './jobStore';
 import { createRecordStore } from './records/recordStore';
 import { runTransaction } from './records/transaction';
 import { stageReportUpdate } from './reportStore';

@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import { listPhotoKeys } from '../domain/sky/skySurvey';
 import type { SkySurvey } from '../types/blockage.types';
-import { deleteMedia } from './mediaQueueStore';
+import { deleteUnreferencedMedia } from './mediaQueueStore';
 import type { RecordStore } from './records/recordStore';
 import { runTransaction, type Transaction } from './records/transaction';
 
@@ -12,11 +12,11 @@ export async function runSkyTransaction(
   stageChanges: (transaction: Transaction) => void,
 ): Promise<void> {
   const unusedKeys = await runTransaction((transaction) => {
-    const listKeys = (): string[] =>
+    const listReferencedKeys = (): string[] =>
       stores.flatMap((store) => listPhotoKeys(transaction.getRecord(store, id)));
-    const previousKeys = listKeys();
+    const previousKeys = listReferencedKeys();
     stageChanges(transaction);
-    return difference(previousKeys, listKeys());
+    return difference(previousKeys, listReferencedKeys());
   });
-  await Promise.allSettled(unusedKeys.map(deleteMedia));
+  await deleteUnreferencedMedia(unusedKeys);
 }

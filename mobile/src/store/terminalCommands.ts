@@ -21,7 +21,7 @@ export function requireLiveDriver(): TerminalDriver {
   return driver;
 }
 
-/** Resolves to false when no response arrived, so the terminal may or may not have obeyed. */
+/** Resolves to false when no response arrived, so the terminal may or may not have executed it. */
 async function sendDisruptiveCommand(
   linkState: ExpectedOutage['linkState'],
   sendCommand: () => Promise<void>,

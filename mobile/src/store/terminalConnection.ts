@@ -75,7 +75,7 @@ function stopSearch(): void {
 }
 
 /** Never rejects: a full disk must not prevent monitoring. */
-async function adoptTerminal(probe: ProbeResult): Promise<void> {
+async function activateTerminal(probe: ProbeResult): Promise<void> {
   const record = buildTerminalRecord(probe.identity, probe.address, probe.ssid);
   const writes = [saveTerminalRecord(record), updateSettings({ lastTerminalId: record.id })];
   stopSearch();
@@ -93,7 +93,7 @@ export async function connectTerminal(request: ConnectRequest): Promise<void> {
   });
   await writeTerminalCredentials(session.userId, request).catch(noop);
   assertSessionIsCurrent(session);
-  await adoptTerminal(probe);
+  await activateTerminal(probe);
 }
 
 /** Connects to whatever responds at the last address, or at the default one. */
@@ -124,7 +124,7 @@ function searchForTerminal(terminal: TerminalRecord): void {
   searchPoller = createPoller({
     fetchResult: () => buildSavedRequest(terminal).then(probeTerminal),
     onResult(probe) {
-      void adoptTerminal(probe);
+      void activateTerminal(probe);
       if (isOtherSerial(probe.identity.serial, terminal.serial)) {
         showToast(`Connected to a different terminal: ${probe.identity.serial}`);
       }

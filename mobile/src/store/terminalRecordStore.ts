@@ -25,10 +25,12 @@ export function buildTerminalRecord(
   ipAddress: string,
   ssid: string | null,
 ): TerminalRecord {
-  const sighting = { ...identity, ipAddress, ssid, lastSeen: Date.now() };
-  const saved = listRecords(terminalRecordStore).find((record) => isSameTerminal(record, sighting));
+  const observation = { ...identity, ipAddress, ssid, lastSeen: Date.now() };
+  const saved = listRecords(terminalRecordStore).find((record) =>
+    isSameTerminal(record, observation),
+  );
   return {
-    ...sighting,
+    ...observation,
     id: saved?.id ?? identity.serial ?? createId(),
     userId: getRecordSession().userId,
     savedPointCount: saved?.savedPointCount ?? 0,

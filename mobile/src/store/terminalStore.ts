@@ -26,7 +26,7 @@ import { getSettings } from './settingsStore';
 const MAX_LINK_ERROR_COUNT = 20;
 
 /** `driver`, `identity` and `reading` outlive a lost link. */
-interface TerminalState extends Link {
+export interface TerminalState extends Link {
   driver: TerminalDriver | null;
   identity: TerminalIdentity | null;
   reading: Reading | null;

@@ -1,7 +1,5 @@
 import type { Reading } from '../types/reading.types';
-import { requestFastPolling, useTerminalStore } from './terminalStore';
-
-type TerminalState = ReturnType<typeof useTerminalStore.getState>;
+import { requestFastPolling, useTerminalStore, type TerminalState } from './terminalStore';
 
 /** Longer than the timeout of a status request. */
 const POLL_TIMEOUT_MS = 4000;
@@ -31,16 +29,16 @@ export function pollUntil(
 
 /** The result of the next poll, or null when it fails or no terminal is monitored. */
 export async function pollReading(): Promise<Reading | null> {
-  const before = useTerminalStore.getState();
-  if (before.driver) {
+  const previousState = useTerminalStore.getState();
+  if (previousState.driver) {
     await pollUntil(
       ({ reading, linkErrors, linkState }) =>
-        reading !== before.reading ||
-        linkErrors !== before.linkErrors ||
+        reading !== previousState.reading ||
+        linkErrors !== previousState.linkErrors ||
         linkState === 'otherTerminal',
       POLL_TIMEOUT_MS,
     );
   }
   const { reading } = useTerminalStore.getState();
-  return reading === before.reading ? null : reading;
+  return reading === previousState.reading ? null : reading;
 }

@@ -9,9 +9,9 @@ import { getTerminalZones } from '../domain/sky/zones';
 import { zoneConfirmationSchema, type Verifier } from '../types/commissioning.types';
 import type { Installation } from '../types/job.types';
 import { blockageStore } from './blockageStore';
-import { createCurrentRecordSelectors } from './currentJobRecord';
-import { jobStore, loadJobRecords, stageJobUpdate } from './jobStore';
-import { requireJob, requireJobDriver } from './jobTerminal';
+import { createCurrentRecordSelectors, hasCurrentSetup } from './currentJobRecord';
+import { jobStore, loadJobRecords, requireJob, stageJobUpdate } from './jobStore';
+import { requireJobDriver } from './jobTerminal';
 import { loadRecords } from './records/recordSession';
 import { createRecordStore, getRecord, listRecords } from './records/recordStore';
 import { deleteRecord, runTransaction } from './records/transaction';
@@ -26,7 +26,7 @@ export const zoneConfirmationStore = createRecordStore({
 /** Null while the job's zones are saved on this phone only. */
 export const [getZoneConfirmation, useZoneConfirmation] = createCurrentRecordSelectors(
   zoneConfirmationStore,
-  (confirmation, job) => confirmation.setupRevision === job.setupRevision,
+  hasCurrentSetup,
 );
 
 function getSavedZones(installationId: string, maxCount?: number): TerminalZones {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { northReferenceSchema } from './blockage.types';
 
 const TILT_RANGE_MESSAGE = 'Enter 0 to 45 degrees.';
 const TOLERANCE_RANGE_MESSAGE = 'Enter 0.1 to 15 degrees.';
@@ -22,7 +23,7 @@ const alignmentMeasurementSchema = z.object({
     .object({
       source: z.enum(['terminal', 'phone']),
       headingDeg: z.number(),
-      northReference: z.enum(['true', 'magnetic']),
+      northReference: northReferenceSchema,
     })
     .nullable(),
 });

@@ -27,7 +27,7 @@ export type SurveySector = z.infer<typeof surveySectorSchema>;
 const azimuthRangeSchema = z.object({ azStartDeg: z.number(), azEndDeg: z.number() });
 export type AzimuthRange = z.infer<typeof azimuthRangeSchema>;
 
-const northReferenceSchema = z.enum(['true', 'magnetic']);
+export const northReferenceSchema = z.enum(['true', 'magnetic']);
 export type NorthReference = z.infer<typeof northReferenceSchema>;
 
 const sitePositionSchema = geoPositionSchema.extend({ source: valueSourceSchema });

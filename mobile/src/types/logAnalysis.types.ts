@@ -15,7 +15,7 @@ export interface SkyCell {
   level: 'usual' | 'weak' | 'lost';
 }
 
-export interface Finding {
+export interface LogFinding {
   kind: 'blockage' | 'outage' | 'fade' | 'overheating' | 'mountShift';
   tone: 'caution' | 'fault';
   title: string;
@@ -37,7 +37,7 @@ export interface LogAnalysis extends LogTiming {
   series: Partial<Record<ChartedChannel, TimeSeries>>;
   handoverTimesMs: number[];
   /** The most severe first. */
-  findings: Finding[];
+  findings: LogFinding[];
   /** Empty for a log without SINR, azimuth and elevation. */
   skyCells: SkyCell[];
   suspectedSectors: SuspectedSector[];

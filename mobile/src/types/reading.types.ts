@@ -1,4 +1,8 @@
-import { geoPositionSchema } from '@boresight/shared/equipment';
+import {
+  geoPositionSchema,
+  northCalibrationSchema,
+  positionFixSchema,
+} from '@boresight/shared/equipment';
 import { z } from 'zod';
 
 // In this file null always means "not reported", never zero or false.
@@ -40,9 +44,9 @@ const terminalStatusSchema = z.object({
   lteInterference: reportedBoolean,
   blockageDetected: reportedBoolean,
   ephemerisLoaded: reportedBoolean,
-  positionFix: z.enum(['none', '2d', '3d']).nullable(),
+  positionFix: positionFixSchema.nullable(),
   position: geoPositionSchema.nullable(),
-  northCalibration: z.enum(['notStarted', 'running', 'complete']).nullable(),
+  northCalibration: northCalibrationSchema.nullable(),
   northOffsetDeg: reportedNumber,
   antennas: z.array(antennaStatusSchema),
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { formatDateTime } from '../../domain/format/dates';
-import type { Finding } from '../../types/logAnalysis.types';
+import type { LogFinding } from '../../types/logAnalysis.types';
 import type { IconName } from '../../types/theme.types';
 import { AppText } from '../base/AppText';
 import { Button, ButtonRow } from '../base/Button';
@@ -8,7 +8,7 @@ import { Card } from '../base/Card';
 import { IconTile } from '../base/Icon';
 import { Column, Row } from '../base/Layout';
 
-export const FINDING_ICONS: Record<Finding['kind'], IconName> = {
+export const FINDING_ICONS: Record<LogFinding['kind'], IconName> = {
   blockage: 'slash',
   outage: 'wifi-off',
   fade: 'cloud-rain',
@@ -17,7 +17,7 @@ export const FINDING_ICONS: Record<Finding['kind'], IconName> = {
 };
 
 interface FindingCardProps {
-  finding: Finding;
+  finding: LogFinding;
   onShowOnCharts: () => void;
   onShowOnSky: () => void;
 }

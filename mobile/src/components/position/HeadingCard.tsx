@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { formatBearing } from '../../domain/format/coordinates';
 import { drawCompassDial } from '../../domain/gauges/compassDial';
 import { LARGE_DIAL } from '../../domain/gauges/dial';
-import { formatBearing, getHeadingAppearance } from '../../domain/readings/headingGuidance';
+import { getHeadingAppearance } from '../../domain/readings/headingGuidance';
 import type { AlignmentMeasurement } from '../../types/alignment.types';
 import { GaugeCard } from './GaugeCard';
 

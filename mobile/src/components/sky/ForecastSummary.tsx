@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatMinutes } from '../../domain/format/durations';
 import { formatPercent, UNKNOWN_VALUE } from '../../domain/format/units';
 import type { Forecast } from '../../domain/sky/forecast';
-import { formatMinutes, formatTimeShare } from '../../domain/sky/skyLabels';
+import { formatTimeShare } from '../../domain/sky/skyLabels';
 import type { SkyAssessment } from '../../domain/sky/verdict';
 import { SPACE, useIsNarrow } from '../../theme';
 import { AppText } from '../base/AppText';

@@ -1,8 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatPosition } from '../../domain/format/coordinates';
 import { formatDateTime } from '../../domain/format/dates';
 import { formatPercent } from '../../domain/format/units';
-import { formatPosition, formatTimeShare, NORTH_LABELS } from '../../domain/sky/skyLabels';
+import { formatTimeShare, NORTH_LABELS } from '../../domain/sky/skyLabels';
 import { assessSky } from '../../domain/sky/verdict';
 import { SPACE, useIsNarrow } from '../../theme';
 import type { SkySurvey } from '../../types/blockage.types';

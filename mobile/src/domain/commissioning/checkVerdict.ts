@@ -22,7 +22,7 @@ export interface CheckInputs {
 export type CheckVerdict =
   | { outcome: 'passed'; detail: string; verifiedBy?: Verifier }
   | { outcome: 'failed'; detail: string }
-  /** `advice` is added to `detail` when the check's allowance runs out. */
+  /** `advice` is added to `detail` when the check times out. */
   | { outcome: 'waiting'; detail: string; advice: string }
   /** The terminal does not report it. `detail` says what the installer must verify. */
   | { outcome: 'unobservable'; detail: string };

@@ -15,11 +15,13 @@ import {
   evaluateTrueNorthCheck,
 } from './serviceChecks';
 
+export const NORTH_CALIBRATION_TIMEOUT_MS = 900_000;
+
 /** Observed time that a check may spend waiting. A check without an entry has no limit. */
 export const CHECK_TIMEOUTS_MS: Partial<Record<CheckId, number>> = {
   zones: 60_000,
   position: 200_000,
-  trueNorth: 900_000,
+  trueNorth: NORTH_CALIBRATION_TIMEOUT_MS,
   service: 900_000,
 };
 
@@ -62,7 +64,7 @@ export function getCurrentCheck({
 }
 
 /** A partial reading undoes no observation. A serial that disappears means another terminal. */
-function staysPassedWhenUnreported(run: CommissioningRun, check: CheckResult): boolean {
+function shouldKeepPassedResult(run: CommissioningRun, check: CheckResult): boolean {
   const { id, status, verifiedBy } = check;
   const isConfirmed = verifiedBy === 'installer' && run.installerConfirmedIds.includes(id);
   return status === 'passed' && (id !== 'terminal' || isConfirmed);
@@ -94,7 +96,7 @@ function evaluateCheck(
         : { ...result, status: 'running' };
     }
     case 'unobservable':
-      if (staysPassedWhenUnreported(run, previous)) {
+      if (shouldKeepPassedResult(run, previous)) {
         return previous;
       }
       return run.installerConfirmedIds.includes(id)
@@ -128,7 +130,7 @@ export function evaluateRun(run: CommissioningRun, inputs: CheckInputs): Commiss
   return { ...run, checks, finishedAt: isFinished ? inputs.reading.at : null };
 }
 
-/** Charges `observedMs` to the check that is waiting for the terminal, if any. */
+/** Adds `observedMs` to the `waitedMs` of the running check, if any. */
 export function addObservedTime(run: CommissioningRun, observedMs: number): CommissioningRun {
   const check = getCurrentCheck(run);
   if (check?.status !== 'running') {

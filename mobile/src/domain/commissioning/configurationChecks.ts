@@ -2,10 +2,10 @@ import type { Sector, TerminalZones } from '@boresight/shared/sector';
 import { getSignedAngleDifference } from '../angles';
 import { formatDate } from '../format/dates';
 import { formatCount } from '../format/units';
+import { MAX_READING_GAP_MS } from '../readings/pollSchedule';
 import { getRangeWidthDeg } from '../sky/azimuthRanges';
 import { findZoneProblem } from '../sky/zones';
 import type { CheckInputs, CheckVerdict } from './checkVerdict';
-import { MAX_READING_GAP_MS } from './observedTime';
 
 /** Allows for a terminal that stores angles as 32-bit floats. */
 const ZONE_TOLERANCE_DEG = 0.001;

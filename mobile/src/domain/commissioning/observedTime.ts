@@ -1,5 +1,4 @@
-/** A poll each second, and a response within its 3 s timeout. */
-export const MAX_READING_GAP_MS = 5000;
+import { MAX_READING_GAP_MS } from '../readings/pollSchedule';
 
 /** A longer or negative gap is a lost link, the background or a clock change, and counts as 0. */
 export function getObservedMs(previousReadingAt: number | null, readingAt: number): number {

@@ -1,7 +1,7 @@
+import { formatPosition } from '../format/coordinates';
 import { formatDecibels, formatDegrees } from '../format/units';
 import { OFFLINE_REASON_TEXTS } from '../readings/offlineReasons';
 import { createReading } from '../readings/onlineRule';
-import { formatPosition } from '../sky/skyLabels';
 import type { CheckInputs, CheckVerdict } from './checkVerdict';
 
 export function evaluatePositionCheck({ reading }: CheckInputs): CheckVerdict {

@@ -2,10 +2,10 @@ import { MAX_EPHEMERIS_BYTES } from '@boresight/shared/terminalApi';
 import type { EphemerisSummary } from '../../types/ephemeris.types';
 import { UserFacingError } from '../errors';
 import { summarizeLtefRows } from './ltefFormat';
-import { createCutOffError, findLtefDelimiter, normalizeLtefLines } from './ltefNormalization';
+import { createTruncationError, findLtefDelimiter, normalizeLtefLines } from './ltefNormalization';
 
 /** Decoding is slow on a phone, so the format is recognized from the start of the file. */
-const HEAD_BYTES = 16 * 1024;
+const FORMAT_DETECTION_BYTES = 16 * 1024;
 
 const WEB_PAGE_PATTERN = /<(!doctype html|html|head|body|meta|script|title)\b/i;
 const LINE_BREAK_PATTERN = /\r\n?|\n/;
@@ -39,7 +39,7 @@ function isLastValueTruncated(rows: readonly string[]): boolean {
 function parseLtefRows(rows: readonly string[], hasFinalLineBreak: boolean): Ephemeris | null {
   const summary = summarizeLtefRows(rows);
   if (summary && !hasFinalLineBreak && isLastValueTruncated(rows)) {
-    throw createCutOffError(rows.length);
+    throw createTruncationError(rows.length);
   }
   return summary && { summary, bytes: new TextEncoder().encode(`${rows.join('\n')}\n`) };
 }
@@ -58,7 +58,7 @@ function readLtef(bytes: Uint8Array, delimiter: string): Ephemeris | null {
 /** Throws a `UserFacingError` for a file that no terminal could use. */
 export function readEphemeris(bytes: Uint8Array): Ephemeris {
   assertEphemerisSize(bytes.length);
-  const head = new TextDecoder().decode(bytes.subarray(0, HEAD_BYTES)).trim();
+  const head = new TextDecoder().decode(bytes.subarray(0, FORMAT_DETECTION_BYTES)).trim();
   if (head === '') {
     throw new UserFacingError('This file is empty. Get the file again.');
   }
@@ -69,7 +69,7 @@ export function readEphemeris(bytes: Uint8Array): Ephemeris {
   }
   const delimiter = findLtefDelimiter(head.split(LINE_BREAK_PATTERN));
   if (!delimiter && PARTIAL_FIRST_ROW_PATTERN.test(head)) {
-    throw createCutOffError(1);
+    throw createTruncationError(1);
   }
   const ephemeris = delimiter ? readLtef(bytes, delimiter) : null;
   return ephemeris ?? { summary: { format: 'unknown' }, bytes };

@@ -1,7 +1,7 @@
 import type { EphemerisSummary } from '../../types/ephemeris.types';
 
 // ltef.csv has no header, and one row of integers for each satellite.
-// Column 1 is the satellite's number. Column 3 is the file's time in GPS seconds.
+// `LTEF_ROW_PATTERN` captures the satellite id (column 1) and the GPS timestamp (column 3).
 
 export const LTEF_COLUMN_COUNT = 17;
 

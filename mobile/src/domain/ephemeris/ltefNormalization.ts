@@ -1,10 +1,10 @@
 import { dropRightWhile, dropWhile } from 'es-toolkit';
 import Papa from 'papaparse';
 import { UserFacingError } from '../errors';
+import { CSV_DELIMITERS } from '../format/csvDelimiters';
 import { normalizeNumberText } from '../format/numberText';
 import { LTEF_COLUMN_COUNT, LTEF_ROW_PATTERN } from './ltefFormat';
 
-const DELIMITERS = [',', ';', '\t', '|'];
 const DETECTION_LINE_COUNT = 50;
 const MAX_QUOTED_LENGTH = 24;
 
@@ -47,7 +47,7 @@ function isLtefRow(cells: string[]): boolean {
 /** Undefined when `lines` do not start like an ltef.csv. */
 export function findLtefDelimiter(lines: readonly string[]): string | undefined {
   const firstLines = lines.slice(0, DETECTION_LINE_COUNT);
-  return DELIMITERS.find((delimiter) =>
+  return CSV_DELIMITERS.find((delimiter) =>
     firstLines.some((line) => isLtefRow(splitCells(line, delimiter))),
   );
 }
@@ -68,7 +68,7 @@ function normalizeInteger(cell: string, lineNumber: number): string {
   return (minusSign ? '-' : '') + digits.replace(/\D/g, '');
 }
 
-export function createCutOffError(lineNumber: number): UserFacingError {
+export function createTruncationError(lineNumber: number): UserFacingError {
   return new UserFacingError(
     `This file is cut off: line ${lineNumber} is incomplete. Get the file again.`,
   );
@@ -76,7 +76,7 @@ export function createCutOffError(lineNumber: number): UserFacingError {
 
 function normalizeRow({ lineNumber, cells }: Line): string {
   if (cells.length < LTEF_COLUMN_COUNT) {
-    throw createCutOffError(lineNumber);
+    throw createTruncationError(lineNumber);
   }
   const row = cells.map((cell) => normalizeInteger(cell, lineNumber)).join(',');
   if (!LTEF_ROW_PATTERN.test(row)) {

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { formatDuration } from './durations';
 
 // Times are epoch milliseconds and print in the phone's time zone.
 
@@ -17,10 +17,6 @@ export function formatClockTime(timeMs: number): string {
 
 export function formatUtcOffset(timeMs: number): string {
   return format(timeMs, "'UTC'xxx");
-}
-
-export function formatDuration(durationMs: number): string {
-  return formatDistanceStrict(durationMs, 0, { roundingMethod: 'floor' });
 }
 
 export function formatAge(timeMs: number, nowMs: number): string {

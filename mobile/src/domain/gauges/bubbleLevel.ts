@@ -1,13 +1,13 @@
 import type { Attitude, LevelTarget } from '../../types/alignment.types';
 import type { Drawing, Shape } from '../../types/drawing.types';
 import { getPointAtBearing, RADIANS_PER_DEGREE } from '../angles';
+import { drawDisc } from '../drawing/shapes';
 import { formatDegrees } from '../format/units';
 import { getLevelAppearance, listLevelCorrections } from '../readings/levelGuidance';
 import {
   createDialDrawing,
   drawArc,
   drawDialFace,
-  drawDisc,
   drawRadialLine,
   drawRimLabel,
   type Dial,

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import type { Drawing, Shape } from '../../types/drawing.types';
 import type { Tone } from '../../types/theme.types';
 import { getPointAtBearing } from '../angles';
-import { formatBearing } from '../readings/headingGuidance';
+import { formatBearing } from '../format/coordinates';
 import {
   createDialDrawing,
   drawDialFace,

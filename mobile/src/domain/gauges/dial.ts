@@ -1,6 +1,7 @@
 import type { Drawing, Point, Shape, ShapeStyle } from '../../types/drawing.types';
 import type { ColorRole } from '../../types/theme.types';
 import { getPointAtBearing } from '../angles';
+import { drawDisc } from '../drawing/shapes';
 
 export interface Dial {
   size: number;
@@ -15,10 +16,6 @@ export const LARGE_DIAL: Dial = { size: 188, center: { x: 94, y: 94 }, radius: 7
 
 const LABEL_FONT_SIZE = 14;
 const LABEL_MARGIN = 14;
-
-export function drawDisc(center: Point, radius: number, style: ShapeStyle): Shape {
-  return { kind: 'circle', cx: center.x, cy: center.y, r: radius, ...style };
-}
 
 export function drawDialFace({ center, radius }: Dial): Shape {
   return drawDisc(center, radius, { fill: 'inset', stroke: 'divider', strokeWidth: 1 });

@@ -1,7 +1,8 @@
 import type { Drawing, Shape } from '../../types/drawing.types';
 import { getPointAtBearing } from '../angles';
+import { drawDisc } from '../drawing/shapes';
 import { formatDegrees } from '../format/units';
-import { createDialDrawing, drawArc, drawDisc, drawRadialLine, type Dial } from './dial';
+import { createDialDrawing, drawArc, drawRadialLine, type Dial } from './dial';
 
 /** A quarter circle from the horizon to the zenith, with a line to the satellite. */
 export function drawElevationGauge(elevationDeg: number | null, dial: Dial): Drawing {

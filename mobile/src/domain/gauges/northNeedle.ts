@@ -1,11 +1,11 @@
 import type { Drawing, Shape } from '../../types/drawing.types';
 import { getPointAtBearing } from '../angles';
+import { drawDisc } from '../drawing/shapes';
 import { formatDegrees } from '../format/units';
 import {
   createDialDrawing,
   drawDialFace,
   drawDialLabel,
-  drawDisc,
   drawRadialLine,
   drawRimLabel,
   type Dial,

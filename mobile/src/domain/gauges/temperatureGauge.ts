@@ -1,16 +1,10 @@
 import { clamp } from 'es-toolkit';
 import type { Drawing, Shape } from '../../types/drawing.types';
 import { getPointAtBearing } from '../angles';
+import { drawDisc } from '../drawing/shapes';
 import { formatCelsius } from '../format/units';
 import { WARNING_TEMPERATURE_RANGE_C as WARNING_RANGE_C } from '../readings/temperatureBands';
-import {
-  createDialDrawing,
-  drawArc,
-  drawDialLabel,
-  drawDisc,
-  drawRadialLine,
-  type Dial,
-} from './dial';
+import { createDialDrawing, drawArc, drawDialLabel, drawRadialLine, type Dial } from './dial';
 
 const SCALE_RANGE_C = { min: 0, max: 90 };
 const SCALE_SWEEP_DEG = 270;

@@ -1,6 +1,7 @@
 import { serialSchema } from '@boresight/shared/equipment';
 import { z } from 'zod';
 import type { Installation } from '../../types/job.types';
+import { optionalInputSchema } from '../format/optionalInput';
 
 export interface JobSerials {
   terminalSerial: string;
@@ -11,10 +12,7 @@ export type JobSerialsInput = Record<keyof JobSerials, string>;
 
 type SecondSerialRule = 'none' | 'optional' | 'required';
 
-const optionalSerialSchema = z
-  .string()
-  .transform((text) => text.trim() || null)
-  .pipe(serialSchema.nullable());
+const optionalSerialSchema = optionalInputSchema.pipe(serialSchema.nullable());
 
 const SECOND_SERIAL_SCHEMAS: Record<SecondSerialRule, z.ZodType<string | null, string>> = {
   none: z.string().transform(() => null),

@@ -1,10 +1,9 @@
 import type { ChartBand, ChartLine, TimeChartSpec, TimeRange } from '../../types/chart.types';
 import type { ChartedChannel, LogChannel } from '../../types/log.types';
 import type { LogAnalysis } from '../../types/logAnalysis.types';
+import { formatBearing } from '../format/coordinates';
 import { formatCelsius, formatDecibels, formatDegrees, formatNumber } from '../format/units';
-import { formatBearing } from '../readings/headingGuidance';
-import { MIN_FLAT_PANEL_SINR_DB } from '../readings/onlineRule';
-import { WARNING_TEMPERATURE_RANGE_C } from '../readings/temperatureBands';
+import { SINR_THRESHOLDS, TEMPERATURE_THRESHOLDS } from '../readings/chartThresholds';
 
 export const CHANNEL_FORMATS: Record<
   LogChannel,
@@ -26,7 +25,7 @@ const LINE_STYLES: Record<ChartedChannel, LineStyle> = {
     unit: 'dB',
     color: 'action',
     minSpan: 2,
-    thresholds: [{ value: MIN_FLAT_PANEL_SINR_DB, color: 'fault' }],
+    thresholds: SINR_THRESHOLDS,
   },
   yawDeg: { unit: '°', color: 'caution', minSpan: 20 },
   tiltDeg: { unit: '°', color: 'good', minSpan: 3 },
@@ -34,10 +33,7 @@ const LINE_STYLES: Record<ChartedChannel, LineStyle> = {
     unit: '°C',
     color: 'text',
     minSpan: 10,
-    thresholds: [
-      { value: WARNING_TEMPERATURE_RANGE_C.min, color: 'caution' },
-      { value: WARNING_TEMPERATURE_RANGE_C.max, color: 'fault' },
-    ],
+    thresholds: TEMPERATURE_THRESHOLDS,
   },
 };
 

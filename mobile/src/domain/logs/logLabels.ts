@@ -1,15 +1,17 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { compact, sumBy } from 'es-toolkit';
 import type { TimeRange } from '../../types/chart.types';
 import type { LogFile, ReadIssue } from '../../types/log.types';
 import type { TerminalIdentity } from '../../types/terminal.types';
 import { getDurationMs } from '../charts/timeRange';
-import { formatDuration } from '../format/dates';
+import { formatDuration, formatMinutes } from '../format/durations';
 import { formatCount } from '../format/units';
-import { formatMinutes } from '../sky/skyLabels';
 import { countSkippedRows, describeIssue } from './reader/readIssues';
 
 export function formatLogDuration(durationMs: number): string {
-  return durationMs < 60_000 ? formatDuration(durationMs) : formatMinutes(durationMs / 60_000);
+  return durationMs < millisecondsInMinute
+    ? formatDuration(durationMs)
+    : formatMinutes(durationMs / millisecondsInMinute);
 }
 
 export function formatTotalDuration(ranges: readonly TimeRange[]): string {

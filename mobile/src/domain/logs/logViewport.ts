@@ -1,7 +1,7 @@
 import { bisectCenter } from 'd3-array';
 import { clamp } from 'es-toolkit';
 import type { TimeRange } from '../../types/chart.types';
-import type { Finding, LogAnalysis } from '../../types/logAnalysis.types';
+import type { LogFinding, LogAnalysis } from '../../types/logAnalysis.types';
 import {
   constrainRange,
   ensureMinDuration,
@@ -19,7 +19,7 @@ export interface LogViewport {
   range: TimeRange;
   /** Always within `range`. */
   cursorMs: number;
-  focus: { finding: Finding; occurrenceIndex: number } | null;
+  focus: { finding: LogFinding; occurrenceIndex: number } | null;
 }
 
 /** Each fraction is a share of the visible range. */
@@ -29,7 +29,7 @@ export type ViewportAction =
   | { type: 'zoomToCursor'; factor: number }
   | { type: 'placeCursor'; fraction: number }
   | { type: 'stepCursor'; direction: -1 | 1 }
-  | { type: 'showOccurrence'; finding: Finding; occurrenceIndex: number }
+  | { type: 'showOccurrence'; finding: LogFinding; occurrenceIndex: number }
   | { type: 'reset' };
 
 type ViewedLog = Pick<LogAnalysis, 'table' | 'range' | 'intervalMs'>;
@@ -67,7 +67,7 @@ function stepCursor(log: ViewedLog, viewport: LogViewport, direction: -1 | 1): L
   return { ...viewport, range, cursorMs };
 }
 
-function showOccurrence(log: ViewedLog, finding: Finding, occurrenceIndex: number): LogViewport {
+function showOccurrence(log: ViewedLog, finding: LogFinding, occurrenceIndex: number): LogViewport {
   const occurrence = finding.occurrences[occurrenceIndex] ?? log.range;
   const durationMs = Math.max(
     3 * getDurationMs(occurrence),

@@ -1,6 +1,6 @@
 import type { Shape, ShapeStyle } from '../../types/drawing.types';
 import type { LogAnalysis, SkyCell } from '../../types/logAnalysis.types';
-import { joinPaths } from '../sky/chartLayers';
+import { joinPaths } from '../drawing/shapes';
 import type { SkyProjection } from '../sky/skyProjection';
 import { SKY_CELL_SIZE_DEG } from './analysis/skyCells';
 

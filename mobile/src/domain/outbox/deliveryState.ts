@@ -30,7 +30,7 @@ export function markItemRefused<Item extends OutboxItem>(
 }
 
 /** Failed items first, then pending, then sent; the newest first within each. */
-export function sortByUrgency<Item extends OutboxItem>(items: readonly Item[]): Item[] {
+export function sortByDeliveryStatus<Item extends OutboxItem>(items: readonly Item[]): Item[] {
   return orderBy(
     items,
     [({ status }) => STATUS_ORDER.indexOf(status), 'queuedAt'],

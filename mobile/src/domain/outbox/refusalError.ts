@@ -20,7 +20,7 @@ export const FAILURE_MESSAGES: Record<FailureReason, string> = {
   fileTooLarge: `A link holds a PDF of up to ${reportBytes / 2 ** 20} MB. Send the file itself, or use fewer photos.`,
 };
 
-/** A failure that the same request would meet again, unlike a network or platform fault. */
+/** A failure that recurs for the same request, unlike a network or platform fault. */
 export class RefusalError extends UserFacingError {
   readonly reason: FailureReason;
 

@@ -1,5 +1,5 @@
 import { getPhoneMeasurement } from './alignmentMeasurement';
-import { formatBearing, getHeadingAppearance } from './headingGuidance';
+import { getHeadingAppearance } from './headingGuidance';
 
 test.each([
   [350, 10, 'Turn right 20°'],
@@ -7,10 +7,6 @@ test.each([
   [359, 2, 'On target'],
 ])('from heading %d to target %d: %s', (headingDeg, targetDeg, expected) => {
   expect(getHeadingAppearance(headingDeg, targetDeg).label).toBe(expected);
-});
-
-test('a bearing never prints as 360', () => {
-  expect(formatBearing(359.96)).toBe('0.0°');
 });
 
 test.each([

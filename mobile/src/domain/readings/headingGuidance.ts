@@ -1,16 +1,9 @@
-import { round } from 'es-toolkit';
 import type { StateAppearance } from '../../types/theme.types';
-import { getSignedAngleDifference, normalizeDegrees } from '../angles';
+import { getSignedAngleDifference } from '../angles';
 import { formatDegrees } from '../format/units';
 
 /** Our own figure, not a maker's. */
 const HEADING_TOLERANCE_DEG = 3;
-
-/** Rounds before it wraps, so 359.96 prints as 0.0 and never as 360.0. */
-export function formatBearing(bearingDeg: number | null, fractionDigits = 1): string {
-  const wrappedDeg = bearingDeg === null ? null : normalizeDegrees(round(bearingDeg, fractionDigits));
-  return formatDegrees(wrappedDeg, fractionDigits);
-}
 
 /** The shorter turn to the target. Right is clockwise, seen from above. */
 export function getHeadingAppearance(headingDeg: number, targetDeg: number): StateAppearance {

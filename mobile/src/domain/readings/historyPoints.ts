@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { pick } from 'es-toolkit';
 import { historyPointSchema, type HistoryPoint } from '../../types/history.types';
 import type { Reading } from '../../types/reading.types';
@@ -24,7 +25,8 @@ export function isPointDue(
 ): boolean {
   const lastPoint = points.at(-1);
   return (
-    !lastPoint || Math.abs(nowMs - lastPoint.at) >= statsIntervalSec * 1000 - TIMER_TOLERANCE_MS
+    !lastPoint ||
+    Math.abs(nowMs - lastPoint.at) >= statsIntervalSec * millisecondsInSecond - TIMER_TOLERANCE_MS
   );
 }
 

@@ -1,5 +1,6 @@
 import type { OfflineReason } from '../../types/reading.types';
 import type { StateAppearance } from '../../types/theme.types';
+import { NOT_REPORTED_APPEARANCE } from './terminalLabels';
 
 interface OfflineReasonText {
   title: string;
@@ -61,6 +62,6 @@ export function getServiceAppearance(reason: OfflineReason | null): StateAppeara
     return { label: 'Online', tone: 'good', icon: 'check-circle' };
   }
   return reason === 'serviceNotReported'
-    ? { label: 'Not reported', tone: 'neutral', icon: 'help-circle' }
+    ? NOT_REPORTED_APPEARANCE
     : { label: 'Offline', tone: 'fault', icon: 'x-circle' };
 }

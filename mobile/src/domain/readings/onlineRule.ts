@@ -1,4 +1,5 @@
 import type { AntennaType } from '@boresight/shared/equipment';
+import { millisecondsInSecond } from 'date-fns/constants';
 import type { OfflineReason, Reading, TerminalStatus } from '../../types/reading.types';
 import { clearImpossibleValues } from './valueLimits';
 
@@ -49,7 +50,9 @@ export function createReading(
 
 /** The age is absolute, so setting the clock back cannot keep a reading fresh. */
 function isReadingStale(reading: Reading, nowMs: number, statsIntervalSec: number): boolean {
-  return Math.abs(nowMs - reading.at) >= STALE_INTERVAL_COUNT * statsIntervalSec * 1000;
+  return (
+    Math.abs(nowMs - reading.at) >= STALE_INTERVAL_COUNT * statsIntervalSec * millisecondsInSecond
+  );
 }
 
 /** The online rule at `nowMs`. Null means online. */

@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import type { LinkState } from '../../types/link.types';
 import type { OfflineReason } from '../../types/reading.types';
 import { LOSS_FAILURE_COUNT } from './linkStateMachine';
@@ -6,6 +7,9 @@ const FAST_POLL_DELAY_MS = 1000;
 const SINR_DIP_DELAY_MS = 1500;
 const RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 4000;
+
+/** Covers one fast poll and its 3 s timeout. A longer gap between readings is unobserved time. */
+export const MAX_READING_GAP_MS = 5000;
 
 interface PollConditions {
   linkState: LinkState;
@@ -29,5 +33,5 @@ export function getPollDelayMs(conditions: PollConditions): number {
   // SINR dips at each handover, which must not read as Offline for a whole interval.
   return conditions.offlineReason === 'lowSinr'
     ? SINR_DIP_DELAY_MS
-    : conditions.statsIntervalSec * 1000;
+    : conditions.statsIntervalSec * millisecondsInSecond;
 }

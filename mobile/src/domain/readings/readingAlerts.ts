@@ -2,7 +2,7 @@ import type { OfflineReason, Reading } from '../../types/reading.types';
 import type { StateAppearance } from '../../types/theme.types';
 import { LTE_APPEARANCES } from './lteVerdict';
 import { getServiceAppearance, OFFLINE_REASON_TEXTS } from './offlineReasons';
-import { getTemperatureBand, TEMPERATURE_APPEARANCES } from './temperatureBands';
+import { getTemperatureBand, isOverTemperature, TEMPERATURE_APPEARANCES } from './temperatureBands';
 
 /** What the status card points out, so that a hidden widget cannot hide a problem. */
 export function listReadingAlerts(
@@ -18,7 +18,7 @@ export function listReadingAlerts(
     return alerts;
   }
   const band = getTemperatureBand(reading.temperatureC);
-  if (band === 'warning' || band === 'critical') {
+  if (isOverTemperature(band)) {
     const label = band === 'warning' ? 'The antenna is hot' : 'The antenna is overheating';
     alerts.push({ ...TEMPERATURE_APPEARANCES[band], label });
   }

@@ -2,6 +2,7 @@ import type { Reading } from '../../types/reading.types';
 import type { StateAppearance } from '../../types/theme.types';
 import { formatDecibels } from '../format/units';
 import { MIN_FLAT_PANEL_SINR_DB } from './onlineRule';
+import { NOT_REPORTED_APPEARANCE } from './terminalLabels';
 
 interface ServiceStage extends StateAppearance {
   name: string;
@@ -14,7 +15,7 @@ function createStage(
   failedLabel = passedLabel,
 ): ServiceStage {
   if (isPassed === null) {
-    return { name, label: 'Not reported', tone: 'neutral', icon: 'help-circle' };
+    return { name, ...NOT_REPORTED_APPEARANCE };
   }
   return isPassed
     ? { name, label: passedLabel, tone: 'good', icon: 'check-circle' }

@@ -1,4 +1,11 @@
 import type { TerminalIdentity } from '../../types/terminal.types';
+import type { StateAppearance } from '../../types/theme.types';
+
+export const NOT_REPORTED_APPEARANCE: StateAppearance = {
+  label: 'Not reported',
+  tone: 'neutral',
+  icon: 'help-circle',
+};
 
 export const NORTH_CALIBRATION_STATES = {
   notStarted: { label: 'Not calibrated', tone: 'caution' },

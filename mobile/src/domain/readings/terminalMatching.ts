@@ -1,8 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { Installation } from '../../types/job.types';
 import type { TerminalRecord } from '../../types/link.types';
 import { findLatestJob } from '../jobs/jobQueries';
 
-const MAX_VISIT_GAP_MS = 15 * 60_000;
+const MAX_VISIT_GAP_MS = 15 * millisecondsInMinute;
 
 /** A serial that is not reported contradicts nothing. */
 export function isOtherSerial(
@@ -57,14 +58,14 @@ export function findTerminalJob(
  */
 export function isSameTerminal(
   record: TerminalRecord,
-  sighting: Pick<TerminalRecord, 'serial' | 'ipAddress' | 'ssid' | 'lastSeen'>,
+  observation: Pick<TerminalRecord, 'serial' | 'ipAddress' | 'ssid' | 'lastSeen'>,
 ): boolean {
-  if (record.serial !== null || sighting.serial !== null) {
-    return record.serial === sighting.serial;
+  if (record.serial !== null || observation.serial !== null) {
+    return record.serial === observation.serial;
   }
   return (
-    record.ipAddress === sighting.ipAddress &&
-    record.ssid === sighting.ssid &&
-    Math.abs(sighting.lastSeen - record.lastSeen) < MAX_VISIT_GAP_MS
+    record.ipAddress === observation.ipAddress &&
+    record.ssid === observation.ssid &&
+    Math.abs(observation.lastSeen - record.lastSeen) < MAX_VISIT_GAP_MS
   );
 }

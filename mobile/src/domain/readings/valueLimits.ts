@@ -1,5 +1,8 @@
 import type { TerminalStatus } from '../../types/reading.types';
 
+/** Some terminals write this SINR when they have no signal. */
+export const NO_SIGNAL_SINR_DB = -100;
+
 /** Beyond these magnitudes a number is a sensor's error code, such as -9999, not a measurement. */
 const MAX_MAGNITUDES: Partial<Record<keyof TerminalStatus, number>> = {
   sinrDb: 99,

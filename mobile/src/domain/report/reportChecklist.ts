@@ -3,9 +3,9 @@ import { MAX_PHOTO_COUNT, signerSchema, type Signer } from '../../types/report.t
 import type { ReportRecords } from '../../types/reportContent.types';
 import type { IconName } from '../../types/theme.types';
 import { formatDateTime } from '../format/dates';
+import { formatMinutesAndSeconds } from '../format/durations';
 import { getReportLteVerdict } from './reportOutcome';
 import { listMissingSubjects, listPhotos } from './reportPhotos';
-import { formatMinutesAndSeconds } from './serviceTestDisplay';
 import { getValidSignature, SIGNER_LABELS } from './signatures';
 
 const NAMED_SUBJECT_COUNT = 3;

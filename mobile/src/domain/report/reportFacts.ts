@@ -6,14 +6,13 @@ import type { Verifier } from '../../types/commissioning.types';
 import type { Reading, ValueSource } from '../../types/reading.types';
 import type { ReportFact, ReportRecords } from '../../types/reportContent.types';
 import { VERIFIER_LABELS } from '../commissioning/checkLabels';
+import { formatBearing, formatPosition } from '../format/coordinates';
 import { formatDateTime } from '../format/dates';
 import { formatCelsius, formatDecibels, formatDegrees, formatNumber } from '../format/units';
-import { getTerminalMeasurement } from '../readings/alignmentMeasurement';
-import { formatBearing } from '../readings/headingGuidance';
+import { getTerminalMeasurement, mergeMeasurements } from '../readings/alignmentMeasurement';
 import { LTE_APPEARANCES } from '../readings/lteVerdict';
 import { getServiceAppearance } from '../readings/offlineReasons';
 import { isServiceUnobserved } from '../readings/onlineRule';
-import { formatPosition } from '../sky/skyLabels';
 import { getReportLteVerdict } from './reportOutcome';
 
 const NOT_REPORTED = 'Not reported';
@@ -75,8 +74,9 @@ export function listEquipmentFacts({ job, snapshot }: ReportRecords): ReportFact
 function getLatestMeasurement({ alignment, snapshot }: ReportRecords): AlignmentMeasurement {
   const reported = getTerminalMeasurement(snapshot?.reading ?? null);
   const isReadingNewer = (snapshot?.reading.at ?? 0) > (alignment.measuredAt ?? 0);
-  const [newer, older] = isReadingNewer ? [reported, alignment] : [alignment, reported];
-  return { level: newer.level ?? older.level, heading: newer.heading ?? older.heading };
+  return isReadingNewer
+    ? mergeMeasurements(reported, alignment)
+    : mergeMeasurements(alignment, reported);
 }
 
 export function listMountFacts(records: ReportRecords): ReportFact[] {

@@ -13,7 +13,7 @@ import { isJobCommissioned } from '../jobs/jobStateMachine';
 import { getLteVerdict } from '../readings/lteVerdict';
 import { OFFLINE_REASON_TEXTS } from '../readings/offlineReasons';
 import { isServiceUnobserved } from '../readings/onlineRule';
-import { getTemperatureBand } from '../readings/temperatureBands';
+import { getTemperatureBand, isOverTemperature } from '../readings/temperatureBands';
 import { isSkyUnsurveyed } from '../sky/skySurvey';
 
 export const OUTCOME_APPEARANCES: Record<ReportOutcome, StateAppearance> = {
@@ -87,7 +87,7 @@ export function listFindings(records: ReportRecords): string[] {
       !isServiceUnobserved(offlineReason) &&
       `The terminal was offline at the last reading. ${OFFLINE_REASON_TEXTS[offlineReason].cause}`,
     getReportLteVerdict(records) === 'detected' && 'The terminal detected LTE interference.',
-    (temperatureBand === 'warning' || temperatureBand === 'critical') &&
+    isOverTemperature(temperatureBand) &&
       `The terminal reported ${formatCelsius(temperatureC)}, which is in the ${temperatureBand} range.`,
     blockage?.transmissionProhibited &&
       !zoneConfirmation &&

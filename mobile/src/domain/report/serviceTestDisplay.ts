@@ -2,22 +2,12 @@ import type { TimeChartSpec } from '../../types/chart.types';
 import type { KeyFigure } from '../../types/reportContent.types';
 import type { ServiceTest, ServiceTestSummary } from '../../types/serviceTest.types';
 import { createTimeSeries } from '../charts/timeSeries';
+import { formatMinutesAndSeconds } from '../format/durations';
 import { formatDecibels, formatNumber, formatPercent } from '../format/units';
-import { MAX_SAMPLE_GAP_MS } from './serviceTestSummary';
+import { MAX_READING_GAP_MS } from '../readings/pollSchedule';
 
 export const SERVICE_CHART_LEGEND =
   'Red: offline. Grey: service not observed. Ticks along the top: handovers.';
-
-/** For example `9 min 5 s`. A duration that is not zero never prints as zero. */
-export function formatMinutesAndSeconds(durationMs: number): string {
-  const totalSeconds = durationMs > 0 ? Math.max(Math.round(durationMs / 1000), 1) : 0;
-  const minutes = Math.floor(totalSeconds / 60);
-  const seconds = totalSeconds % 60;
-  if (minutes === 0) {
-    return `${seconds} s`;
-  }
-  return seconds === 0 ? `${minutes} min` : `${minutes} min ${seconds} s`;
-}
 
 export function createTimeOnlineFigure({
   onlinePct,
@@ -57,7 +47,7 @@ export function createServiceChartSpec(
   summary: ServiceTestSummary,
 ): TimeChartSpec {
   const series = createTimeSeries(test.samples, ({ sinrDb }) => sinrDb, {
-    maxGapMs: MAX_SAMPLE_GAP_MS,
+    maxGapMs: MAX_READING_GAP_MS,
   });
   return {
     range: { startMs: test.startedAt, endMs: test.recordedUntil },

@@ -6,9 +6,8 @@ import type {
   ServiceTest,
   ServiceTestSummary,
 } from '../../types/serviceTest.types';
-
-/** Samples arrive each second. The time between two that are further apart than this is unobserved. */
-export const MAX_SAMPLE_GAP_MS = 5000;
+import { getDurationMs } from '../charts/timeRange';
+import { MAX_READING_GAP_MS } from '../readings/pollSchedule';
 
 const LOW_END_QUANTILE = 0.05;
 
@@ -26,7 +25,7 @@ function listSpans({ samples, startedAt, recordedUntil }: ServiceTest): ServiceS
   endTimesMs.forEach((endMs, index) => {
     const previousSample = samples[index - 1];
     const startMs = previousSample?.at ?? startedAt;
-    const isGap = endMs - startMs > MAX_SAMPLE_GAP_MS;
+    const isGap = endMs - startMs > MAX_READING_GAP_MS;
     const state = isGap ? 'unobserved' : getSampleState(previousSample ?? samples[0]);
     const lastSpan = spans.at(-1);
     if (lastSpan?.state === state) {
@@ -48,7 +47,7 @@ function listHandoverTimes(samples: readonly ServiceSample[]): number[] | null {
     .filter(({ at, targetSatId }, index) => {
       const previous = trackingSamples[index - 1];
       return (
-        previous && previous.targetSatId !== targetSatId && at - previous.at <= MAX_SAMPLE_GAP_MS
+        previous && previous.targetSatId !== targetSatId && at - previous.at <= MAX_READING_GAP_MS
       );
     })
     .map(({ at }) => at);
@@ -57,7 +56,7 @@ function listHandoverTimes(samples: readonly ServiceSample[]): number[] | null {
 export function summarizeServiceTest(test: ServiceTest): ServiceTestSummary {
   const spans = listSpans(test);
   const sumDuration = (state: ServiceSpan['state']): number =>
-    sumBy(spans, (span) => (span.state === state ? span.endMs - span.startMs : 0));
+    sumBy(spans, (span) => (span.state === state ? getDurationMs(span) : 0));
   const onlineMs = sumDuration('online');
   const offlineMs = sumDuration('offline');
   const observedMs = onlineMs + offlineMs;

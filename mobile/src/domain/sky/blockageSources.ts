@@ -10,7 +10,7 @@ import { pickBlockageValues, roundHeading } from './blockageDraft';
 import { isOtherSite } from './siteDistance';
 import { applyPosition, createSurveySector, isSkyUnsurveyed, UNSURVEYED_SKY } from './skySurvey';
 
-/** A terminal without zones has not been told about its sky, so that sky is unchecked. */
+/** Empty `zones` are no evidence of a clear sky, so the sky is then unchecked. */
 export function createTerminalSource(
   zones: TerminalZones | null,
   reading: Reading,
@@ -48,8 +48,8 @@ function detachFromDeclination<Sky extends SkySurvey>(sky: Sky): Sky {
 }
 
 /**
- * Values that may describe another site stay unconfirmed, and another job never brings its
- * position. A source that knows nothing of its sky leaves the job's sky as it is.
+ * Values that may describe another site stay unconfirmed, and the position of another job is never
+ * copied. An unsurveyed source leaves the job's sky as it is.
  */
 export function loadBlockageSource(
   draft: BlockageDraft,

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import type { AzimuthRange } from '../../types/blockage.types';
 import type { Shape, ShapeStyle } from '../../types/drawing.types';
 import type { SkyDirection } from '../../types/sweep.types';
+import { drawDisc, joinPaths } from '../drawing/shapes';
 import { getRangeWidthDeg } from './azimuthRanges';
 import { getEnvelope } from './blockedArea';
 import type { SatelliteRegion } from './satelliteRegion';
@@ -11,17 +12,12 @@ import type { SkyProjection } from './skyProjection';
 const HATCH_SPACING_DEG = 6;
 const OUTLINE_STEP_DEG = 2;
 
-/** One shape for all of `paths`, so overlapping parts are painted once. */
-export function joinPaths(paths: readonly string[], style: ShapeStyle): Shape[] {
-  return paths.length === 0 ? [] : [{ kind: 'path', d: paths.join(''), ...style }];
-}
-
 export function drawElevationRing(
   { center, getRadius }: SkyProjection,
   elevationDeg: number,
   style: ShapeStyle,
 ): Shape {
-  return { kind: 'circle', cx: center.x, cy: center.y, r: getRadius(elevationDeg), ...style };
+  return drawDisc(center, getRadius(elevationDeg), style);
 }
 
 /** The sky deepens towards the zenith. */

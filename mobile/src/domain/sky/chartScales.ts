@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import type { Point, Shape, ShapeStyle, TextGeometry } from '../../types/drawing.types';
-import { drawElevationRing, joinPaths } from './chartLayers';
+import { joinPaths } from '../drawing/shapes';
+import { drawElevationRing } from './chartLayers';
 import type { SkyProjection } from './skyProjection';
 
 const CARDINAL_LABELS: Record<number, string> = { 0: 'N', 90: 'E', 180: 'S', 270: 'W' };

@@ -94,7 +94,7 @@ function createSatellite(plane: OrbitalPlane, slot: number): Satellite {
   return { id: plane.firstSatelliteId + index, plane, phaseRad: slot * SLOT_SPACING_RAD };
 }
 
-/** Within a plane the nearest satellite follows from one angle, so only the planes are visited. */
+/** Iterates over planes, not satellites: each plane's nearest slot has a closed form. */
 export function findHighestSatellite(observer: Observer, timeS: number): Satellite {
   const { distanceFromAxisKm, distanceFromEquatorKm } = observer.zenith;
   let nearestPlane = PLANES[0] as OrbitalPlane;

@@ -1,7 +1,8 @@
+import { secondsInDay } from 'date-fns/constants';
 import { createObserver, findHighestSatellite, locateSatellite } from './constellation';
 
 export const TRACK_STEP_S = 2;
-export const TRACK_SAMPLE_COUNT = 86_400 / TRACK_STEP_S;
+export const TRACK_SAMPLE_COUNT = secondsInDay / TRACK_STEP_S;
 export const AZIMUTH_UNITS_PER_DEGREE = 10;
 export const ELEVATION_UNITS_PER_DEGREE = 100;
 

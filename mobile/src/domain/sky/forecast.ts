@@ -14,7 +14,7 @@ export interface Forecast {
   timeBlockedPct: number;
   blockedMinutesPerDay: number;
   interruptionsPerDay: number;
-  /** By sector index. The taller of two overlapping sectors carries the cost, so these add up. */
+  /** By sector index. An overlap counts for the taller sector only, so these sum to the total. */
   sectorMinutesPerDay: number[];
 }
 
@@ -78,7 +78,7 @@ export function forecastService(latitudeDeg: number, sectors: readonly Sector[])
   return scoreTrack(getDayTrack(latitudeDeg), sectors);
 }
 
-/** Null while sectors lack a position. An open sky costs nothing at any latitude. */
+/** Null while sectors lack a position. An open sky has no loss at any latitude. */
 export function forecastSky(sky: {
   position: GeoPosition | null;
   sectors: readonly Sector[];

@@ -54,14 +54,15 @@ function selectPasses(track: DayTrack): SatelliteRegion['passes'] {
   const passes = track.handoverIndexes.slice(1).map((nextIndex, passIndex) => {
     const start = getDirection(track, track.handoverIndexes[passIndex] as number);
     const end = getDirection(track, nextIndex - 1);
-    const lane = (getEastOffsetDeg(start) + getEastOffsetDeg(end)) / 2 / PASS_SPACING_DEG;
-    return { start, end, lane };
+    const offsetSteps = (getEastOffsetDeg(start) + getEastOffsetDeg(end)) / 2 / PASS_SPACING_DEG;
+    return { start, end, offsetSteps };
   });
-  const centeredFirst = sortBy(passes, [({ lane }) => Math.abs(lane - Math.round(lane))]);
-  return uniqBy(centeredFirst, ({ lane }) => Math.round(lane)).map(({ start, end }) => [
-    start,
-    end,
+  const centeredFirst = sortBy(passes, [
+    ({ offsetSteps }) => Math.abs(offsetSteps - Math.round(offsetSteps)),
   ]);
+  return uniqBy(centeredFirst, ({ offsetSteps }) => Math.round(offsetSteps)).map(
+    ({ start, end }) => [start, end],
+  );
 }
 
 export function getSatelliteRegion(latitudeDeg: number): SatelliteRegion {

@@ -1,12 +1,17 @@
 import type { Sector } from '@boresight/shared/sector';
 import { clamp, sortBy } from 'es-toolkit';
 import type { SkyDirection } from '../../types/sweep.types';
-import { getSignedAngleDifference, normalizeDegrees, RADIANS_PER_DEGREE } from '../angles';
+import {
+  getSeparationDeg,
+  getSignedAngleDifference,
+  normalizeDegrees,
+  RADIANS_PER_DEGREE,
+} from '../angles';
 import { getRangeCenterDeg, getRangeWidthDeg, isFullCircle } from './azimuthRanges';
 
 export type SectorHandle = keyof Sector;
 
-/** Each edge handle stands beside its edge, so that those of a narrow sector stay apart. */
+/** Each edge handle is offset from its edge, so that those of a narrow sector stay apart. */
 const EDGE_HANDLE_OFFSETS_DEG = { azStartDeg: -9, azEndDeg: 9 };
 const EDGE_HANDLE_ELEVATION_DEG = 0;
 const TAP_TOLERANCE_DEG = 10;
@@ -49,9 +54,7 @@ export function dragHandle(sector: Sector, handle: SectorHandle, pointer: SkyDir
 }
 
 function getDistanceToSectorDeg(sector: Sector, tap: SkyDirection): number {
-  const offCenterDeg = Math.abs(
-    getSignedAngleDifference(getRangeCenterDeg(sector), tap.azimuthDeg),
-  );
+  const offCenterDeg = getSeparationDeg(getRangeCenterDeg(sector), tap.azimuthDeg);
   return Math.max(
     offCenterDeg - getRangeWidthDeg(sector) / 2,
     tap.elevationDeg - sector.elMaxDeg,

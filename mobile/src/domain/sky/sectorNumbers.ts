@@ -1,6 +1,7 @@
 import type { Sector } from '@boresight/shared/sector';
 import { sortBy } from 'es-toolkit';
 import type { Point, Shape } from '../../types/drawing.types';
+import { drawDisc } from '../drawing/shapes';
 import { getRangeCenterDeg } from './azimuthRanges';
 import { drawCenteredLabel } from './chartScales';
 import type { SkyProjection } from './skyProjection';
@@ -24,14 +25,7 @@ export function drawSectorNumbers(projection: SkyProjection, sectors: readonly S
     }
     usedPoints.push(point);
     return [
-      {
-        kind: 'circle',
-        cx: point.x,
-        cy: point.y,
-        r: BADGE_RADIUS,
-        fill: 'card',
-        stroke: 'neutral',
-      },
+      drawDisc(point, BADGE_RADIUS, { fill: 'card', stroke: 'neutral' }),
       drawCenteredLabel(point, String(sectors.indexOf(sector) + 1), { fontWeight: '700' }),
     ];
   });

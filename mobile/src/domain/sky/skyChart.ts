@@ -2,6 +2,7 @@ import type { GeoPosition } from '@boresight/shared/equipment';
 import type { Sector } from '@boresight/shared/sector';
 import type { AzimuthRange, NorthReference } from '../../types/blockage.types';
 import type { Drawing, Shape } from '../../types/drawing.types';
+import { drawDisc, joinPaths } from '../drawing/shapes';
 import { formatDegrees } from '../format/units';
 import {
   drawElevationRing,
@@ -10,7 +11,6 @@ import {
   drawServiceLoss,
   drawSkyBackground,
   drawUncheckedRanges,
-  joinPaths,
 } from './chartLayers';
 import { drawCenteredLabel, drawGrid, drawHeadingArrow, drawScales } from './chartScales';
 import { getSatelliteRegion } from './satelliteRegion';
@@ -119,7 +119,7 @@ export function drawSkyDisc(sky: ChartSky, drawOverlay?: SkyOverlay): Drawing {
       ...drawSky(DISC_PROJECTION, sky, []),
       drawElevationRing(DISC_PROJECTION, 0, { stroke: 'outline', strokeWidth: 2 }),
       ...(drawOverlay?.(DISC_PROJECTION) ?? []),
-      { kind: 'circle', cx: northPoint.x, cy: northPoint.y, r: 11, fill: 'text' },
+      drawDisc(northPoint, 11, { fill: 'text' }),
       drawCenteredLabel(northPoint, 'N', { fill: 'card', fontSize: 15, fontWeight: '700' }),
     ],
   };

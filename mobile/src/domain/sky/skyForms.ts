@@ -3,12 +3,10 @@ import { sectorSchema } from '@boresight/shared/sector';
 import { z } from 'zod';
 import { blockageValuesSchema, distanceSchema } from '../../types/blockage.types';
 import { decimalInputSchema } from '../format/decimalInput';
+import { optionalInputSchema } from '../format/optionalInput';
 
 /** Outputs null for a blank field. */
-const optionalDecimalSchema = z
-  .string()
-  .transform((text) => text.trim() || null)
-  .pipe(decimalInputSchema.nullable());
+const optionalDecimalSchema = optionalInputSchema.pipe(decimalInputSchema.nullable());
 
 export const sectorFormSchema = z
   .object({

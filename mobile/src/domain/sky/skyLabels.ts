@@ -1,7 +1,7 @@
-import type { GeoPosition } from '@boresight/shared/equipment';
 import type { Sector } from '@boresight/shared/sector';
 import { round } from 'es-toolkit';
 import type { AzimuthRange, NorthReference } from '../../types/blockage.types';
+import { formatMinutes } from '../format/durations';
 import { formatDegrees, formatPercent } from '../format/units';
 import { getRangeCenterDeg, isFullCircle } from './azimuthRanges';
 
@@ -35,24 +35,9 @@ export function formatSector(sector: Sector): string {
   return `${formatRange(sector)}, up to ${round(sector.elMaxDeg, 1)}°`;
 }
 
-/** A loss that is not zero never prints as zero. */
-export function formatMinutes(minutes: number): string {
-  if (minutes > 0 && minutes < 1) {
-    return '<1 min';
-  }
-  const wholeMinutes = Math.round(minutes);
-  return wholeMinutes < 100 ? `${wholeMinutes} min` : `${round(minutes / 60, 1)} h`;
-}
-
 /** A share that is not zero never prints as zero. */
 export function formatTimeShare(timeBlockedPct: number): string {
   return timeBlockedPct > 0 && timeBlockedPct < 0.1 ? '<0.1%' : formatPercent(timeBlockedPct);
-}
-
-export function formatPosition({ latitudeDeg, longitudeDeg }: GeoPosition): string {
-  const latitude = `${formatDegrees(Math.abs(latitudeDeg), 4)} ${latitudeDeg < 0 ? 'S' : 'N'}`;
-  const longitude = `${formatDegrees(Math.abs(longitudeDeg), 4)} ${longitudeDeg < 0 ? 'W' : 'E'}`;
-  return `${latitude}, ${longitude}`;
 }
 
 export function formatSectorCost(minutesPerDay: number): string {

@@ -1,6 +1,7 @@
 import { BOSTON, buildSector, SYDNEY } from '../../../../test/support/skyFixtures';
 import { UNSURVEYED_SKY } from './skySurvey';
-import { getNextSurveyName, listLatestSiteSurveys, rankSurveys } from './surveys';
+import { rankSurveys } from './surveyRanking';
+import { getNextSurveyName, listLatestSiteSurveys } from './surveys';
 
 function buildSurvey(name, overrides = {}) {
   return {

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { OFFLINE_REASON_SYMPTOMS } from '../../constants/troubleshooting/symptoms';
 import type { Reading } from '../../types/reading.types';
 import type { SymptomId } from '../../types/troubleshooting.types';
-import { getTemperatureBand } from '../readings/temperatureBands';
+import { getTemperatureBand, isOverTemperature } from '../readings/temperatureBands';
 
 /** `reading` is null while no terminal responds. */
 export function detectSymptoms(reading: Reading | null, isOffWifi: boolean): SymptomId[] {
@@ -12,7 +12,7 @@ export function detectSymptoms(reading: Reading | null, isOffWifi: boolean): Sym
   const temperatureBand = getTemperatureBand(reading.temperatureC);
   return compact<SymptomId | false | null>([
     reading.offlineReason && OFFLINE_REASON_SYMPTOMS[reading.offlineReason],
-    (temperatureBand === 'warning' || temperatureBand === 'critical') && 'heat',
+    isOverTemperature(temperatureBand) && 'heat',
     reading.lteInterference && 'interference',
     reading.northCalibration === 'notStarted' && 'trueNorth',
   ]);

@@ -22,9 +22,9 @@ const DAYS_AGO_BY_WORD = new Map([
   ['today', 0],
   ['yesterday', 1],
 ]);
-const FILLER_WORD_PATTERN = /^(st|nd|rd|th|of|the|(mon|tue|wed|thu|fri|sat|sun)[a-z]*)$/;
+const STOP_WORD_PATTERN = /^(st|nd|rd|th|of|the|(mon|tue|wed|thu|fri|sat|sun)[a-z]*)$/;
 // date-fns would guess at a one-letter month, and at the fields of 5 to 7 undivided digits.
-const UNCLEAR_TOKEN_PATTERN = /\b([a-z]|\d{5,7})\b/;
+const AMBIGUOUS_TOKEN_PATTERN = /\b([a-z]|\d{5,7})\b/;
 
 /** The day of `time` in the phone's time zone. */
 export function toCalendarDate(time: number | Date): string {
@@ -43,7 +43,7 @@ export function formatLongCalendarDate(calendarDate: string): string {
 function normalizeDateText(text: string): string {
   const tokens = text.toLowerCase().match(/\d+|[a-z]+/g) ?? [];
   const dateText = tokens
-    .filter((token) => !FILLER_WORD_PATTERN.test(token))
+    .filter((token) => !STOP_WORD_PATTERN.test(token))
     .map((token) => (token === 'sept' ? 'sep' : token))
     .join(' ');
   const hasFullYear = /\d{4}/.test(dateText);
@@ -57,7 +57,7 @@ export function parseTypedDate(text: string, nowMs: number): string[] {
   if (daysAgo !== undefined) {
     return [toCalendarDate(subDays(nowMs, daysAgo))];
   }
-  if (UNCLEAR_TOKEN_PATTERN.test(dateText)) {
+  if (AMBIGUOUS_TOKEN_PATTERN.test(dateText)) {
     return [];
   }
   const dates = DATE_FORMATS.map((dateFormat) => parse(dateText, dateFormat, nowMs));

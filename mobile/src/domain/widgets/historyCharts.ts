@@ -1,11 +1,11 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { median, windowed } from 'es-toolkit';
 import type { ChartBand, ChartLine, TimeChartSpec } from '../../types/chart.types';
 import type { HistoryPoint } from '../../types/history.types';
 import type { ColorRole } from '../../types/theme.types';
 import type { WidgetId } from '../../types/widget.types';
 import { createTimeSeries } from '../charts/timeSeries';
-import { MIN_FLAT_PANEL_SINR_DB } from '../readings/onlineRule';
-import { WARNING_TEMPERATURE_RANGE_C } from '../readings/temperatureBands';
+import { SINR_THRESHOLDS, TEMPERATURE_THRESHOLDS } from '../readings/chartThresholds';
 
 const MIN_RANGE_MS = 60_000;
 const MAX_GAP_INTERVAL_COUNT = 3;
@@ -34,7 +34,7 @@ interface ChartDefinition extends Pick<TimeChartSpec, 'thresholds'> {
 
 const SINR_CHART: ChartDefinition = {
   primary: 'sinrDb',
-  thresholds: [{ value: MIN_FLAT_PANEL_SINR_DB, color: 'fault' }],
+  thresholds: SINR_THRESHOLDS,
 };
 
 const CHARTS: Record<WidgetId, ChartDefinition> = {
@@ -46,10 +46,7 @@ const CHARTS: Record<WidgetId, ChartDefinition> = {
   heading: { primary: 'yawDeg' },
   temperature: {
     primary: 'temperatureC',
-    thresholds: [
-      { value: WARNING_TEMPERATURE_RANGE_C.min, color: 'caution' },
-      { value: WARNING_TEMPERATURE_RANGE_C.max, color: 'fault' },
-    ],
+    thresholds: TEMPERATURE_THRESHOLDS,
   },
   service: { ...SINR_CHART, isShaded: (point) => point.online === false },
 };
@@ -58,7 +55,10 @@ const CHARTS: Record<WidgetId, ChartDefinition> = {
 function getMaxGapMs(points: readonly HistoryPoint[], statsIntervalSec: number): number {
   const timesMs = points.map(({ at }) => at);
   const gapsMs = windowed(timesMs, 2).map(([startMs = 0, endMs = 0]) => endMs - startMs);
-  return MAX_GAP_INTERVAL_COUNT * Math.max(statsIntervalSec * 1000, median([0, ...gapsMs]));
+  return (
+    MAX_GAP_INTERVAL_COUNT *
+    Math.max(statsIntervalSec * millisecondsInSecond, median([0, ...gapsMs]))
+  );
 }
 
 /** A shaded point lasts until the next one, but a gap in the history stays unshaded. */

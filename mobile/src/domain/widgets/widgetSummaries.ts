@@ -1,5 +1,7 @@
 import type { Tone } from '../../types/theme.types';
 import type { WidgetId, WidgetInputs, WidgetSummary } from '../../types/widget.types';
+import { drawDisc } from '../drawing/shapes';
+import { formatBearing } from '../format/coordinates';
 import {
   formatCelsius,
   formatDecibels,
@@ -9,14 +11,13 @@ import {
 } from '../format/units';
 import { drawBubbleLevel } from '../gauges/bubbleLevel';
 import { drawCompassDial } from '../gauges/compassDial';
-import { drawDisc, type Dial } from '../gauges/dial';
+import type { Dial } from '../gauges/dial';
 import { drawElevationGauge } from '../gauges/elevationGauge';
 import { convertToGrayscale } from '../gauges/grayscale';
 import { drawNorthNeedle } from '../gauges/northNeedle';
 import { drawSinrTrend } from '../gauges/sinrTrend';
 import { drawStageRing } from '../gauges/stageRing';
 import { drawTemperatureGauge } from '../gauges/temperatureGauge';
-import { formatBearing } from '../readings/headingGuidance';
 import { calculateOnlinePct } from '../readings/historyPoints';
 import { getLevelAppearance } from '../readings/levelGuidance';
 import { findWorstAttitude } from '../readings/levelRule';
@@ -24,7 +25,8 @@ import { getServiceAppearance, OFFLINE_REASON_TEXTS } from '../readings/offlineR
 import { MIN_FLAT_PANEL_SINR_DB } from '../readings/onlineRule';
 import { listServiceStages } from '../readings/serviceStages';
 import { getTemperatureBand, TEMPERATURE_APPEARANCES } from '../readings/temperatureBands';
-import { NORTH_CALIBRATION_STATES } from '../readings/terminalLabels';
+import { NORTH_CALIBRATION_STATES, NOT_REPORTED_APPEARANCE } from '../readings/terminalLabels';
+import { FULL_CIRCLE } from '../sky/azimuthRanges';
 import { drawSkyDisc, type ChartSky, type SkyOverlay } from '../sky/skyChart';
 
 interface CaptionState {
@@ -32,21 +34,19 @@ interface CaptionState {
   tone: Tone;
 }
 
-type Summarize = (
+type Summarizer = (
   inputs: WidgetInputs,
   dial: Dial,
 ) => Pick<WidgetSummary, 'value' | 'picture'> & { state: CaptionState };
 
-const NOT_REPORTED: CaptionState = { label: 'Not reported', tone: 'neutral' };
-
 const UNCHECKED_SKY: ChartSky = {
   sectors: [],
-  uncheckedRanges: [{ azStartDeg: 0, azEndDeg: 360 }],
+  uncheckedRanges: [FULL_CIRCLE],
 };
 
 function getSinrState(sinrDb: number | null): CaptionState {
   if (sinrDb === null) {
-    return NOT_REPORTED;
+    return NOT_REPORTED_APPEARANCE;
   }
   return sinrDb < MIN_FLAT_PANEL_SINR_DB
     ? { label: 'Weak signal', tone: 'caution' }
@@ -73,7 +73,7 @@ function getServiceState({ offlineReason, recentPoints }: WidgetInputs): Caption
   return { label: onlinePct === null ? 'Registered' : `${onlinePct}% of readings`, tone };
 }
 
-const SUMMARIZERS: Record<WidgetId, Summarize> = {
+const SUMMARIZERS: Record<WidgetId, Summarizer> = {
   sinr({ reading, recentPoints }) {
     const earlierPoints = recentPoints.filter(({ at }) => at < reading.at);
     return {
@@ -86,7 +86,7 @@ const SUMMARIZERS: Record<WidgetId, Summarize> = {
     const attitude = findWorstAttitude(reading.antennas, levelTarget);
     return {
       value: formatDegrees(attitude?.tiltDeg ?? null),
-      state: attitude ? getLevelAppearance(attitude, levelTarget) : NOT_REPORTED,
+      state: attitude ? getLevelAppearance(attitude, levelTarget) : NOT_REPORTED_APPEARANCE,
       picture: drawBubbleLevel(attitude, levelTarget, dial),
     };
   },
@@ -105,20 +105,20 @@ const SUMMARIZERS: Record<WidgetId, Summarize> = {
   },
   trueNorth: ({ reading: { northCalibration, northOffsetDeg } }, dial) => ({
     value: formatDegrees(northOffsetDeg),
-    state: northCalibration ? NORTH_CALIBRATION_STATES[northCalibration] : NOT_REPORTED,
+    state: northCalibration ? NORTH_CALIBRATION_STATES[northCalibration] : NOT_REPORTED_APPEARANCE,
     picture: drawNorthNeedle(northOffsetDeg, dial),
   }),
   angle: ({ reading: { azimuthDeg, elevationDeg } }, dial) => ({
     value: formatDegrees(elevationDeg),
     state:
       azimuthDeg === null
-        ? NOT_REPORTED
+        ? NOT_REPORTED_APPEARANCE
         : { label: `Azimuth ${formatBearing(azimuthDeg, 0)}`, tone: 'action' },
     picture: drawElevationGauge(elevationDeg, dial),
   }),
   heading: ({ reading: { yawDeg } }, dial) => ({
     value: formatBearing(yawDeg),
-    state: yawDeg === null ? NOT_REPORTED : { label: 'From true north', tone: 'action' },
+    state: yawDeg === null ? NOT_REPORTED_APPEARANCE : { label: 'From true north', tone: 'action' },
     picture: drawCompassDial({ headingDeg: yawDeg }, dial),
   }),
   temperature: ({ reading: { temperatureC } }, dial) => ({

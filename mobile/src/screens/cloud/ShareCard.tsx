@@ -12,7 +12,7 @@ import { retryItem } from '../../store/outbox/itemDelivery';
 import {
   queueShareRevocation,
   reportShareStore,
-  useUploadProgressStore,
+  useShareProgressStore,
 } from '../../store/reportShareStore';
 import { createStyleHook, MONOSPACE_FONT, RADIUS, SPACE } from '../../theme';
 import type { ReportShare } from '../../types/outbox.types';
@@ -46,7 +46,7 @@ interface ShareCardProps {
 export function ShareCard({ share, nowMs }: ShareCardProps): ReactElement {
   const styles = useStyles();
   const state = getShareState(share, nowMs);
-  const uploadedFraction = useUploadProgressStore((fractions) => fractions[share.id]);
+  const uploadedFraction = useShareProgressStore((fractions) => fractions[share.id]);
   const isUploading = state === 'queued' && uploadedFraction !== undefined;
   const [handleCopy] = useAsyncAction(() => copyLink(share), 'Could not copy the link');
   const [handleRevoke] = useAsyncAction(() => confirmAndRevoke(share), 'Could not stop sharing');

@@ -6,7 +6,7 @@ import { Screen } from '../../components/base/Screen';
 import { DeliveryCard } from '../../components/outbox/DeliveryCard';
 import { DELIVERY_APPEARANCES } from '../../constants/deliveryStates';
 import { formatCount } from '../../domain/format/units';
-import { sortByUrgency } from '../../domain/outbox/deliveryState';
+import { sortByDeliveryStatus } from '../../domain/outbox/deliveryState';
 import { getShareState } from '../../domain/outbox/shareState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useOutboxEntries } from '../../hooks/useOutboxEntries';
@@ -50,7 +50,7 @@ export function UploadsScreen(): ReactElement {
   const openLinks = entries.filter(
     (entry) => entry.kind === 'share' && getShareState(entry, nowMs) === 'open',
   );
-  const shownEntries = sortByUrgency([...unsentEntries, ...openLinks]);
+  const shownEntries = sortByDeliveryStatus([...unsentEntries, ...openLinks]);
 
   if (shownEntries.length === 0) {
     return (

@@ -21,7 +21,7 @@ import {
   confirmEphemerisLoadedByHand,
   uploadEphemeris,
   useEphemerisUpload,
-  useUploadProgressStore,
+  useEphemerisProgressStore,
 } from '../../store/ephemerisStore';
 import { selectLiveDriver, useTerminalStore } from '../../store/terminalStore';
 import type { Installation } from '../../types/job.types';
@@ -45,7 +45,7 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
   const { file, nowMs, pickAction } = useSelectedEphemeris();
   const run = useCommissioningRun(installationId);
   const upload = getValidUpload(useEphemerisUpload(installationId), run);
-  const { fraction } = useUploadProgressStore();
+  const { fraction } = useEphemerisProgressStore();
   const driver = useTerminalStore(selectLiveDriver);
   const identity = useTerminalStore((state) => state.identity);
   const serialMismatch = driver && identity && findSerialMismatch({ job, identity });

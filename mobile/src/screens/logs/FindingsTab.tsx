@@ -5,7 +5,7 @@ import { Grid } from '../../components/base/Layout';
 import { FindingCard } from '../../components/logs/FindingCard';
 import { formatTotalDuration } from '../../domain/logs/logLabels';
 import { useListColumnCount } from '../../theme';
-import type { Finding, LogAnalysis } from '../../types/logAnalysis.types';
+import type { LogFinding, LogAnalysis } from '../../types/logAnalysis.types';
 
 /** Claims only what the log has the columns to show. */
 function describeChecks({ series, range }: LogAnalysis): string {
@@ -19,7 +19,7 @@ function describeChecks({ series, range }: LogAnalysis): string {
 
 interface FindingsTabProps {
   analysis: LogAnalysis;
-  onShowOnCharts: (finding: Finding) => void;
+  onShowOnCharts: (finding: LogFinding) => void;
   onShowOnSky: () => void;
 }
 

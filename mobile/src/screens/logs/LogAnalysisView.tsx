@@ -12,7 +12,7 @@ import {
 import { useLogJob } from '../../hooks/useLogJob';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import type { LogFile } from '../../types/log.types';
-import type { Finding, LogAnalysis } from '../../types/logAnalysis.types';
+import type { LogFinding, LogAnalysis } from '../../types/logAnalysis.types';
 import { ChartsTab } from './ChartsTab';
 import { ExportButton } from './ExportButton';
 import { FindingsTab } from './FindingsTab';
@@ -51,7 +51,7 @@ export function LogAnalysisView({
     scrollToTop();
   }
 
-  function showFinding(finding: Finding): void {
+  function showFinding(finding: LogFinding): void {
     dispatch({ type: 'showOccurrence', finding, occurrenceIndex: 0 });
     openTab('charts');
   }

@@ -4,10 +4,10 @@ import { ListRow } from '../../components/base/ListRow';
 import { FINDING_ICONS } from '../../components/logs/FindingCard';
 import { summarizeOmissions } from '../../domain/logs/logLabels';
 import type { LogFile } from '../../types/log.types';
-import type { Finding } from '../../types/logAnalysis.types';
+import type { LogFinding } from '../../types/logAnalysis.types';
 
 interface LogNoticesProps {
-  findings: readonly Finding[];
+  findings: readonly LogFinding[];
   log: LogFile | undefined;
   onOpenFindings: () => void;
   onOpenDetails: () => void;

@@ -4,7 +4,7 @@ import { Button } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
 import { Section } from '../../components/base/ListGroup';
 import { TimeChart } from '../../components/charts/TimeChart';
-import { formatDuration } from '../../domain/format/dates';
+import { formatDuration } from '../../domain/format/durations';
 import { createHistoryChart } from '../../domain/widgets/historyCharts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSettings } from '../../hooks/useSettings';

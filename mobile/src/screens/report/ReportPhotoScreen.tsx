@@ -14,7 +14,7 @@ import { useAutosave } from '../../hooks/useAutosave';
 import { useReport } from '../../hooks/useReport';
 import { requestConfirmation } from '../../store/dialogStore';
 import { importFromLibrary } from '../../store/photoImportStore';
-import { describePhoto, movePhoto, removePhoto } from '../../store/reportPhotoStore';
+import { updatePhotoDetails, movePhoto, removePhoto } from '../../store/reportPhotoStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { PhotoSubject } from '../../types/report.types';
 import { AutosaveBanner } from './AutosaveBanner';
@@ -37,7 +37,7 @@ export function ReportPhotoScreen({ navigation, route }: ScreenProps<'ReportPhot
   const [isSubjectSheetOpen, setIsSubjectSheetOpen] = useState(false);
   const autosave = useAutosave();
   const [saveSubject] = useAsyncAction(
-    (subject: PhotoSubject | null) => describePhoto(installationId, photoId, { subject }),
+    (subject: PhotoSubject | null) => updatePhotoDetails(installationId, photoId, { subject }),
     'Could not save the subject',
   );
   const [movePhotoBy] = useAsyncAction(
@@ -57,7 +57,9 @@ export function ReportPhotoScreen({ navigation, route }: ScreenProps<'ReportPhot
 
   function editCaption(text: string): void {
     setCaption(text);
-    autosave.scheduleSave(() => describePhoto(installationId, photoId, { caption: text.trim() }));
+    autosave.scheduleSave(() =>
+      updatePhotoDetails(installationId, photoId, { caption: text.trim() }),
+    );
   }
 
   if (!photo) {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { Icon } from '../../components/base/Icon';
 import { Row } from '../../components/base/Layout';
-import { formatMinutesAndSeconds } from '../../domain/report/serviceTestDisplay';
+import { formatMinutesAndSeconds } from '../../domain/format/durations';
 import { getPlannedEnd } from '../../domain/report/serviceTestRecording';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRecordList } from '../../hooks/useRecords';

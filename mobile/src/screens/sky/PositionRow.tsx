@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ListRow } from '../../components/base/ListRow';
-import { formatPosition } from '../../domain/sky/skyLabels';
+import { formatPosition } from '../../domain/format/coordinates';
 import { usePositionLookup } from '../../hooks/usePositionLookup';
 import { useSky } from '../../hooks/useSky';
 import type { SkyTarget } from '../../types/routes/sky.types';

@@ -3,7 +3,7 @@ import { Button } from '../../components/base/Button';
 import { CardList } from '../../components/base/CardList';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Screen } from '../../components/base/Screen';
-import { sortByUrgency } from '../../domain/outbox/deliveryState';
+import { sortByDeliveryStatus } from '../../domain/outbox/deliveryState';
 import { useRecordList } from '../../hooks/useRecords';
 import { warrantyStore } from '../../store/warrantyStore';
 import type { ScreenProps } from '../../types/navigation.types';
@@ -12,7 +12,7 @@ import { WarrantyCard } from './WarrantyCard';
 
 export function WarrantiesScreen({ navigation }: ScreenProps<'Warranties'>): ReactElement {
   const records = useRecordList(warrantyStore);
-  const warranties = useMemo(() => sortByUrgency(records), [records]);
+  const warranties = useMemo(() => sortByDeliveryStatus(records), [records]);
   return (
     <Screen
       title="Warranties"

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { createCsvFileName, encodeCsv } from '../../domain/logs/csvExport';
 import type { TimeRange } from '../../types/chart.types';
 import type { LogInput, LogTable } from '../../types/log.types';
+import { shareBytesAsFile } from '../fileSharing.service';
 import { getPorts } from '../ports.service';
 import { createTaskRunner } from '../taskRunner.service';
 
@@ -21,8 +22,6 @@ export async function shareLogRange(
   range: TimeRange,
   signal: AbortSignal,
 ): Promise<void> {
-  const { files, system } = getPorts();
   const bytes = await createTaskRunner(signal).runTask(encodeCsv(table, range));
-  const uri = await files.writeCacheFile(createCsvFileName(range), bytes, CSV_MIME);
-  await system.shareFile(uri, CSV_MIME);
+  await shareBytesAsFile(createCsvFileName(range), bytes, CSV_MIME);
 }

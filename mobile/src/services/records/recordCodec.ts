@@ -2,7 +2,7 @@ import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import type { RecordKind, UnreadableRecord } from '../../types/record.types';
 
-// Android cannot read back a row over about 2 MB, and a character takes up to 3 bytes.
+// Android's SQLite cursor window limits a value to about 2 MB. A character takes up to 3 bytes.
 const MAX_RECORD_LENGTH = 600_000;
 
 const envelopeSchema = z.object({ version: z.number(), id: z.string(), value: z.unknown() });

@@ -14,7 +14,7 @@ import {
 import { toOneWebIdentity, toOneWebStatus } from './oneWebStatus';
 import { hasErrorCode } from './terminalError';
 
-/** A failed path costs only its own values. Rejects when every path fails. */
+/** The response of a failed path is null. Rejects when every path fails. */
 export async function fetchOneWebResponses(http: TerminalHttpClient): Promise<OneWebResponses> {
   const errors: unknown[] = [];
 
@@ -40,7 +40,7 @@ export async function fetchOneWebResponses(http: TerminalHttpClient): Promise<On
   return { antennaInfo, signalInfo, modemStatus, gnssStats, antennaStatus, tuneInfo };
 }
 
-/** Read-only: no call is known for writing zones, the ephemeris or Wi-Fi settings. */
+/** Has no optional members, because `ONEWEB_API_PATHS` holds only read endpoints. */
 export function createOneWebDriver(http: TerminalHttpClient): TerminalDriver {
   return {
     kind: 'oneweb',

@@ -2,7 +2,7 @@ import { allowUnreported } from '@boresight/shared/terminalApi';
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
-// Field names come from public monitoring clients, not from a maker.
+// No maker documents these fields. They follow what public monitoring clients read.
 // Numbers, booleans, lists and nested objects can all arrive as strings.
 
 function decodeJsonString(value: unknown): unknown {

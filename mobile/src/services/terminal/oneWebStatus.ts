@@ -1,12 +1,10 @@
 import { type GeoPosition, geoPositionSchema } from '@boresight/shared/equipment';
 import { isNotNil } from 'es-toolkit';
+import { NO_SIGNAL_SINR_DB } from '../../domain/readings/valueLimits';
 import type { TerminalStatus } from '../../types/reading.types';
 import type { TerminalIdentity } from '../../types/terminal.types';
 import type { OneWebResponses } from './oneWebResponses';
 import { getReportedMaximum, normalizeReportedAngle } from './reportedValues';
-
-/** Some terminals write this SINR when they have no signal. */
-const NO_SIGNAL_SINR_DB = -100;
 
 /** Labels and the serial rule have no separators, so they are dropped before any comparison. */
 function getSerial(antennaInfo: OneWebResponses['antennaInfo']): string | null {

@@ -1,3 +1,4 @@
+import { max } from 'd3-array';
 import { isNotNil } from 'es-toolkit';
 import { normalizeDegrees } from '../../domain/angles';
 
@@ -8,6 +9,5 @@ export function normalizeReportedAngle(angleDeg: ReportedNumber): number | null 
 }
 
 export function getReportedMaximum(values: ReportedNumber[]): number | null {
-  const reportedValues = values.filter(isNotNil);
-  return reportedValues.length > 0 ? Math.max(...reportedValues) : null;
+  return max(values.filter(isNotNil)) ?? null;
 }

@@ -10,7 +10,7 @@ import { findMountShift } from './mountShifts';
 import { findOverheating } from './overheating';
 import { analyzeSignal } from './signalAnalysis';
 
-/** `table` must have a row, and its times must ascend. SINR is judged only within `sinrRanges`. */
+/** `table` must have a row, and its times must ascend. SINR is analysed only within `sinrRanges`. */
 export function* analyzeLog(
   table: LogTable,
   sinrRanges: readonly TimeRange[] = [getTimeRange(table)],

@@ -1,10 +1,10 @@
 import { maxBy, meanBy, medianBy } from 'es-toolkit';
 import type { TimeRange, TimeSeries } from '../../../types/chart.types';
-import type { Finding, LogAnalysis } from '../../../types/logAnalysis.types';
-import { getSignedAngleDifference } from '../../angles';
+import type { LogFinding, LogAnalysis } from '../../../types/logAnalysis.types';
+import { getSeparationDeg } from '../../angles';
+import { formatBearing } from '../../format/coordinates';
 import { formatDegrees } from '../../format/units';
 import { forEachIndex, type IncrementalTask } from '../../incrementalTask';
-import { formatBearing } from '../../readings/headingGuidance';
 
 const MIN_SHIFT_DEG = { tilt: 1, heading: 2 };
 const SAMPLE_INTERVAL_MS = 5000;
@@ -23,11 +23,7 @@ interface Shift extends TimeRange {
   toDeg: number;
 }
 
-function getSeparationDeg(firstDeg: number, secondDeg: number): number {
-  return Math.abs(getSignedAngleDifference(firstDeg, secondDeg));
-}
-
-/** Compares each angle that holds steady with the last position, so sway and glitches pass. */
+/** Compares each angle that holds steady with the last position, so transients are ignored. */
 function* findShifts(series: TimeSeries, minShiftDeg: number): IncrementalTask<Shift[]> {
   const { timesMs, index: extentIndex } = series;
   const shifts: Shift[] = [];
@@ -72,7 +68,7 @@ function describeLargestShift(
   shifts: readonly Shift[],
   formatAngle: (angleDeg: number) => string,
 ): string[] {
-  // A slow sag is many small steps, so each position is also compared with the first.
+  // A slow drift is many small steps, so each position is also compared with the first.
   const totalShifts = shifts.map((step) => ({ ...step, fromDeg: (shifts[0] ?? step).fromDeg }));
   const shift = maxBy([...shifts, ...totalShifts], ({ fromDeg, toDeg }) =>
     getSeparationDeg(fromDeg, toDeg),
@@ -100,7 +96,7 @@ function mergeOverlappingRanges(ranges: readonly TimeRange[]): TimeRange[] {
 export function* findMountShift({
   tiltDeg,
   yawDeg,
-}: LogAnalysis['series']): IncrementalTask<Finding | null> {
+}: LogAnalysis['series']): IncrementalTask<LogFinding | null> {
   const tiltShifts = tiltDeg ? yield* findShifts(tiltDeg, MIN_SHIFT_DEG.tilt) : [];
   const headingShifts = yawDeg ? yield* findShifts(yawDeg, MIN_SHIFT_DEG.heading) : [];
   const occurrences = mergeOverlappingRanges([...tiltShifts, ...headingShifts]);

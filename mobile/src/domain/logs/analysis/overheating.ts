@@ -1,5 +1,6 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { TimeSeries } from '../../../types/chart.types';
-import type { Finding } from '../../../types/logAnalysis.types';
+import type { LogFinding } from '../../../types/logAnalysis.types';
 import { queryExtent } from '../../charts/extentIndex';
 import { getDurationMs } from '../../charts/timeRange';
 import { formatCelsius } from '../../format/units';
@@ -8,10 +9,10 @@ import { getTemperatureBand, WARNING_TEMPERATURE_RANGE_C } from '../../readings/
 import { formatTotalDuration } from '../logLabels';
 import { findEpisodes } from './episodes';
 
-/** A temperature that hovers around the limit is one occurrence. */
-const MAX_PAUSE_MS = 10 * 60_000;
+/** A temperature that oscillates around the limit is one occurrence. */
+const MAX_PAUSE_MS = 10 * millisecondsInMinute;
 
-export function* findOverheating(temperature: TimeSeries): IncrementalTask<Finding | null> {
+export function* findOverheating(temperature: TimeSeries): IncrementalTask<LogFinding | null> {
   const { timesMs, index: extentIndex, maxGapMs } = temperature;
   const { min: warningC, max: criticalC } = WARNING_TEMPERATURE_RANGE_C;
   const peakC = queryExtent(extentIndex, 0, timesMs.length).max;

@@ -1,5 +1,6 @@
 import type { Sector } from '@boresight/shared/sector';
 import { mean, sum } from 'd3-array';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { TimeRange } from '../../../types/chart.types';
 import type { SuspectedSector } from '../../../types/logAnalysis.types';
 import { getDurationMs } from '../../charts/timeRange';
@@ -17,14 +18,14 @@ const MIN_SECTOR_WIDTH_DEG = 6;
 /** The drops this close to a sector's edges belong to that sector. */
 const EDGE_MARGIN_DEG = 3;
 /** The satellites' tracks cross the sky about once an hour. */
-const MIN_REPEATED_COVERAGE_MS = 4 * 3_600_000;
+const MIN_REPEATED_COVERAGE_MS = 4 * millisecondsInHour;
 const MAX_PASS_MS = 150_000;
 const MIN_VISIT_MS = 5000;
 /** A visit is compared with the signal for this long on either side of it. */
 const CONTEXT_MS = 20_000;
 const MIN_DROP_COUNT = 3;
 const MIN_DROPS_PER_CLEAR_VISIT = 2;
-const MAX_CHANCE_DIPS = { count: 4, rowShare: 0.005 };
+const MAX_COINCIDENTAL_DIPS = { count: 4, rowShare: 0.005 };
 
 export function containsDirection(
   sector: Sector,
@@ -40,7 +41,7 @@ function isNearSector(sector: Sector, azimuthDeg = NaN, elevationDeg = NaN): boo
   );
 }
 
-/** Weak periods that outlast a pass could be rain, and a short log has no dry hour to outvote them. */
+/** In a short log, a weak period longer than `MAX_PASS_MS` cannot be distinguished from rain. */
 function* findAmbiguousPeriods(samples: SignalSamples): IncrementalTask<TimeRange[]> {
   const { timesMs, smoothedDb, weakThresholdDb, intervalMs, maxGapMs } = samples;
   if (timesMs.length * intervalMs >= MIN_REPEATED_COVERAGE_MS) {
@@ -76,7 +77,7 @@ function* collectVotes(
 }
 
 /** A visit is inconclusive when the signal was no better just outside the sector, as in rain. */
-function judgeVisit(
+function classifyVisit(
   { timesMs, sinrDb, intervalMs, weakThresholdDb }: SignalSamples,
   visit: TimeRange,
 ): 'drop' | 'clear' | 'inconclusive' {
@@ -98,7 +99,7 @@ function couldBeHandoverDips(
   drops: readonly TimeRange[],
 ): boolean {
   const rowCount = sum(drops, (drop) => getDurationMs(drop) / intervalMs + 1);
-  const maxDipCount = MAX_CHANCE_DIPS.count + MAX_CHANCE_DIPS.rowShare * timesMs.length;
+  const maxDipCount = MAX_COINCIDENTAL_DIPS.count + MAX_COINCIDENTAL_DIPS.rowShare * timesMs.length;
   return intervalMs >= MIN_VISIT_MS && rowCount <= maxDipCount;
 }
 
@@ -111,13 +112,17 @@ function* confirmSector(
   const { timesMs, azimuthDeg, elevationDeg, intervalMs, maxGapMs } = samples;
   const visits = yield* findEpisodes(
     timesMs,
-    (index) => containsDirection(sector, azimuthDeg[index], elevationDeg[index]) && !knownSectors.some((known) => isNearSector(known.sector, azimuthDeg[index], elevationDeg[index])),
+    (index) =>
+      containsDirection(sector, azimuthDeg[index], elevationDeg[index]) &&
+      !knownSectors.some((known) =>
+        isNearSector(known.sector, azimuthDeg[index], elevationDeg[index]),
+      ),
     { maxGapMs, maxPauseMs: 0, minDurationMs: MIN_VISIT_MS - intervalMs },
   );
   const drops: TimeRange[] = [];
   let clearCount = 0;
   for (const visit of visits) {
-    const verdict = judgeVisit(samples, visit);
+    const verdict = classifyVisit(samples, visit);
     clearCount += verdict === 'clear' ? 1 : 0;
     if (verdict === 'drop') {
       drops.push(visit);

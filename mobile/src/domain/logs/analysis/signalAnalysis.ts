@@ -1,7 +1,8 @@
 import { bisector } from 'd3-array';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { TimeRange } from '../../../types/chart.types';
 import type { LogTable } from '../../../types/log.types';
-import type { Finding, LogAnalysis, SuspectedSector } from '../../../types/logAnalysis.types';
+import type { LogFinding, LogAnalysis, SuspectedSector } from '../../../types/logAnalysis.types';
 import { getDurationMs } from '../../charts/timeRange';
 import { findIndexRange } from '../../charts/timeSeries';
 import type { IncrementalTask } from '../../incrementalTask';
@@ -15,7 +16,11 @@ import {
   createFadeOutageFinding,
   createOutageFinding,
 } from './signalFindings';
-import { collectSignalSamples, measureEmptyAllowanceMs, type SignalSamples } from './signalSamples';
+import {
+  collectSignalSamples,
+  measureMaxEmptyDurationMs,
+  type SignalSamples,
+} from './signalSamples';
 import { collectSkyCells } from './skyCells';
 import { trackWeatherLevel } from './weatherLevel';
 
@@ -26,7 +31,7 @@ const MIN_OUTAGE_INTERVALS = 1.5;
 const MAX_OUTAGE_PAUSE_MS = 2000;
 const MAX_JOINED_DIPS = 2;
 /** Longer than two satellites' passes. */
-const MIN_FADE_MS = 5 * 60_000;
+const MIN_FADE_MS = 5 * millisecondsInMinute;
 const MAX_FADE_PAUSE_MS = 30_000;
 
 type SignalAnalysis = Pick<LogAnalysis, 'findings' | 'skyCells' | 'suspectedSectors'>;
@@ -85,7 +90,7 @@ function* groupOutagesByCause(
   outages: readonly TimeRange[],
   suspectedSectors: readonly SuspectedSector[],
   fades: readonly TimeRange[],
-): IncrementalTask<Finding[]> {
+): IncrementalTask<LogFinding[]> {
   const outagesByCause = new Map<SuspectedSector | 'fade' | 'unknown', TimeRange[]>();
   for (const outage of outages) {
     const nextFade = fades[endTimeBisector.left(fades, outage.startMs)];
@@ -115,15 +120,15 @@ export function* analyzeSignal(
     return { findings: [], skyCells: [], suspectedSectors: [] };
   }
   const { intervalMs, maxGapMs } = measureTiming(table.timesMs);
-  const emptyAllowanceMs = yield* measureEmptyAllowanceMs(sinrDb, intervalMs);
+  const maxEmptyDurationMs = yield* measureMaxEmptyDurationMs(sinrDb, intervalMs);
   const hasSignal = (index: number): boolean => (sinrDb[index] ?? NaN) >= MIN_FLAT_PANEL_SINR_DB;
   const signalLosses = yield* findEpisodes(table.timesMs, (index) => !hasSignal(index), {
     maxGapMs,
-    maxPauseMs: emptyAllowanceMs > 0 ? 0 : MAX_OUTAGE_PAUSE_MS,
-    minDurationMs: Math.max(MIN_OUTAGE_MS, MIN_OUTAGE_INTERVALS * intervalMs, emptyAllowanceMs),
+    maxPauseMs: maxEmptyDurationMs > 0 ? 0 : MAX_OUTAGE_PAUSE_MS,
+    minDurationMs: Math.max(MIN_OUTAGE_MS, MIN_OUTAGE_INTERVALS * intervalMs, maxEmptyDurationMs),
   });
   const outages = signalLosses.filter((loss) => outlastsHandoverDips(loss, handoverTimesMs));
-  const context = { intervalMs, emptyAllowanceMs, handoverTimesMs };
+  const context = { intervalMs, maxEmptyDurationMs, handoverTimesMs };
   const samples = yield* collectSignalSamples(table, context);
   const weatherLevelsDb = yield* trackWeatherLevel(samples);
   const suspectedSectors = yield* findSuspectedSectors(samples, weatherLevelsDb);

@@ -1,6 +1,6 @@
 import { max } from 'd3-array';
 import type { TimeRange } from '../../../types/chart.types';
-import type { Finding, SuspectedSector } from '../../../types/logAnalysis.types';
+import type { LogFinding, SuspectedSector } from '../../../types/logAnalysis.types';
 import { getDurationMs } from '../../charts/timeRange';
 import { formatCount } from '../../format/units';
 import { isFullCircle } from '../../sky/azimuthRanges';
@@ -17,7 +17,7 @@ function describeOutages(outages: readonly TimeRange[]): string {
 export function createBlockageFinding(
   { sector, drops }: SuspectedSector,
   outages: TimeRange[],
-): Finding {
+): LogFinding {
   const direction = isFullCircle(sector)
     ? 'all around'
     : `to the ${formatRangeDirection(sector).toLowerCase()}`;
@@ -39,7 +39,7 @@ export function createBlockageFinding(
       };
 }
 
-export function createOutageFinding(outages: TimeRange[]): Finding {
+export function createOutageFinding(outages: TimeRange[]): LogFinding {
   return {
     kind: 'outage',
     tone: 'fault',
@@ -49,7 +49,7 @@ export function createOutageFinding(outages: TimeRange[]): Finding {
   };
 }
 
-export function createFadeOutageFinding(outages: TimeRange[]): Finding {
+export function createFadeOutageFinding(outages: TimeRange[]): LogFinding {
   return {
     ...createOutageFinding(outages),
     title: `${formatCount(outages.length, 'outage')} during weak signal`,
@@ -57,7 +57,7 @@ export function createFadeOutageFinding(outages: TimeRange[]): Finding {
   };
 }
 
-export function createFadeFinding(fades: TimeRange[]): Finding {
+export function createFadeFinding(fades: TimeRange[]): LogFinding {
   return {
     kind: 'fade',
     tone: 'caution',

@@ -31,7 +31,7 @@ export interface SignalSamples extends LogTiming {
 }
 
 /** How long SINR may be empty before that means no signal. Some logs fill it only every few rows. */
-export function* measureEmptyAllowanceMs(
+export function* measureMaxEmptyDurationMs(
   sinrDb: Float32Array,
   intervalMs: number,
 ): IncrementalTask<number> {
@@ -50,14 +50,14 @@ export function* measureEmptyAllowanceMs(
 
 interface SamplingContext {
   intervalMs: number;
-  emptyAllowanceMs: number;
+  maxEmptyDurationMs: number;
   handoverTimesMs: readonly number[];
 }
 
 function* selectSampleRows(
   timesMs: Float64Array,
   sinrDb: Float32Array,
-  { intervalMs, emptyAllowanceMs, handoverTimesMs }: SamplingContext,
+  { intervalMs, maxEmptyDurationMs, handoverTimesMs }: SamplingContext,
 ): IncrementalTask<Uint32Array> {
   const dipTimesMs = intervalMs <= MAX_INTERVAL_WITH_DIPS_MS ? handoverTimesMs : [];
   const rowIndices = new Uint32Array(timesMs.length);
@@ -74,7 +74,7 @@ function* selectSampleRows(
       dipIndex++;
     }
     const isInDip = (dipTimesMs[dipIndex] ?? Infinity) <= timeMs + HANDOVER_MARGIN_MS;
-    if (!isInDip && (hasValue || timeMs - lastValueMs > emptyAllowanceMs)) {
+    if (!isInDip && (hasValue || timeMs - lastValueMs > maxEmptyDurationMs)) {
       rowIndices[sampleCount++] = index;
       lastSampleMs = timeMs;
     }

@@ -1,5 +1,6 @@
 import { dropRightWhile, maxBy, uniqBy } from 'es-toolkit';
 import { CHARTED_CHANNELS, type LogField } from '../../../types/log.types';
+import { CSV_DELIMITERS } from '../../format/csvDelimiters';
 import {
   CHANNEL_KEYWORDS,
   DATE_PATTERN,
@@ -30,7 +31,6 @@ export interface LogHeader {
   columns: ValueColumn[];
 }
 
-const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADING_LENGTH = 60;
 const UNCHARTED_FIELDS: readonly LogField[] = ['azimuthDeg', 'elevationDeg', 'satelliteId'];
 
@@ -89,7 +89,7 @@ export function listUnreadHeadings({ headings, columns }: LogHeader): string[] {
 }
 
 export function parseHeader(line: string): LogHeader | undefined {
-  const headers = DELIMITERS.filter((delimiter) => line.includes(delimiter)).flatMap(
+  const headers = CSV_DELIMITERS.filter((delimiter) => line.includes(delimiter)).flatMap(
     (delimiter) => matchHeadings(splitCells(line, delimiter), delimiter) ?? [],
   );
   return maxBy(headers, ({ columns }) => columns.length);

@@ -4,7 +4,8 @@ import { sortAndDeduplicate } from '../table/tableSorting';
 import { endsInsideNumber } from './cutOffNumber';
 import { parseHeader } from './logHeader';
 import { assertRowCount } from './logLimits';
-import { countSkippedRows, createNoDataError, createNoHeaderError } from './readIssues';
+import { createNoDataError, createNoHeaderError } from './readErrors';
+import { countSkippedRows } from './readIssues';
 import { RowReader } from './rowReader';
 import { classifyContinuation, hasUnclosedCell } from './rowSplitter';
 

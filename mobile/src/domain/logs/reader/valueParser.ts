@@ -1,9 +1,9 @@
 import type { Extent } from '../../../types/chart.types';
 import type { LogField } from '../../../types/log.types';
 import { normalizeNumberText } from '../../format/numberText';
+import { NO_SIGNAL_SINR_DB } from '../../readings/valueLimits';
 import type { ValueColumn } from './logHeader';
 
-const NO_SIGNAL_SINR_DB = -100;
 const MAX_VALUE_LENGTH = 40;
 
 /** Anything outside is a sentinel such as -999, or a value from another column. */

@@ -4,7 +4,7 @@ import { formatClockTime, formatDateTime } from '../../format/dates';
 import { html, type SafeHtml } from '../../print/html';
 import { renderMark, renderSection, type MarkName } from './blocks';
 
-function getCheckVerdict({ status, verifiedBy }: CheckResult): { mark: MarkName; label: string } {
+function getCheckMark({ status, verifiedBy }: CheckResult): { mark: MarkName; label: string } {
   if (status === 'passed') {
     return { mark: verifiedBy === 'terminal' ? 'passed' : 'confirmed', label: 'Passed' };
   }
@@ -15,7 +15,7 @@ function getCheckVerdict({ status, verifiedBy }: CheckResult): { mark: MarkName;
 
 function renderCheck(check: CheckResult): SafeHtml {
   const { id, detail, verifiedBy, finishedAt } = check;
-  const { mark, label } = getCheckVerdict(check);
+  const { mark, label } = getCheckMark(check);
   return html`<tr>
     <td class="value">${CHECK_LABELS[id]}</td>
     <td>${renderMark(mark)}${label}</td>
@@ -40,8 +40,7 @@ export function renderChecks(run: CommissioningRun | null): SafeHtml {
 
 export function renderCheckOverview({ checks }: CommissioningRun): SafeHtml {
   const items = checks.map(
-    (check) =>
-      html`<span>${renderMark(getCheckVerdict(check).mark)}${CHECK_LABELS[check.id]}</span>`,
+    (check) => html`<span>${renderMark(getCheckMark(check).mark)}${CHECK_LABELS[check.id]}</span>`,
   );
   return html`<p class="check-overview">${items}</p>`;
 }

@@ -4,6 +4,7 @@ import type { ReportRecords } from '../../../types/reportContent.types';
 import type { ServiceTest } from '../../../types/serviceTest.types';
 import { createTimeChartDrawing } from '../../charts/timeChart';
 import { formatDateTime } from '../../format/dates';
+import { formatMinutesAndSeconds } from '../../format/durations';
 import { html, renderDrawing, type HtmlValue, type SafeHtml } from '../../print/html';
 import {
   listEphemerisFacts,
@@ -14,7 +15,6 @@ import {
 } from '../reportFacts';
 import {
   createServiceChartSpec,
-  formatMinutesAndSeconds,
   listServiceFigures,
   SERVICE_CHART_LEGEND,
 } from '../serviceTestDisplay';

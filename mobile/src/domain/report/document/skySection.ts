@@ -3,16 +3,12 @@ import type { BlockageConfig } from '../../../types/blockage.types';
 import type { ZoneConfirmation } from '../../../types/commissioning.types';
 import type { ReportFact } from '../../../types/reportContent.types';
 import { formatDateTime } from '../../format/dates';
+import { formatMinutes } from '../../format/durations';
 import { formatDegrees, formatPercent } from '../../format/units';
 import { html, renderDrawing, type HtmlValue, type SafeHtml } from '../../print/html';
 import type { Forecast } from '../../sky/forecast';
 import { drawSkyChart } from '../../sky/skyChart';
-import {
-  formatMinutes,
-  formatRangeDirection,
-  formatSector,
-  formatTimeShare,
-} from '../../sky/skyLabels';
+import { formatRangeDirection, formatSector, formatTimeShare } from '../../sky/skyLabels';
 import { getForecastNote, type SkyAssessment } from '../../sky/verdict';
 import { getMeasuredHeadingDeg } from '../../sky/zones';
 import { createConfirmationFact, createFact } from '../reportFacts';

@@ -1,0 +1,2 @@
+/** The delimiters that the file readers accept, in order of preference. */
+export const CSV_DELIMITERS = [',', ';', '\t', '|'];
