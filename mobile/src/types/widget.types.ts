@@ -43,7 +43,7 @@ export interface WidgetSummary {
   value: string;
   caption: string;
   tone: Tone;
-  picture: Drawing;
+  drawing: Drawing;
 }
 
 export interface LabeledValue {

@@ -20,7 +20,7 @@ interface WidgetCardProps {
 export function WidgetCard({ widgetId, summary, onPress }: WidgetCardProps): ReactElement {
   const palette = usePalette();
   const { label, icon } = WIDGETS[widgetId];
-  const { value, caption, tone, picture } = summary;
+  const { value, caption, tone, drawing } = summary;
   const isAlert = tone === 'caution' || tone === 'fault';
   const valueColor = isAlert || tone === 'neutral' ? tone : 'text';
   return (
@@ -37,8 +37,8 @@ export function WidgetCard({ widgetId, summary, onPress }: WidgetCardProps): Rea
           name={isAlert ? TONE_ICONS[tone] : icon}
           tone={tone === 'good' ? 'action' : tone}
         />
-        <View style={{ width: (SMALL_DIAL.size * picture.width) / picture.height }}>
-          <DrawingView drawing={picture} />
+        <View style={{ width: (SMALL_DIAL.size * drawing.width) / drawing.height }}>
+          <DrawingView drawing={drawing} />
         </View>
       </Row>
       <AppText variant="overline" color="textSecondary">

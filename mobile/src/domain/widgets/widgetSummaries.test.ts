@@ -53,11 +53,11 @@ test.each(WIDGET_IDS)('%s is gray and shows its age when stale', (widgetId) => {
 });
 
 // The native SVG parser throws on a path that contains NaN or Infinity.
-test('no reported values give a picture with a non-finite coordinate', () => {
+test('no reported values give a drawing with a non-finite coordinate', () => {
   fc.assert(
     fc.property(anyReading, (reading) => {
       const pictures = WIDGET_IDS.map(
-        (widgetId) => summarizeReading(widgetId, reading).picture.shapes,
+        (widgetId) => summarizeReading(widgetId, reading).drawing.shapes,
       );
       expect(JSON.stringify(pictures)).not.toMatch(/NaN|Infinity|null/);
     }),

@@ -37,7 +37,7 @@ interface CaptionState {
 type Summarizer = (
   inputs: WidgetInputs,
   dial: Dial,
-) => Pick<WidgetSummary, 'value' | 'picture'> & { state: CaptionState };
+) => Pick<WidgetSummary, 'value' | 'drawing'> & { state: CaptionState };
 
 const UNCHECKED_SKY: ChartSky = {
   sectors: [],
@@ -79,7 +79,7 @@ const SUMMARIZERS: Record<WidgetId, Summarizer> = {
     return {
       value: formatDecibels(reading.sinrDb),
       state: getSinrState(reading.sinrDb),
-      picture: drawSinrTrend([...earlierPoints, reading].map(({ sinrDb }) => sinrDb)),
+      drawing: drawSinrTrend([...earlierPoints, reading].map(({ sinrDb }) => sinrDb)),
     };
   },
   tilt({ reading, levelTarget }, dial) {
@@ -87,7 +87,7 @@ const SUMMARIZERS: Record<WidgetId, Summarizer> = {
     return {
       value: formatDegrees(attitude?.tiltDeg ?? null),
       state: attitude ? getLevelAppearance(attitude, levelTarget) : NOT_REPORTED_APPEARANCE,
-      picture: drawBubbleLevel(attitude, levelTarget, dial),
+      drawing: drawBubbleLevel(attitude, levelTarget, dial),
     };
   },
   obstructions(inputs) {
@@ -100,13 +100,13 @@ const SUMMARIZERS: Record<WidgetId, Summarizer> = {
     return {
       value: formatPercent(inputs.blockage?.blockedPct ?? null),
       state: getObstructionState(inputs),
-      picture: drawSkyDisc(inputs.blockage ?? UNCHECKED_SKY, drawSatellite),
+      drawing: drawSkyDisc(inputs.blockage ?? UNCHECKED_SKY, drawSatellite),
     };
   },
   trueNorth: ({ reading: { northCalibration, northOffsetDeg } }, dial) => ({
     value: formatDegrees(northOffsetDeg),
     state: northCalibration ? NORTH_CALIBRATION_STATES[northCalibration] : NOT_REPORTED_APPEARANCE,
-    picture: drawNorthNeedle(northOffsetDeg, dial),
+    drawing: drawNorthNeedle(northOffsetDeg, dial),
   }),
   angle: ({ reading: { azimuthDeg, elevationDeg } }, dial) => ({
     value: formatDegrees(elevationDeg),
@@ -114,17 +114,17 @@ const SUMMARIZERS: Record<WidgetId, Summarizer> = {
       azimuthDeg === null
         ? NOT_REPORTED_APPEARANCE
         : { label: `Azimuth ${formatBearing(azimuthDeg, 0)}`, tone: 'action' },
-    picture: drawElevationGauge(elevationDeg, dial),
+    drawing: drawElevationGauge(elevationDeg, dial),
   }),
   heading: ({ reading: { yawDeg } }, dial) => ({
     value: formatBearing(yawDeg),
     state: yawDeg === null ? NOT_REPORTED_APPEARANCE : { label: 'From true north', tone: 'action' },
-    picture: drawCompassDial({ headingDeg: yawDeg }, dial),
+    drawing: drawCompassDial({ headingDeg: yawDeg }, dial),
   }),
   temperature: ({ reading: { temperatureC } }, dial) => ({
     value: formatCelsius(temperatureC),
     state: TEMPERATURE_APPEARANCES[getTemperatureBand(temperatureC)],
-    picture: drawTemperatureGauge(temperatureC, dial),
+    drawing: drawTemperatureGauge(temperatureC, dial),
   }),
   service(inputs, dial) {
     const isUnknown = inputs.offlineReason === 'serviceNotReported';
@@ -132,7 +132,7 @@ const SUMMARIZERS: Record<WidgetId, Summarizer> = {
     return {
       value: isUnknown ? UNKNOWN_VALUE : getServiceAppearance(inputs.offlineReason).label,
       state: getServiceState(inputs),
-      picture: drawStageRing(stageTones, dial),
+      drawing: drawStageRing(stageTones, dial),
     };
   },
 };
@@ -144,8 +144,8 @@ export function summarizeWidget(
   staleAge: string | null,
   dial: Dial,
 ): WidgetSummary {
-  const { value, state, picture } = SUMMARIZERS[widgetId](inputs, dial);
+  const { value, state, drawing } = SUMMARIZERS[widgetId](inputs, dial);
   return staleAge === null
-    ? { value, caption: state.label, tone: state.tone, picture }
-    : { value, caption: staleAge, tone: 'neutral', picture: convertToGrayscale(picture) };
+    ? { value, caption: state.label, tone: state.tone, drawing }
+    : { value, caption: staleAge, tone: 'neutral', drawing: convertToGrayscale(drawing) };
 }

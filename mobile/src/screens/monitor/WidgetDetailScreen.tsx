@@ -96,7 +96,7 @@ export function WidgetDetailScreen({ route }: ScreenProps<'WidgetDetail'>): Reac
                 </AppText>
               </Column>
               <View style={styles.picture}>
-                <DrawingView drawing={summary.picture} />
+                <DrawingView drawing={summary.drawing} />
               </View>
             </Row>
             <NextStepButton widgetId={widgetId} inputs={inputs} summary={summary} />
