@@ -6,7 +6,7 @@ import { openRecordsService, type RecordsService } from './records/records.servi
 
 // Firebase Auth can take 60 s to start on a network that drops requests. The app starts from this
 // record instead.
-const USER_KIND: RecordKind<User> = { name: 'user', version: 1, schema: userSchema };
+export const USER_KIND: RecordKind<User> = { name: 'user', version: 1, schema: userSchema };
 const USER_RECORD_ID = 'current';
 
 function openDeviceRecords(): Promise<RecordsService> {
