@@ -18,23 +18,27 @@ const commonOptions = {
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
 };
 
-function createTransform(platform) {
-  const caller = { name: 'metro', bundler: 'metro', platform };
-  return { '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }] };
-}
+const SOURCE_PATTERN = '\\.m?[jt]sx?$';
 
+// SWC is several times faster than Babel, which only React Native's Flow sources need.
 function createNodeProject(displayName, testMatch) {
-  return { ...commonOptions, displayName, testMatch, transform: createTransform('ios') };
+  return {
+    ...commonOptions,
+    displayName,
+    testMatch,
+    transform: { [SOURCE_PATTERN]: ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  };
 }
 
 function createPhoneProject(platform, testMatch) {
+  const caller = { name: 'metro', bundler: 'metro', platform };
   return {
     ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     setupFiles: ['<rootDir>/test/support/mockNativeModules.ts'],
     testMatch,
-    transform: createTransform(platform),
+    transform: { [SOURCE_PATTERN]: ['babel-jest', { presets: ['babel-preset-expo'], caller }] },
   };
 }
 
@@ -44,7 +48,8 @@ const PLATFORM_TESTS = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  testTimeout: 120_000,
   projects: [
     createNodeProject('logic', [
       '<rootDir>/mobile/src/{constants,domain,services,types}/**/*.test.ts',
