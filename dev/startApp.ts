@@ -1,6 +1,6 @@
 import { createApp } from '@boresight/mobile/src/createApp';
 import { SIGNED_IN_GROUPS, SIGNED_OUT_GROUPS } from '@boresight/mobile/src/navigation/routeGroups';
-import { signIn } from '@boresight/mobile/src/store/accountStore';
+import { signIn } from '@boresight/mobile/src/store/account/accountStore';
 import type { AppPorts } from '@boresight/mobile/src/types/ports.types';
 import { prepareZXingModule } from 'barcode-detector';
 import { registerRootComponent } from 'expo';

@@ -12,9 +12,9 @@ import * as jobFlow from '../test/phone/phoneJobFlow';
 import { getRouteParams } from '../test/phone/routeParams';
 import { SIGNED_IN_GROUPS, SIGNED_OUT_GROUPS } from './src/navigation/routeGroups';
 import { getPorts } from './src/services/ports.service';
-import { createSecretStorage } from './src/services/secrets.service';
+import { createSecretStorage } from './src/services/storage/secrets.service';
 import { listRecords } from './src/store/records/recordStore';
-import { reportStore } from './src/store/reportStore';
+import { reportStore } from './src/store/report/reportStore';
 
 const JOB_TIMEOUT_MS = 180_000;
 

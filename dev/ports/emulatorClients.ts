@@ -1,4 +1,4 @@
-import { createFirebaseClients } from '@boresight/mobile/src/services/firebase.service';
+import { createFirebaseClients } from '@boresight/mobile/src/services/cloud/firebase.service';
 import type { FirebaseClients } from '@boresight/mobile/src/types/ports.types';
 import { connectAuthEmulator, indexedDBLocalPersistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';

@@ -1,6 +1,6 @@
 import { getReactNativePersistence } from 'firebase/auth';
-import { createFirebaseClients } from '../src/services/firebase.service';
-import { createSecretStorage } from '../src/services/secrets.service';
+import { createFirebaseClients } from '../src/services/cloud/firebase.service';
+import { createSecretStorage } from '../src/services/storage/secrets.service';
 import type { AppPorts } from '../src/types/ports.types';
 import type { BuildConfig } from './buildConfig';
 import { deviceFiles } from './deviceFiles';

@@ -1,5 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
-import { createTaskQueue } from '../src/services/taskQueue.service';
+import { createTaskQueue } from '../src/services/scheduling/taskQueue.service';
 import type { MediaStore, RecordFileStore } from '../src/types/ports.types';
 import { deleteFile, listFileNames, resolveFile, writeFileAtomically } from './atomicFiles';
 

@@ -11,14 +11,14 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { SIGNED_IN_GROUPS, SIGNED_OUT_GROUPS } from './navigation/routeGroups';
 import { FeedbackHost } from './screens/common/FeedbackHost';
 import { CrashFallback, RecoveryScreen } from './screens/common/RecoveryScreen';
-import { configureNetworkInfo, watchRetryTriggers } from './services/appEvents.service';
 import { registerPorts } from './services/ports.service';
+import { configureNetworkInfo, watchRetryTriggers } from './services/system/appEvents.service';
 import {
   refreshRole,
   restoreAccount,
   useAccountStore,
   watchFirebaseSession,
-} from './store/accountStore';
+} from './store/account/accountStore';
 import { ThemeContext } from './theme';
 import type { AppPorts } from './types/ports.types';
 

@@ -1,8 +1,7 @@
 import { isEqual, range } from 'es-toolkit';
 import fc from 'fast-check';
-import { setUpStandIn } from '../support/terminalHarness';
 import { registerPorts } from '../../mobile/src/services/ports.service';
-import { deleteJob } from '../../mobile/src/store/jobDeletion';
+import { deleteJob } from '../../mobile/src/store/jobs/jobDeletion';
 import {
   loadRecords,
   openRecordSession,
@@ -11,6 +10,7 @@ import {
 import { listRecords, listRecordStores } from '../../mobile/src/store/records/recordStore';
 import { sendLoopbackRequest } from '../phone/loopbackRequest';
 import { createMemoryStoragePorts } from '../support/memoryStoragePorts';
+import { setUpStandIn } from '../support/terminalHarness';
 import { runWholeJob } from './support/jobScenario';
 import { createRecordingDisk } from './support/recordingDisk';
 

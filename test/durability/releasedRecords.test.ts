@@ -4,7 +4,7 @@ import '../../mobile/src/navigation/routeGroups';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { decodeRecord } from '../../mobile/src/services/records/recordCodec';
-import { USER_KIND } from '../../mobile/src/services/userCache.service';
+import { USER_KIND } from '../../mobile/src/services/storage/userCache.service';
 import { listRecordStores } from '../../mobile/src/store/records/recordStore';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures');

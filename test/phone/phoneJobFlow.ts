@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native/pure';
-import { logStore } from '../../mobile/src/store/logStore';
+import { logStore } from '../../mobile/src/store/logs/logStore';
 import { listRecords } from '../../mobile/src/store/records/recordStore';
 import { FAKE_LOGIN } from './fakeFetch';
 import { fillField, findHeading, pressControl } from './phoneDriver';

@@ -1,10 +1,10 @@
 import { listPhotos } from '../../mobile/src/domain/report/reportPhotos';
 import { listRemedies } from '../../mobile/src/domain/support/troubleshootingTree';
-import { jobStore } from '../../mobile/src/store/jobStore';
-import { logStore } from '../../mobile/src/store/logStore';
+import { jobStore } from '../../mobile/src/store/jobs/jobStore';
+import { logStore } from '../../mobile/src/store/logs/logStore';
 import { listRecords } from '../../mobile/src/store/records/recordStore';
-import { getReport } from '../../mobile/src/store/reportStore';
-import { createSurvey } from '../../mobile/src/store/surveyStore';
+import { getReport } from '../../mobile/src/store/report/reportStore';
+import { createSurvey } from '../../mobile/src/store/sky/surveyStore';
 
 const PARAM_FACTORIES = {
   Guide: () => ({ guideId: 'mount.wall' }),

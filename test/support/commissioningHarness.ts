@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createEphemerisSample } from '../../dev/samples/ephemerisSample';
 import { registerPorts } from '../../mobile/src/services/ports.service';
-import { blockageStore } from '../../mobile/src/store/blockageStore';
-import { importEphemerisFile } from '../../mobile/src/store/ephemerisFileStore';
-import { jobStore } from '../../mobile/src/store/jobStore';
+import { importEphemerisFile } from '../../mobile/src/store/commissioning/ephemerisFileStore';
+import { jobStore } from '../../mobile/src/store/jobs/jobStore';
 import { openRecordSession } from '../../mobile/src/store/records/recordSession';
 import { saveRecord } from '../../mobile/src/store/records/transaction';
-import { startMonitoring, stopMonitoring } from '../../mobile/src/store/terminalStore';
+import { blockageStore } from '../../mobile/src/store/sky/blockageStore';
+import { startMonitoring, stopMonitoring } from '../../mobile/src/store/terminal/terminalStore';
 import { buildJob } from './jobFixtures';
 import { createMemoryStoragePorts } from './memoryStoragePorts';
 import { buildIdentity, buildStatus } from './readingFixtures';

@@ -1,9 +1,12 @@
 import { registerPorts } from '@boresight/mobile/src/services/ports.service';
-import { jobStore } from '@boresight/mobile/src/store/jobStore';
+import { jobStore } from '@boresight/mobile/src/store/jobs/jobStore';
 import { openRecordSession } from '@boresight/mobile/src/store/records/recordSession';
 import { saveRecord } from '@boresight/mobile/src/store/records/transaction';
-import { updateSettings } from '@boresight/mobile/src/store/settingsStore';
-import { stopMonitoring, useTerminalStore } from '@boresight/mobile/src/store/terminalStore';
+import { updateSettings } from '@boresight/mobile/src/store/settings/settingsStore';
+import {
+  stopMonitoring,
+  useTerminalStore,
+} from '@boresight/mobile/src/store/terminal/terminalStore';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildJob } from './jobFixtures';
 import { createMemoryStoragePorts } from './memoryStoragePorts';

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { alignmentStore, getAlignment } from '../store/alignmentStore';
+import { alignmentStore, getAlignment } from '../store/commissioning/alignmentStore';
 import type { Alignment } from '../types/alignment.types';
 
 export function useAlignment(installationId: string): Alignment {

@@ -1,8 +1,8 @@
 import { renderHook } from '@testing-library/react-native';
-import { playSuccessHaptic } from '../services/haptics.service';
+import { playSuccessHaptic } from '../services/system/haptics.service';
 import { useOnTargetHaptic } from './useOnTargetHaptic';
 
-jest.mock('../services/haptics.service');
+jest.mock('../services/system/haptics.service');
 jest.useFakeTimers();
 
 beforeEach(() => playSuccessHaptic.mockClear());

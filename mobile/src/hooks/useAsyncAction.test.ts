@@ -1,8 +1,8 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { useAccountStore } from '../store/accountStore';
+import { useAccountStore } from '../store/account/accountStore';
 import { useAsyncAction } from './useAsyncAction';
 
-jest.mock('../services/account.service', () => ({}));
+jest.mock('../services/cloud/account.service', () => ({}));
 
 test.each([
   ['the same account', 1, { id: 'user-1' }],

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { useAccountStore } from '../store/accountStore';
-import { showErrorDialog } from '../store/dialogStore';
+import { useAccountStore } from '../store/account/accountStore';
+import { showErrorDialog } from '../store/system/dialogStore';
 
 function getUserId(): string | undefined {
   return useAccountStore.getState().user?.id;

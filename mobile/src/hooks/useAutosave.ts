@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { getUserMessage } from '../domain/errors';
-import { watchForeground } from '../services/appEvents.service';
-import { createAutosaver, type Autosaver } from '../services/autosave.service';
-import { showToast } from '../store/dialogStore';
+import { createAutosaver, type Autosaver } from '../services/scheduling/autosave.service';
+import { watchForeground } from '../services/system/appEvents.service';
+import { showToast } from '../store/system/dialogStore';
 import { useDiscardGuard } from './useDiscardGuard';
 
 export interface Autosave extends Autosaver {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { createTerminalSource } from '../domain/sky/blockageSources';
-import { listSavedSources } from '../store/blockageSources';
-import { selectLiveDriver, useTerminalStore } from '../store/terminalStore';
+import { listSavedSources } from '../store/sky/blockageSources';
+import { selectLiveDriver, useTerminalStore } from '../store/terminal/terminalStore';
 import type { BlockageSource } from '../types/blockage.types';
 import type { Installation } from '../types/job.types';
 import type { TerminalDriver } from '../types/terminal.types';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { getUserMessage } from '../domain/errors';
 import { listMissingPreparation } from '../domain/jobs/jobRequirements';
-import { startCommissioningRunner } from '../store/commissioningRunner';
+import { startCommissioningRunner } from '../store/commissioning/commissioningRunner';
 import type { CommissioningRun } from '../types/commissioning.types';
 import type { Installation } from '../types/job.types';
 import { useScreenAwake } from './useScreenAwake';

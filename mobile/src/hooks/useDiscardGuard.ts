@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { requestConfirmation } from '../store/dialogStore';
+import { requestConfirmation } from '../store/system/dialogStore';
 
 export function confirmDiscard(): Promise<boolean> {
   return requestConfirmation({

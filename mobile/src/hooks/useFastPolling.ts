@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { requestFastPolling } from '../store/terminalStore';
+import { requestFastPolling } from '../store/terminal/terminalStore';
 
 /** Polls each second while the caller is mounted and `isEnabled`. */
 export function useFastPolling(isEnabled = true): void {

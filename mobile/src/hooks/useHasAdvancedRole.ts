@@ -1,4 +1,4 @@
-import { useAccountStore } from '../store/accountStore';
+import { useAccountStore } from '../store/account/accountStore';
 
 export function useHasAdvancedRole(): boolean {
   return useAccountStore(({ user }) => user?.role === 'advanced');

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { selectLiveDriver, useTerminalStore } from '../store/terminalStore';
+import { selectLiveDriver, useTerminalStore } from '../store/terminal/terminalStore';
 import type { Reading } from '../types/reading.types';
 import { useAsyncAction } from './useAsyncAction';
 import { useClockValue } from './useClockValue';

@@ -1,4 +1,4 @@
-import { useTerminalStore } from '../store/terminalStore';
+import { useTerminalStore } from '../store/terminal/terminalStore';
 
 export function useIsTerminalConnected(): boolean {
   return useTerminalStore(({ linkState }) => linkState === 'connected');

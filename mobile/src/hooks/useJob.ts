@@ -1,4 +1,4 @@
-import { jobStore } from '../store/jobStore';
+import { jobStore } from '../store/jobs/jobStore';
 import type { Installation } from '../types/job.types';
 import { useRecord } from './useRecords';
 

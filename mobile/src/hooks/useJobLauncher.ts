@@ -1,4 +1,4 @@
-import { createJob } from '../store/jobStore';
+import { createJob } from '../store/jobs/jobStore';
 import type { Installation } from '../types/job.types';
 import { useAppNavigation } from './useAppNavigation';
 import { useAsyncAction } from './useAsyncAction';

@@ -1,4 +1,4 @@
-import { useTerminalStore } from '../store/terminalStore';
+import { useTerminalStore } from '../store/terminal/terminalStore';
 import type { Installation } from '../types/job.types';
 import type { Reading } from '../types/reading.types';
 import { useJobTerminalIdentity } from './useJobTerminalIdentity';

@@ -1,5 +1,5 @@
 import { isOtherSerial } from '../domain/readings/terminalMatching';
-import { useTerminalStore } from '../store/terminalStore';
+import { useTerminalStore } from '../store/terminal/terminalStore';
 import type { Installation } from '../types/job.types';
 import type { TerminalIdentity } from '../types/terminal.types';
 

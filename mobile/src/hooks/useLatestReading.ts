@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { useSyncExternalStore } from 'react';
 import { formatAge } from '../domain/format/dates';
 import { getOfflineReason } from '../domain/readings/onlineRule';
-import { useTerminalStore } from '../store/terminalStore';
+import { useTerminalStore } from '../store/terminal/terminalStore';
 import type { Unsubscribe } from '../types/ports.types';
 import type { OfflineReason, Reading } from '../types/reading.types';
 import { useClockValue } from './useClockValue';

@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit';
-import { showErrorDialog, showToast } from '../store/dialogStore';
-import { importLog } from '../store/logImportStore';
+import { importLog } from '../store/logs/logImportStore';
+import { showErrorDialog, showToast } from '../store/system/dialogStore';
 import type { LogInput } from '../types/log.types';
 import { useAppNavigation } from './useAppNavigation';
 

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { findTerminalJob } from '../domain/readings/terminalMatching';
-import { jobStore, loadJobRecords } from '../store/jobStore';
+import { jobStore, loadJobRecords } from '../store/jobs/jobStore';
 import type { SkySurvey } from '../types/blockage.types';
 import type { Installation } from '../types/job.types';
 import { useLoadedValue } from './useLoadedValue';

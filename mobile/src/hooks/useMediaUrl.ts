@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
-import { getMediaUrl, mediaQueueStore } from '../store/mediaQueueStore';
+import { getMediaUrl, mediaQueueStore } from '../store/media/mediaQueueStore';
 import { useRecord } from './useRecords';
 
 /** The URI of a stored or queued file. Null until it is resolved, and for a null `key`. */

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { playSuccessHaptic } from '../services/haptics.service';
+import { playSuccessHaptic } from '../services/system/haptics.service';
 
 /** A value that flickers across the tolerance must not vibrate at every crossing. */
 const DEBOUNCE_MS = 400;

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { mediaQueueStore } from '../store/mediaQueueStore';
-import { profileStore } from '../store/profileStore';
-import { reportShareStore } from '../store/reportShareStore';
-import { warrantyStore } from '../store/warrantyStore';
+import { profileStore } from '../store/account/profileStore';
+import { mediaQueueStore } from '../store/media/mediaQueueStore';
+import { reportShareStore } from '../store/report/reportShareStore';
+import { warrantyStore } from '../store/warranty/warrantyStore';
 import type { OutboxEntry } from '../types/outbox.types';
 import { useRecordList } from './useRecords';
 

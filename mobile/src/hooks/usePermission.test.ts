@@ -1,7 +1,7 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { AppState } from 'react-native';
-import { usePermissionStore } from '../store/permissionStore';
+import { usePermissionStore } from '../store/system/permissionStore';
 import { usePermission } from './usePermission';
 
 jest.mock('expo-camera', () => ({

@@ -1,6 +1,10 @@
 import { useCallback, useEffect } from 'react';
-import { watchForeground } from '../services/appEvents.service';
-import { refreshPermission, requestPermission, usePermissionStore } from '../store/permissionStore';
+import { watchForeground } from '../services/system/appEvents.service';
+import {
+  refreshPermission,
+  requestPermission,
+  usePermissionStore,
+} from '../store/system/permissionStore';
 import type { PermissionName, PermissionState } from '../types/permission.types';
 
 interface Permission {

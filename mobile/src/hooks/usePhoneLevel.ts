@@ -1,5 +1,5 @@
 import { getPhoneLevel, type PhoneLevel } from '../domain/orientation/deviceOrientation';
-import { watchDeviceAxes } from '../services/orientation.service';
+import { watchDeviceAxes } from '../services/system/orientation.service';
 import { useSensor, type SensorState } from './useSensor';
 
 export function usePhoneLevel(isEnabled = true): SensorState<PhoneLevel> {

@@ -1,10 +1,10 @@
 import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { isSkyUnsurveyed } from '../domain/sky/skySurvey';
-import { blockageStore } from '../store/blockageStore';
-import { jobStore } from '../store/jobStore';
-import { locateSkyByPhone, setSkyPosition } from '../store/skyEdits';
-import { selectLiveReading, useTerminalStore } from '../store/terminalStore';
+import { jobStore } from '../store/jobs/jobStore';
+import { blockageStore } from '../store/sky/blockageStore';
+import { locateSkyByPhone, setSkyPosition } from '../store/sky/skyEdits';
+import { selectLiveReading, useTerminalStore } from '../store/terminal/terminalStore';
 import type { SkyTarget } from '../types/routes/sky.types';
 import { usePermission } from './usePermission';
 import { useRecord } from './useRecords';

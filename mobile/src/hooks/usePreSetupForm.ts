@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { roundHeading } from '../domain/sky/blockageDraft';
 import { preSetupFormSchema } from '../domain/sky/skyForms';
 import { getMeasuredHeadingDeg } from '../domain/sky/zones';
-import { updateBlockageDraft } from '../store/blockageStore';
+import { updateBlockageDraft } from '../store/sky/blockageStore';
 import type { ValueSource } from '../types/reading.types';
 import { useSchemaForm } from './useSchemaForm';
 import { useJobBlockage } from './useSky';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { getUserMessage } from '../domain/errors';
-import { RECOVERY_HANDLERS, requireSupportJob } from '../store/recoveryActions';
-import { findSupportJob } from '../store/supportObservations';
+import { RECOVERY_HANDLERS, requireSupportJob } from '../store/support/recoveryActions';
+import { findSupportJob } from '../store/support/supportObservations';
 import type { WizardPage } from '../types/job.types';
 import type { RemedyAction } from '../types/troubleshooting.types';
 import { useAppNavigation } from './useAppNavigation';

@@ -2,7 +2,7 @@ import { isEqual, pick } from 'es-toolkit';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { reportTextSchema } from '../domain/report/reportText';
-import { getReport, saveReportText } from '../store/reportStore';
+import { getReport, saveReportText } from '../store/report/reportStore';
 import type { ReportText } from '../types/report.types';
 import { useAutosave, type Autosave } from './useAutosave';
 import { useSchemaForm } from './useSchemaForm';

@@ -1,5 +1,5 @@
 import type { ButtonProps } from '../components/base/Button';
-import { pickEphemerisFile, useEphemerisFiles } from '../store/ephemerisFileStore';
+import { pickEphemerisFile, useEphemerisFiles } from '../store/commissioning/ephemerisFileStore';
 import type { EphemerisFile } from '../types/ephemeris.types';
 import { useAsyncAction } from './useAsyncAction';
 import { useCurrentTime } from './useCurrentTime';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { throttle } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { WatchSensor } from '../services/orientation.service';
+import type { WatchSensor } from '../services/system/orientation.service';
 
 const RENDER_INTERVAL_MS = 100;
 

@@ -6,7 +6,7 @@ import {
   type JobSerials,
   type JobSerialsInput,
 } from '../domain/jobs/serials';
-import { changeJobSerials } from '../store/jobSerial';
+import { changeJobSerials } from '../store/jobs/jobSerial';
 import type { Installation } from '../types/job.types';
 import type { ValueSource } from '../types/reading.types';
 import { useJobTerminalIdentity } from './useJobTerminalIdentity';

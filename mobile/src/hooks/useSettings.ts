@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { getSettings, settingsStore, type Settings } from '../store/settingsStore';
+import { getSettings, settingsStore, type Settings } from '../store/settings/settingsStore';
 
 export function useSettings(): Settings {
   return useStore(settingsStore, getSettings);

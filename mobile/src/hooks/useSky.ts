@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { createBlockageDraft, isDraftSaved } from '../domain/sky/blockageDraft';
 import { UNSURVEYED_SKY } from '../domain/sky/skySurvey';
-import { blockageDraftStore, blockageStore } from '../store/blockageStore';
-import { surveyStore } from '../store/surveyStore';
+import { blockageDraftStore, blockageStore } from '../store/sky/blockageStore';
+import { surveyStore } from '../store/sky/surveyStore';
 import type { BlockageConfig, BlockageDraft, SkySurvey } from '../types/blockage.types';
 import type { SkyTarget } from '../types/routes/sky.types';
 import { useRecord } from './useRecords';

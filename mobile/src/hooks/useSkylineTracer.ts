@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { getSkyDirection, type DeviceAxes } from '../domain/orientation/deviceOrientation';
 import { EMPTY_SKYLINE, extendTrace } from '../domain/orientation/skylineTrace';
-import { playTickHaptic } from '../services/haptics.service';
-import { watchDeviceAxes } from '../services/orientation.service';
+import { playTickHaptic } from '../services/system/haptics.service';
+import { watchDeviceAxes } from '../services/system/orientation.service';
 import type { Skyline } from '../types/blockage.types';
 import type { SkyDirection } from '../types/sweep.types';
 import { useSensor } from './useSensor';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { showErrorDialog } from '../store/dialogStore';
 import { loadRecords } from '../store/records/recordSession';
-import { sweepDraftStore } from '../store/sweepDraftStore';
-import { EMPTY_SWEEP, getSweepId } from '../store/sweepEdits';
+import { sweepDraftStore } from '../store/sky/sweepDraftStore';
+import { EMPTY_SWEEP, getSweepId } from '../store/sky/sweepEdits';
+import { showErrorDialog } from '../store/system/dialogStore';
 import type { SkyTarget } from '../types/routes/sky.types';
 import type { SweepDraft } from '../types/sweep.types';
 import type { IconName } from '../types/theme.types';

@@ -1,10 +1,10 @@
 import { noop } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import { findTerminalJob } from '../domain/readings/terminalMatching';
-import { blockageStore } from '../store/blockageStore';
-import { jobStore, loadJobRecords } from '../store/jobStore';
-import { useReadingHistoryStore } from '../store/readingHistoryStore';
-import { useTerminalStore } from '../store/terminalStore';
+import { jobStore, loadJobRecords } from '../store/jobs/jobStore';
+import { blockageStore } from '../store/sky/blockageStore';
+import { useReadingHistoryStore } from '../store/terminal/readingHistoryStore';
+import { useTerminalStore } from '../store/terminal/terminalStore';
 import type { WidgetInputs } from '../types/widget.types';
 import { useAlignment } from './useAlignment';
 import { useLatestReading } from './useLatestReading';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { resolveWidgetPrefs } from '../domain/widgets/widgetLayout';
-import { WIDGET_PREFS_ID, widgetStore } from '../store/widgetStore';
+import { WIDGET_PREFS_ID, widgetStore } from '../store/settings/widgetStore';
 import type { WidgetPref } from '../types/widget.types';
 import { useRecord } from './useRecords';
 

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { watchRetryTriggers } from '../services/appEvents.service';
-import { readWifiInfo } from '../services/wifiInfo.service';
+import { watchRetryTriggers } from '../services/system/appEvents.service';
+import { readWifiInfo } from '../services/system/wifiInfo.service';
 import type { WifiInfo } from '../types/ports.types';
 import { usePermission } from './usePermission';
 

@@ -4,7 +4,7 @@ import { Screen } from '../components/base/Screen';
 import { SkeletonCards } from '../components/base/SkeletonCards';
 import { useRecord } from '../hooks/useRecords';
 import { RecoveryScreen } from '../screens/common/RecoveryScreen';
-import { isJobLoaded, jobStore, loadJobRecords } from '../store/jobStore';
+import { isJobLoaded, jobStore, loadJobRecords } from '../store/jobs/jobStore';
 
 interface JobLoaderProps {
   installationId: string;

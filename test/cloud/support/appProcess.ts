@@ -26,7 +26,7 @@ export async function launchAppProcess(storagePorts, account) {
 
   jest.resetModules();
   jest.doMock('@react-native-async-storage/async-storage', () => rejectAfterKill(keyValueStore));
-  jest.doMock('@boresight/mobile/src/services/appEvents.service', () => ({
+  jest.doMock('@boresight/mobile/src/services/system/appEvents.service', () => ({
     watchRetryTriggers: () => noop,
   }));
   requireAppModule('services/ports.service').registerPorts({
@@ -35,14 +35,14 @@ export async function launchAppProcess(storagePorts, account) {
   });
   const { startOutbox, flushOutbox } = requireAppModule('store/outbox/outbox');
   const { closeRecordSession } = requireAppModule('store/records/recordSession');
-  await requireAppModule('store/accountStore').signIn(account);
+  await requireAppModule('store/account/accountStore').signIn(account);
   const stopOutbox = startOutbox();
 
   return {
-    ...requireAppModule('store/mediaQueueStore'),
+    ...requireAppModule('store/media/mediaQueueStore'),
     ...requireAppModule('store/records/recordStore'),
-    ...requireAppModule('store/reportShareStore'),
-    ...requireAppModule('store/warrantyStore'),
+    ...requireAppModule('store/report/reportShareStore'),
+    ...requireAppModule('store/warranty/warrantyStore'),
     flushOutbox,
     kill() {
       isKilled = true;

@@ -1,26 +1,29 @@
 import { createEphemerisSample } from '../../../dev/samples/ephemerisSample';
 import { traceObstruction } from '../../../mobile/src/domain/orientation/skylineTrace';
 import { getPorts } from '../../../mobile/src/services/ports.service';
-import { saveLteVerdict } from '../../../mobile/src/store/alignmentStore';
+import { saveLteVerdict } from '../../../mobile/src/store/commissioning/alignmentStore';
+import { startCommissioningRunner } from '../../../mobile/src/store/commissioning/commissioningRunner';
+import { importEphemerisFile } from '../../../mobile/src/store/commissioning/ephemerisFileStore';
+import { uploadEphemeris } from '../../../mobile/src/store/commissioning/ephemerisUploadStore';
+import { changeJobSerials } from '../../../mobile/src/store/jobs/jobSerial';
+import { createJob, loadJobRecords, updateJob } from '../../../mobile/src/store/jobs/jobStore';
+import { savePhoto } from '../../../mobile/src/store/report/photoEdits';
+import { generateReport } from '../../../mobile/src/store/report/reportGeneration';
+import { queueReportShare } from '../../../mobile/src/store/report/reportShareStore';
+import { getReport, saveReportText } from '../../../mobile/src/store/report/reportStore';
+import { saveSignature } from '../../../mobile/src/store/report/signatureStore';
 import {
   saveBlockageDraft,
   setJobPosition,
   updateBlockageDraft,
-} from '../../../mobile/src/store/blockageStore';
-import { startCommissioningRunner } from '../../../mobile/src/store/commissioningRunner';
-import { importEphemerisFile } from '../../../mobile/src/store/ephemerisFileStore';
-import { uploadEphemeris } from '../../../mobile/src/store/ephemerisStore';
-import { changeJobSerials } from '../../../mobile/src/store/jobSerial';
-import { createJob, loadJobRecords, updateJob } from '../../../mobile/src/store/jobStore';
-import { generateReport } from '../../../mobile/src/store/reportGeneration';
-import { savePhoto } from '../../../mobile/src/store/reportPhotoStore';
-import { queueReportShare } from '../../../mobile/src/store/reportShareStore';
-import { getReport, saveReportText } from '../../../mobile/src/store/reportStore';
-import { saveSignature } from '../../../mobile/src/store/signatureStore';
-import { addStroke, finishSweep } from '../../../mobile/src/store/sweepEdits';
-import { connectTerminal, disconnectTerminal } from '../../../mobile/src/store/terminalConnection';
-import { pollNow } from '../../../mobile/src/store/terminalStore';
-import { queueWarranties } from '../../../mobile/src/store/warrantyStore';
+} from '../../../mobile/src/store/sky/blockageStore';
+import { addStroke, finishSweep } from '../../../mobile/src/store/sky/sweepEdits';
+import {
+  connectTerminal,
+  disconnectTerminal,
+} from '../../../mobile/src/store/terminal/terminalConnection';
+import { pollNow } from '../../../mobile/src/store/terminal/terminalStore';
+import { queueWarranties } from '../../../mobile/src/store/warranty/warrantyStore';
 import { buildJob } from '../../support/jobFixtures';
 import { WARRANTY_FIELDS } from '../../support/warrantyFixtures';
 

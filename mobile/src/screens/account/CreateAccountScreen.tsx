@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { Screen } from '../../components/base/Screen';
-import { createAccount } from '../../store/accountStore';
+import { createAccount } from '../../store/account/accountStore';
 import { CredentialsForm } from './CredentialsForm';
 
 export function CreateAccountScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { Screen } from '../../components/base/Screen';
-import { signIn, useAccountStore } from '../../store/accountStore';
+import { signIn, useAccountStore } from '../../store/account/accountStore';
 import type { Credentials } from '../../types/account.types';
 import type { ScreenProps } from '../../types/navigation.types';
 import { CredentialsForm } from './CredentialsForm';

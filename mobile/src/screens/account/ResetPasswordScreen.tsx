@@ -8,7 +8,7 @@ import { Screen } from '../../components/base/Screen';
 import { signInSchema } from '../../domain/account/credentialSchemas';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { requestPasswordReset } from '../../services/account.service';
+import { requestPasswordReset } from '../../services/cloud/account.service';
 import type { ScreenProps } from '../../types/navigation.types';
 
 const resetSchema = signInSchema.pick({ email: true });

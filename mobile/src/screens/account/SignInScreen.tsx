@@ -5,7 +5,7 @@ import { BrandMark } from '../../components/base/BrandMark';
 import { Button } from '../../components/base/Button';
 import { Column } from '../../components/base/Layout';
 import { Screen } from '../../components/base/Screen';
-import { signIn } from '../../store/accountStore';
+import { signIn } from '../../store/account/accountStore';
 import { SPACE } from '../../theme';
 import type { ScreenProps } from '../../types/navigation.types';
 import { CredentialsForm } from './CredentialsForm';

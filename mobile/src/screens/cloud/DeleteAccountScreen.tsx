@@ -15,9 +15,9 @@ import {
   deleteAccount,
   eraseAccountFromPhone,
   UnconfirmedDeletionError,
-} from '../../store/accountDeletion';
-import { selectIsSessionExpired, useAccountStore } from '../../store/accountStore';
-import { requestConfirmation, showErrorDialog, showToast } from '../../store/dialogStore';
+} from '../../store/account/accountDeletion';
+import { selectIsSessionExpired, useAccountStore } from '../../store/account/accountStore';
+import { requestConfirmation, showErrorDialog, showToast } from '../../store/system/dialogStore';
 import type { Credentials } from '../../types/account.types';
 import type { ScreenProps } from '../../types/navigation.types';
 

@@ -10,9 +10,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useProfile } from '../../hooks/useProfile';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useAccountStore } from '../../store/accountStore';
-import { showToast } from '../../store/dialogStore';
-import { saveProfile } from '../../store/profileStore';
+import { useAccountStore } from '../../store/account/accountStore';
+import { saveProfile } from '../../store/account/profileStore';
+import { showToast } from '../../store/system/dialogStore';
 import type { ScreenProps } from '../../types/navigation.types';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {

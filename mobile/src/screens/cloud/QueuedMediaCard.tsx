@@ -5,7 +5,7 @@ import { DELIVERY_APPEARANCES } from '../../constants/deliveryStates';
 import { formatDateTime } from '../../domain/format/dates';
 import { getFailureMessage } from '../../domain/outbox/deliveryState';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { deleteMedia, mediaQueueStore } from '../../store/mediaQueueStore';
+import { deleteMedia, mediaQueueStore } from '../../store/media/mediaQueueStore';
 import { retryItem } from '../../store/outbox/itemDelivery';
 import type { QueuedMedia } from '../../types/outbox.types';
 

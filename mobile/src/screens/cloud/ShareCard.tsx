@@ -6,14 +6,14 @@ import { DeliveryCard } from '../../components/outbox/DeliveryCard';
 import { SHARE_APPEARANCES } from '../../constants/deliveryStates';
 import { describeShare, getShareState, type ShareState } from '../../domain/outbox/shareState';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { copyText } from '../../store/clipboard';
-import { requestConfirmation } from '../../store/dialogStore';
 import { retryItem } from '../../store/outbox/itemDelivery';
 import {
   queueShareRevocation,
   reportShareStore,
   useShareProgressStore,
-} from '../../store/reportShareStore';
+} from '../../store/report/reportShareStore';
+import { copyText } from '../../store/system/clipboard';
+import { requestConfirmation } from '../../store/system/dialogStore';
 import { createStyleHook, MONOSPACE_FONT, RADIUS, SPACE } from '../../theme';
 import type { ReportShare } from '../../types/outbox.types';
 

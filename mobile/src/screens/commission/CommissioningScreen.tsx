@@ -19,12 +19,12 @@ import { useJob } from '../../hooks/useJob';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useJobBlockage } from '../../hooks/useSky';
 import { useWizardNavigation } from '../../hooks/useWizardNavigation';
-import { playSuccessHaptic } from '../../services/haptics.service';
+import { playSuccessHaptic } from '../../services/system/haptics.service';
 import {
   confirmAndRestartCommissioning,
   confirmCheck,
   useCommissioningRun,
-} from '../../store/commissioningStore';
+} from '../../store/commissioning/commissioningStore';
 import type { CheckId, CommissioningRun } from '../../types/commissioning.types';
 import type { ScreenProps } from '../../types/navigation.types';
 import { WizardScreen } from '../jobs/WizardScreen';

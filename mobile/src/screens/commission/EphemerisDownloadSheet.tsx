@@ -5,7 +5,10 @@ import { AppText } from '../../components/base/AppText';
 import { FormField } from '../../components/base/FormField';
 import { downloadUrlSchema } from '../../domain/ephemeris/downloadUrl';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { downloadEphemerisFile, useEphemerisFiles } from '../../store/ephemerisFileStore';
+import {
+  downloadEphemerisFile,
+  useEphemerisFiles,
+} from '../../store/commissioning/ephemerisFileStore';
 import { FormSheet } from '../common/FormSheet';
 import { runWithRetryDialog } from './retryDialog';
 

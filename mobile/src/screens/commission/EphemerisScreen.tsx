@@ -14,16 +14,19 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useJob } from '../../hooks/useJob';
 import { useSaveAndContinue } from '../../hooks/useSaveAndContinue';
 import { useSelectedEphemeris } from '../../hooks/useSelectedEphemeris';
-import { restartCommissioning, useCommissioningRun } from '../../store/commissioningStore';
-import { shareEphemerisFile } from '../../store/ephemerisFileStore';
+import {
+  restartCommissioning,
+  useCommissioningRun,
+} from '../../store/commissioning/commissioningStore';
+import { shareEphemerisFile } from '../../store/commissioning/ephemerisFileStore';
 import {
   confirmEphemerisFile,
   confirmEphemerisLoadedByHand,
   uploadEphemeris,
   useEphemerisUpload,
   useEphemerisProgressStore,
-} from '../../store/ephemerisStore';
-import { selectLiveDriver, useTerminalStore } from '../../store/terminalStore';
+} from '../../store/commissioning/ephemerisUploadStore';
+import { selectLiveDriver, useTerminalStore } from '../../store/terminal/terminalStore';
 import type { Installation } from '../../types/job.types';
 import type { ScreenProps } from '../../types/navigation.types';
 import { TerminalPageButton } from '../common/TerminalPageButton';

@@ -3,7 +3,10 @@ import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
 import { describeEphemerisFile } from '../../components/commission/EphemerisFileCard';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { selectEphemerisFile, useEphemerisFiles } from '../../store/ephemerisFileStore';
+import {
+  selectEphemerisFile,
+  useEphemerisFiles,
+} from '../../store/commissioning/ephemerisFileStore';
 import { EphemerisDownloadSheet } from './EphemerisDownloadSheet';
 
 interface EphemerisSourcesProps {

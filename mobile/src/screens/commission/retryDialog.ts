@@ -1,5 +1,5 @@
 import { getUserMessage } from '../../domain/errors';
-import { showDialog } from '../../store/dialogStore';
+import { showDialog } from '../../store/system/dialogStore';
 
 interface RetryDialogOptions {
   title: string;

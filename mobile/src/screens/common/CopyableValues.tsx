@@ -4,7 +4,7 @@ import { ListGroup } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
 import { UNKNOWN_VALUE } from '../../domain/format/units';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { copyText } from '../../store/clipboard';
+import { copyText } from '../../store/system/clipboard';
 import type { ValueGroup } from '../../types/widget.types';
 
 export function CopyableValues({ title, values }: ValueGroup): ReactElement {

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, StyleSheet } from 'react-native';
 import { Sheet } from '../../components/base/Sheet';
-import { showDialog, showToast, useDialogStore } from '../../store/dialogStore';
+import { showDialog, showToast, useDialogStore } from '../../store/system/dialogStore';
 import { FeedbackHost } from './FeedbackHost';
 
 jest.mock(

@@ -3,7 +3,7 @@ import { AccessibilityInfo, BackHandler, Keyboard, Platform } from 'react-native
 import { Dialog } from '../../components/base/Dialog';
 import { OverlayHost } from '../../components/base/OverlayHost';
 import { Toast } from '../../components/base/Toast';
-import { hideToast, useDialogStore } from '../../store/dialogStore';
+import { hideToast, useDialogStore } from '../../store/system/dialogStore';
 
 const TOAST_DURATION_MS = 3000;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/base/Banner';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getPorts } from '../../services/ports.service';
-import { usePermissionStore } from '../../store/permissionStore';
+import { usePermissionStore } from '../../store/system/permissionStore';
 import type { PermissionName } from '../../types/permission.types';
 import type { IconName } from '../../types/theme.types';
 

@@ -9,7 +9,7 @@ import { Column } from '../../components/base/Layout';
 import { Sheet } from '../../components/base/Sheet';
 import { isLikelyPartNumber } from '../../domain/jobs/serials';
 import { usePermission } from '../../hooks/usePermission';
-import { playSuccessHaptic } from '../../services/haptics.service';
+import { playSuccessHaptic } from '../../services/system/haptics.service';
 import { createStyleHook, RADIUS } from '../../theme';
 import { PermissionBanner } from './PermissionBanner';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/base/Banner';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { selectIsSessionExpired, useAccountStore } from '../../store/accountStore';
+import { selectIsSessionExpired, useAccountStore } from '../../store/account/accountStore';
 
 export function SessionExpiredBanner(): ReactElement | null {
   const navigation = useAppNavigation();

@@ -4,7 +4,7 @@ import { AppText } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
 import { Column } from '../../components/base/Layout';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useTerminalStore } from '../../store/terminalStore';
+import { useTerminalStore } from '../../store/terminal/terminalStore';
 
 /** Opens the connected terminal's own web page in the browser. */
 export function TerminalPageButton(): ReactElement | null {

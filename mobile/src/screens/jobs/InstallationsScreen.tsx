@@ -9,9 +9,9 @@ import { getJobTitle, searchJobs } from '../../domain/jobs/jobQueries';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useJobLauncher } from '../../hooks/useJobLauncher';
 import { useRecordList } from '../../hooks/useRecords';
-import { requestConfirmation, showToast } from '../../store/dialogStore';
-import { deleteJob } from '../../store/jobDeletion';
-import { jobStore } from '../../store/jobStore';
+import { deleteJob } from '../../store/jobs/jobDeletion';
+import { jobStore } from '../../store/jobs/jobStore';
+import { requestConfirmation, showToast } from '../../store/system/dialogStore';
 import type { Installation } from '../../types/job.types';
 
 async function confirmAndDeleteJob(job: Installation): Promise<void> {

@@ -14,7 +14,7 @@ import { listMissingRequirements } from '../../domain/jobs/jobRequirements';
 import { getAdjacentPage } from '../../domain/jobs/wizardPages';
 import { useJob } from '../../hooks/useJob';
 import { useWizardNavigation } from '../../hooks/useWizardNavigation';
-import { saveCurrentPage } from '../../store/jobStore';
+import { saveCurrentPage } from '../../store/jobs/jobStore';
 import type { WizardPage } from '../../types/job.types';
 
 interface WizardScreenProps {

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Button } from '../../components/base/Button';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { shareLogRange } from '../../services/logs/logFiles.service';
-import { showErrorDialog } from '../../store/dialogStore';
+import { showErrorDialog } from '../../store/system/dialogStore';
 import type { TimeRange } from '../../types/chart.types';
 import type { LogTable } from '../../types/log.types';
 

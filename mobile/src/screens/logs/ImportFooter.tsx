@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../components/base/AppText';
 import { Button, type ButtonProps } from '../../components/base/Button';
 import { ProgressBar } from '../../components/base/ProgressBar';
-import { cancelLogImport, useLogImportStore } from '../../store/logImportStore';
+import { cancelLogImport, useLogImportStore } from '../../store/logs/logImportStore';
 
 /** The button that starts an import, or the progress of the one that runs. */
 export function ImportFooter(buttonProps: ButtonProps): ReactElement {

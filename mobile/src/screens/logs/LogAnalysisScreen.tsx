@@ -6,10 +6,10 @@ import { getUserMessage } from '../../domain/errors';
 import { getReadingsTitle } from '../../domain/logs/logLabels';
 import { useLoadedValue } from '../../hooks/useLoadedValue';
 import { useRecord } from '../../hooks/useRecords';
-import { createTaskRunner } from '../../services/taskRunner.service';
-import { loadLogAnalysis } from '../../store/logLoading';
-import { logStore } from '../../store/logStore';
-import { terminalRecordStore } from '../../store/terminalRecordStore';
+import { createTaskRunner } from '../../services/scheduling/taskRunner.service';
+import { loadLogAnalysis } from '../../store/logs/logLoading';
+import { logStore } from '../../store/logs/logStore';
+import { terminalRecordStore } from '../../store/terminal/terminalRecordStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import { LogAnalysisView } from './LogAnalysisView';
 

@@ -6,9 +6,9 @@ import { formatCount } from '../../domain/format/units';
 import { formatTotalDuration, getReadingsTitle } from '../../domain/logs/logLabels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { MAX_SAVED_POINT_COUNT } from '../../services/historyFiles.service';
-import { requestConfirmation, showToast } from '../../store/dialogStore';
-import { deleteLog } from '../../store/logStore';
+import { MAX_SAVED_POINT_COUNT } from '../../services/storage/historyFiles.service';
+import { deleteLog } from '../../store/logs/logStore';
+import { requestConfirmation, showToast } from '../../store/system/dialogStore';
 import type { TerminalRecord } from '../../types/link.types';
 import type { LogFile } from '../../types/log.types';
 

@@ -11,7 +11,7 @@ import { formatRangeDirection, formatSector } from '../../domain/sky/skyLabels';
 import { pickSectorGeometry } from '../../domain/sky/zones';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { addTrueNorthSector } from '../../store/skyEdits';
+import { addTrueNorthSector } from '../../store/sky/skyEdits';
 import type { Installation } from '../../types/job.types';
 import type { SuspectedSector } from '../../types/logAnalysis.types';
 

@@ -11,7 +11,7 @@ import { TerminalLogRow } from '../../components/logs/TerminalLogRow';
 import { getUserMessage } from '../../domain/errors';
 import { useLoadedValue } from '../../hooks/useLoadedValue';
 import { useLogImport } from '../../hooks/useLogImport';
-import { selectLiveDriver, useTerminalStore } from '../../store/terminalStore';
+import { selectLiveDriver, useTerminalStore } from '../../store/terminal/terminalStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { LogCalls, TerminalLogEntry } from '../../types/terminal.types';
 import { ImportFooter } from './ImportFooter';

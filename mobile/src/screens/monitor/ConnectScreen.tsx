@@ -14,14 +14,14 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWifiInfo } from '../../hooks/useWifiInfo';
 import { getPorts } from '../../services/ports.service';
+import { NO_CREDENTIALS } from '../../services/storage/terminalCredentials.service';
 import { terminalAddressSchema } from '../../services/terminal/terminalAddress';
 import { hasErrorCode } from '../../services/terminal/terminalError';
-import { NO_CREDENTIALS } from '../../services/terminalCredentials.service';
 import {
   buildSavedRequest,
   connectTerminal,
   getLastTerminal,
-} from '../../store/terminalConnection';
+} from '../../store/terminal/terminalConnection';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { WifiInfo } from '../../types/ports.types';
 import { ConnectFailureCard, type ConnectFailure } from './ConnectFailureCard';

@@ -4,9 +4,9 @@ import { Button } from '../../components/base/Button';
 import { Screen } from '../../components/base/Screen';
 import { WidgetEditor } from '../../components/widgets/WidgetEditor';
 import { useWidgetPrefs } from '../../hooks/useWidgetPrefs';
-import { playTickHaptic } from '../../services/haptics.service';
-import { showErrorDialog } from '../../store/dialogStore';
-import { moveWidget, toggleWidget } from '../../store/widgetStore';
+import { playTickHaptic } from '../../services/system/haptics.service';
+import { moveWidget, toggleWidget } from '../../store/settings/widgetStore';
+import { showErrorDialog } from '../../store/system/dialogStore';
 import type { ScreenProps } from '../../types/navigation.types';
 
 export function EditWidgetsScreen({ navigation }: ScreenProps<'EditWidgets'>): ReactElement {

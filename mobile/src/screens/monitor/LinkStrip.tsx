@@ -4,7 +4,7 @@ import { AppText } from '../../components/base/AppText';
 import { Icon } from '../../components/base/Icon';
 import { Touchable } from '../../components/base/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { selectNeedsPassword, useTerminalStore } from '../../store/terminalStore';
+import { selectNeedsPassword, useTerminalStore } from '../../store/terminal/terminalStore';
 import { SPACE, usePalette } from '../../theme';
 import type { LinkState } from '../../types/link.types';
 import type { StateAppearance } from '../../types/theme.types';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useSettings } from '../../hooks/useSettings';
-import { showDialog, showErrorDialog } from '../../store/dialogStore';
-import { reconnectTerminal, startTerminalSession } from '../../store/terminalConnection';
-import { pollNow, useTerminalStore } from '../../store/terminalStore';
+import { showDialog, showErrorDialog } from '../../store/system/dialogStore';
+import { reconnectTerminal, startTerminalSession } from '../../store/terminal/terminalConnection';
+import { pollNow, useTerminalStore } from '../../store/terminal/terminalStore';
 
 function showLinkLossDialog(signal: AbortSignal): void {
   const cause = useTerminalStore.getState().linkErrors.at(-1)?.message;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/base/Card';
 import { EmptyState } from '../../components/base/EmptyState';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useTerminalStore } from '../../store/terminalStore';
+import { useTerminalStore } from '../../store/terminal/terminalStore';
 
 export function NoTerminalCard(): ReactElement {
   const navigation = useAppNavigation();

@@ -8,7 +8,7 @@ import {
   listPositioningGroups,
 } from '../../domain/readings/valueGroups';
 import { useLatestReading } from '../../hooks/useLatestReading';
-import { useTerminalStore } from '../../store/terminalStore';
+import { useTerminalStore } from '../../store/terminal/terminalStore';
 import type { ValueGroup } from '../../types/widget.types';
 import { CopyableValues } from '../common/CopyableValues';
 import { NoTerminalCard } from './NoTerminalCard';

@@ -8,7 +8,7 @@ import { formatDuration } from '../../domain/format/durations';
 import { createHistoryChart } from '../../domain/widgets/historyCharts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSettings } from '../../hooks/useSettings';
-import { useReadingHistoryStore } from '../../store/readingHistoryStore';
+import { useReadingHistoryStore } from '../../store/terminal/readingHistoryStore';
 import type { WidgetId } from '../../types/widget.types';
 
 export function WidgetHistory({ widgetId }: { widgetId: WidgetId }): ReactElement {

@@ -7,7 +7,7 @@ import { Grid } from '../../components/base/Layout';
 import { decimalInputSchema } from '../../domain/format/decimalInput';
 import { useAlignment } from '../../hooks/useAlignment';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { updateAlignment } from '../../store/alignmentStore';
+import { updateAlignment } from '../../store/commissioning/alignmentStore';
 import { levelTargetSchema } from '../../types/alignment.types';
 import { FormSheet } from '../common/FormSheet';
 

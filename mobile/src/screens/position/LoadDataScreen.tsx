@@ -11,9 +11,9 @@ import { isSkyUnsurveyed } from '../../domain/sky/skySurvey';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBlockageSources } from '../../hooks/useBlockageSources';
 import { useJob } from '../../hooks/useJob';
-import { loadSourceIntoJob } from '../../store/blockageSources';
-import { getBlockageDraft } from '../../store/blockageStore';
-import { requestConfirmation, showToast } from '../../store/dialogStore';
+import { loadSourceIntoJob } from '../../store/sky/blockageSources';
+import { getBlockageDraft } from '../../store/sky/blockageStore';
+import { requestConfirmation, showToast } from '../../store/system/dialogStore';
 import type { BlockageSource } from '../../types/blockage.types';
 import type { ScreenProps } from '../../types/navigation.types';
 

@@ -16,7 +16,7 @@ import { useInterferenceTest } from '../../hooks/useInterferenceTest';
 import { useJob } from '../../hooks/useJob';
 import { useJobReading } from '../../hooks/useJobReading';
 import { useSaveAndContinue } from '../../hooks/useSaveAndContinue';
-import { saveLteVerdict } from '../../store/alignmentStore';
+import { saveLteVerdict } from '../../store/commissioning/alignmentStore';
 import type { LteVerdict } from '../../types/alignment.types';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { StateAppearance } from '../../types/theme.types';

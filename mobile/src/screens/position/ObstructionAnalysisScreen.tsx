@@ -14,7 +14,7 @@ import { formatDegrees } from '../../domain/format/units';
 import { isSkyUnsurveyed } from '../../domain/sky/skySurvey';
 import { findZoneProblem, getMeasuredHeadingDeg } from '../../domain/sky/zones';
 import { useJobBlockage } from '../../hooks/useSky';
-import { useZoneConfirmation } from '../../store/zoneConfirmationStore';
+import { useZoneConfirmation } from '../../store/commissioning/zoneConfirmationStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import { MissingPositionBanner } from '../sky/MissingPositionBanner';
 import { SectorList } from '../sky/SectorList';

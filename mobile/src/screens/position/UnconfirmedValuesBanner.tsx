@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/base/Banner';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useJobBlockage } from '../../hooks/useSky';
-import { updateBlockageDraft } from '../../store/blockageStore';
+import { updateBlockageDraft } from '../../store/sky/blockageStore';
 import type { JobParam } from '../../types/routes/jobs.types';
 
 export function UnconfirmedValuesBanner({ installationId }: JobParam): ReactElement | null {

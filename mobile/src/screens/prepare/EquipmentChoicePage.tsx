@@ -4,7 +4,7 @@ import { findLatestJob } from '../../domain/jobs/jobQueries';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useJob } from '../../hooks/useJob';
 import { useSaveAndContinue } from '../../hooks/useSaveAndContinue';
-import { jobStore, updateJob } from '../../store/jobStore';
+import { jobStore, updateJob } from '../../store/jobs/jobStore';
 import { listRecords } from '../../store/records/recordStore';
 import type { Installation, WizardPage } from '../../types/job.types';
 import { WizardScreen } from '../jobs/WizardScreen';

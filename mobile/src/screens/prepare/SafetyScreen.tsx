@@ -7,7 +7,7 @@ import { ListRow } from '../../components/base/ListRow';
 import { SAFETY_MEASURES } from '../../constants/catalogues/safetyMeasures';
 import { useJob } from '../../hooks/useJob';
 import { useSaveAndContinue } from '../../hooks/useSaveAndContinue';
-import { updateJob } from '../../store/jobStore';
+import { updateJob } from '../../store/jobs/jobStore';
 import { RADIUS, useListColumnCount } from '../../theme';
 import type { ScreenProps } from '../../types/navigation.types';
 import { WizardScreen } from '../jobs/WizardScreen';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { Column } from '../../components/base/Layout';
 import { ProgressBar } from '../../components/base/ProgressBar';
-import { usePhotoImportStore } from '../../store/photoImportStore';
+import { usePhotoImportStore } from '../../store/report/photoImportStore';
 
 export function ImportProgress(): ReactElement | null {
   const progress = usePhotoImportStore((state) => state.progress);

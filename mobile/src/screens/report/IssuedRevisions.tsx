@@ -13,7 +13,7 @@ import { OUTCOME_APPEARANCES } from '../../domain/report/reportOutcome';
 import { describeSerialMismatch } from '../../domain/report/revisionStatus';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { getMediaUrl } from '../../store/mediaQueueStore';
+import { getMediaUrl } from '../../store/media/mediaQueueStore';
 import type { Installation } from '../../types/job.types';
 import type { ReportRevision } from '../../types/report.types';
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { Section } from '../../components/base/ListGroup';
 import { SegmentedControl } from '../../components/base/SegmentedControl';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { getPaperSize, paperSizeStore, savePaperSize } from '../../store/paperSizeStore';
+import { getPaperSize, paperSizeStore, savePaperSize } from '../../store/report/paperSizeStore';
 import type { PaperSize } from '../../types/report.types';
 import type { JobParam } from '../../types/routes/jobs.types';
 

@@ -3,7 +3,7 @@ import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Screen } from '../../components/base/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { sharePdfFile } from '../../services/pdf.service';
+import { sharePdfFile } from '../../services/media/pdf.service';
 import { getPorts } from '../../services/ports.service';
 import type { ScreenProps } from '../../types/navigation.types';
 

@@ -3,14 +3,14 @@ import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
-import { playSuccessHaptic } from '../../services/haptics.service';
-import { showToast } from '../../store/dialogStore';
-import { resumePendingImport } from '../../store/photoImportStore';
+import { playSuccessHaptic } from '../../services/system/haptics.service';
+import { resumePendingImport } from '../../store/report/photoImportStore';
 import {
   listRunningJobIds,
   recordServiceTest,
   serviceTestStore,
-} from '../../store/serviceTestStore';
+} from '../../store/report/serviceTestStore';
+import { showToast } from '../../store/system/dialogStore';
 import type { JobParam } from '../../types/routes/jobs.types';
 
 function announceTestEnd(): void {

@@ -13,7 +13,7 @@ import { PHOTO_SUBJECTS } from '../../constants/photoSubjects';
 import { getPhotoTitle, listMissingSubjects, listPhotos } from '../../domain/report/reportPhotos';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useReport } from '../../hooks/useReport';
-import { importFromLibrary, showPhotoLimitDialog } from '../../store/photoImportStore';
+import { importFromLibrary, showPhotoLimitDialog } from '../../store/report/photoImportStore';
 import { SPACE, useWidthBand } from '../../theme';
 import type { ScreenProps } from '../../types/navigation.types';
 import { MAX_PHOTO_COUNT, type PhotoSubject } from '../../types/report.types';

@@ -7,8 +7,12 @@ import { SegmentedControl } from '../../components/base/SegmentedControl';
 import { ServiceTestResult } from '../../components/report/ServiceTestResult';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useReportRecords, useTerminalMatch } from '../../hooks/useReport';
-import { requestConfirmation } from '../../store/dialogStore';
-import { deleteServiceTest, startServiceTest, stopServiceTest } from '../../store/serviceTestStore';
+import {
+  deleteServiceTest,
+  startServiceTest,
+  stopServiceTest,
+} from '../../store/report/serviceTestStore';
+import { requestConfirmation } from '../../store/system/dialogStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import { TerminalMatchNotice } from './TerminalMatchNotice';
 

@@ -6,7 +6,7 @@ import { formatMinutesAndSeconds } from '../../domain/format/durations';
 import { getPlannedEnd } from '../../domain/report/serviceTestRecording';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRecordList } from '../../hooks/useRecords';
-import { serviceTestStore } from '../../store/serviceTestStore';
+import { serviceTestStore } from '../../store/report/serviceTestStore';
 import { createStyleHook, SPACE } from '../../theme';
 
 function Countdown({ endsAt }: { endsAt: number }): ReactElement {

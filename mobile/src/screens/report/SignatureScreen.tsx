@@ -17,7 +17,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useReportRecords } from '../../hooks/useReport';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { deleteSignature, saveSignature } from '../../store/signatureStore';
+import { deleteSignature, saveSignature } from '../../store/report/signatureStore';
 import type { ScreenProps } from '../../types/navigation.types';
 
 export function SignatureScreen({ navigation, route }: ScreenProps<'Signature'>): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/base/Banner';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useTerminalMatch } from '../../hooks/useReport';
-import { confirmJobTerminal } from '../../store/terminalSnapshotStore';
+import { confirmJobTerminal } from '../../store/report/terminalSnapshotStore';
 import type { Installation } from '../../types/job.types';
 import { JobTerminalRow } from '../common/JobTerminalRow';
 

@@ -5,8 +5,8 @@ import { formatCount } from '../../domain/format/units';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUnsentCounts } from '../../hooks/useUnsentCounts';
-import { signOut, useAccountStore } from '../../store/accountStore';
-import { requestConfirmation } from '../../store/dialogStore';
+import { signOut, useAccountStore } from '../../store/account/accountStore';
+import { requestConfirmation } from '../../store/system/dialogStore';
 
 async function confirmAndSignOut(pendingCount: number): Promise<void> {
   const uploadNote =

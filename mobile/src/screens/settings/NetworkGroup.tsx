@@ -5,7 +5,7 @@ import { ListGroup, Section } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
 import { listNetworkValues } from '../../domain/readings/valueGroups';
 import { useNetworkSettings } from '../../hooks/useNetworkSettings';
-import { selectLiveDriver, useTerminalStore } from '../../store/terminalStore';
+import { selectLiveDriver, useTerminalStore } from '../../store/terminal/terminalStore';
 import { CopyableValues } from '../common/CopyableValues';
 import { TerminalPageButton } from '../common/TerminalPageButton';
 

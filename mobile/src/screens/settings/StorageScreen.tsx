@@ -6,11 +6,11 @@ import { Screen } from '../../components/base/Screen';
 import { SkeletonCards } from '../../components/base/SkeletonCards';
 import { formatByteSize } from '../../domain/format/units';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { shareBytesAsFile } from '../../services/fileSharing.service';
+import { shareBytesAsFile } from '../../services/media/fileSharing.service';
 import { getPorts } from '../../services/ports.service';
-import { showToast } from '../../store/dialogStore';
-import { listQueuedCacheUris } from '../../store/mediaQueueStore';
+import { listQueuedCacheUris } from '../../store/media/mediaQueueStore';
 import { useUnreadableRecordStore } from '../../store/records/recordSession';
+import { showToast } from '../../store/system/dialogStore';
 import type { StorageUsage } from '../../types/ports.types';
 import type { UnreadableRecord } from '../../types/record.types';
 

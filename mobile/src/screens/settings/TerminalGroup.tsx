@@ -5,10 +5,10 @@ import { getSerialLabel } from '../../domain/readings/terminalLabels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsTerminalConnected } from '../../hooks/useIsTerminalConnected';
-import { requestConfirmation } from '../../store/dialogStore';
-import { confirmAndRebootTerminal } from '../../store/terminalCommands';
-import { disconnectTerminal } from '../../store/terminalConnection';
-import { useTerminalStore } from '../../store/terminalStore';
+import { requestConfirmation } from '../../store/system/dialogStore';
+import { confirmAndRebootTerminal } from '../../store/terminal/terminalCommands';
+import { disconnectTerminal } from '../../store/terminal/terminalConnection';
+import { useTerminalStore } from '../../store/terminal/terminalStore';
 
 async function confirmAndDisconnect(): Promise<void> {
   const isConfirmed = await requestConfirmation({

@@ -14,7 +14,7 @@ import { formatDateTime } from '../../domain/format/dates';
 import { rankSurveys } from '../../domain/sky/surveyRanking';
 import { listLatestSiteSurveys, sortNewestFirst } from '../../domain/sky/surveys';
 import { useRecordList } from '../../hooks/useRecords';
-import { surveyStore } from '../../store/surveyStore';
+import { surveyStore } from '../../store/sky/surveyStore';
 import { RADIUS, SPACE, useWidthBand } from '../../theme';
 import type { Survey } from '../../types/blockage.types';
 import type { ScreenProps } from '../../types/navigation.types';

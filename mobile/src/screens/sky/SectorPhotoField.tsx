@@ -4,9 +4,13 @@ import { Button, IconButton } from '../../components/base/Button';
 import { Column, Row } from '../../components/base/Layout';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
-import { pickLibraryPhotos, takeCameraPhoto, type PickedPhoto } from '../../services/photo.service';
-import { requestConfirmation } from '../../store/dialogStore';
-import { requestPermission } from '../../store/permissionStore';
+import {
+  pickLibraryPhotos,
+  takeCameraPhoto,
+  type PickedPhoto,
+} from '../../services/media/photo.service';
+import { requestConfirmation } from '../../store/system/dialogStore';
+import { requestPermission } from '../../store/system/permissionStore';
 import { createStyleHook, RADIUS } from '../../theme';
 import { PermissionBanner } from '../common/PermissionBanner';
 

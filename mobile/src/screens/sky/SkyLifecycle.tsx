@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { showErrorDialog } from '../../store/dialogStore';
-import { recoverSectorPhoto } from '../../store/sectorPhotos';
+import { recoverSectorPhoto } from '../../store/sky/sectorPhotos';
+import { showErrorDialog } from '../../store/system/dialogStore';
 
 export function SkyLifecycle(): null {
   useEffect(() => {

@@ -5,7 +5,7 @@ import { getUncheckedWidthDeg, isSkyUnsurveyed } from '../../domain/sky/skySurve
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSky } from '../../hooks/useSky';
 import { useSweepAction } from '../../hooks/useSweep';
-import { declareUncheckedSkyClear } from '../../store/skyEdits';
+import { declareUncheckedSkyClear } from '../../store/sky/skyEdits';
 import type { SkyTarget } from '../../types/routes/sky.types';
 
 export function TypeSectorRow({ onPress }: { onPress: () => void }): ReactElement {

@@ -8,7 +8,7 @@ import { SkySummaryCard } from '../../components/sky/SkySummaryCard';
 import { sortNewestFirst } from '../../domain/sky/surveys';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRecordList } from '../../hooks/useRecords';
-import { createSurvey, surveyStore } from '../../store/surveyStore';
+import { createSurvey, surveyStore } from '../../store/sky/surveyStore';
 import type { Survey } from '../../types/blockage.types';
 import type { ScreenProps } from '../../types/navigation.types';
 

@@ -3,8 +3,8 @@ import { Screen } from '../../components/base/Screen';
 import { RECOVERY_ACTIONS } from '../../constants/troubleshooting/actions';
 import { getJobTitle } from '../../domain/jobs/jobQueries';
 import { listKeys } from '../../domain/objectKeys';
-import { findSupportJob } from '../../store/supportObservations';
-import { useTerminalStore } from '../../store/terminalStore';
+import { findSupportJob } from '../../store/support/supportObservations';
+import { useTerminalStore } from '../../store/terminal/terminalStore';
 import { ActionRows } from './ActionRows';
 import { LiveStatusRow } from './LiveStatusRow';
 

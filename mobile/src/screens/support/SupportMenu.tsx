@@ -7,8 +7,8 @@ import { UNKNOWN_VALUE } from '../../domain/format/units';
 import { listKeys } from '../../domain/objectKeys';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { getAppVersion } from '../../services/appVersion.service';
-import { loadManualUri } from '../../services/guideAssets.service';
+import { loadManualUri } from '../../services/media/guideAssets.service';
+import { getAppVersion } from '../../services/system/appVersion.service';
 import { ActionRow } from './ActionRows';
 import { VideoGuideList } from './VideoGuideList';
 

@@ -8,7 +8,7 @@ import { SYMPTOMS } from '../../constants/troubleshooting/symptoms';
 import { deriveFindings } from '../../domain/support/findings';
 import { getSymptomId, isDecision, traverseTree } from '../../domain/support/troubleshootingTree';
 import { useScrollReset } from '../../hooks/useScrollReset';
-import { readObservations } from '../../store/supportObservations';
+import { readObservations } from '../../store/support/supportObservations';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { Findings } from '../../types/troubleshooting.types';
 import { LiveStatusRow } from './LiveStatusRow';

@@ -16,7 +16,7 @@ import {
   VIDEO_SIZE,
 } from '../../constants/guides/videoGuides';
 import { useScrollReset } from '../../hooks/useScrollReset';
-import { VIDEO_ASSETS } from '../../services/guideAssets.service';
+import { VIDEO_ASSETS } from '../../services/media/guideAssets.service';
 import { createStyleHook, RADIUS } from '../../theme';
 import type { ScreenProps } from '../../types/navigation.types';
 

@@ -5,9 +5,9 @@ import { Row } from '../../components/base/Layout';
 import { getSignedAngleDifference } from '../../domain/angles';
 import { formatDegrees } from '../../domain/format/units';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { setSightedOffset } from '../../store/sweepEdits';
-import type { SkyDirection } from '../../types/sweep.types';
+import { setSightedOffset } from '../../store/sky/sweepEdits';
 import type { SkyTarget } from '../../types/routes/sky.types';
+import type { SkyDirection } from '../../types/sweep.types';
 import { SweepPanel } from './SweepPanel';
 
 interface SightingControlsProps {

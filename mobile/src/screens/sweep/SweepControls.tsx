@@ -7,12 +7,12 @@ import { SegmentedControl } from '../../components/base/SegmentedControl';
 import { traceObstruction } from '../../domain/orientation/skylineTrace';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { SkylineTracer } from '../../hooks/useSkylineTracer';
-import { playSuccessHaptic, playTickHaptic } from '../../services/haptics.service';
-import { showErrorDialog } from '../../store/dialogStore';
-import { addStroke, finishSweep, undoStroke } from '../../store/sweepEdits';
+import { playSuccessHaptic, playTickHaptic } from '../../services/system/haptics.service';
+import { addStroke, finishSweep, undoStroke } from '../../store/sky/sweepEdits';
+import { showErrorDialog } from '../../store/system/dialogStore';
 import type { Skyline } from '../../types/blockage.types';
-import type { SkyDirection } from '../../types/sweep.types';
 import type { SkyTarget } from '../../types/routes/sky.types';
+import type { SkyDirection } from '../../types/sweep.types';
 import { SweepPanel } from './SweepPanel';
 
 const MODES = [

@@ -9,7 +9,7 @@ import { useSensor } from '../../hooks/useSensor';
 import { useSky } from '../../hooks/useSky';
 import { useSkylineTracer } from '../../hooks/useSkylineTracer';
 import { useSweep } from '../../hooks/useSweep';
-import { watchCompass } from '../../services/orientation.service';
+import { watchCompass } from '../../services/system/orientation.service';
 import type { ScreenProps } from '../../types/navigation.types';
 import { PermissionBanner } from '../common/PermissionBanner';
 import { SightingControls } from './SightingControls';

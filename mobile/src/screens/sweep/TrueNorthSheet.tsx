@@ -11,7 +11,7 @@ import { formatDegrees } from '../../domain/format/units';
 import { getCompassAppearance } from '../../domain/orientation/compassAccuracy';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { setSightedOffset } from '../../store/sweepEdits';
+import { setSightedOffset } from '../../store/sky/sweepEdits';
 import type { CompassSample } from '../../types/ports.types';
 import type { SkyTarget } from '../../types/routes/sky.types';
 

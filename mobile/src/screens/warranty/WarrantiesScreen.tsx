@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/base/EmptyState';
 import { Screen } from '../../components/base/Screen';
 import { sortByDeliveryStatus } from '../../domain/outbox/deliveryState';
 import { useRecordList } from '../../hooks/useRecords';
-import { warrantyStore } from '../../store/warrantyStore';
+import { warrantyStore } from '../../store/warranty/warrantyStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import { SessionExpiredBanner } from '../common/SessionExpiredBanner';
 import { WarrantyCard } from './WarrantyCard';

@@ -9,9 +9,9 @@ import { getFailureMessage } from '../../domain/outbox/deliveryState';
 import { formatCalendarDate } from '../../domain/warranty/typedDate';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { requestConfirmation } from '../../store/dialogStore';
 import { retryItem } from '../../store/outbox/itemDelivery';
-import { discardWarranty, warrantyStore } from '../../store/warrantyStore';
+import { requestConfirmation } from '../../store/system/dialogStore';
+import { discardWarranty, warrantyStore } from '../../store/warranty/warrantyStore';
 import type { DeliveryStatus, Warranty } from '../../types/outbox.types';
 
 async function confirmAndDiscard({ id, serial }: Warranty): Promise<void> {

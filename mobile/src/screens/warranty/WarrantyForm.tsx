@@ -3,16 +3,16 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/base/Button';
 import { FormField } from '../../components/base/FormField';
+import { SERIAL_INPUT_PROPS } from '../../components/base/inputProps';
 import { Column } from '../../components/base/Layout';
 import { Screen } from '../../components/base/Screen';
-import { SERIAL_INPUT_PROPS } from '../../components/base/inputProps';
 import { formatCalendarDate, formatLongCalendarDate } from '../../domain/warranty/typedDate';
 import { createWarrantyFormSchema } from '../../domain/warranty/warrantyForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { showToast } from '../../store/dialogStore';
+import { showToast } from '../../store/system/dialogStore';
 import { SerialScanSheet } from '../common/SerialScanSheet';
 
 const formSchema = createWarrantyFormSchema(() => Date.now());

@@ -2,9 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { createCsvFileName, encodeCsv } from '../../domain/logs/csvExport';
 import type { TimeRange } from '../../types/chart.types';
 import type { LogInput, LogTable } from '../../types/log.types';
-import { shareBytesAsFile } from '../fileSharing.service';
+import { shareBytesAsFile } from '../media/fileSharing.service';
 import { getPorts } from '../ports.service';
-import { createTaskRunner } from '../taskRunner.service';
+import { createTaskRunner } from '../scheduling/taskRunner.service';
 
 const CSV_MIME = 'text/csv';
 

@@ -9,7 +9,7 @@ import {
 import { UserFacingError } from '../../domain/errors';
 import { runToCompletion } from '../../domain/incrementalTask';
 import { analyzeLog } from '../../domain/logs/analysis/logAnalysis';
-import { createTaskRunner } from '../taskRunner.service';
+import { createTaskRunner } from '../scheduling/taskRunner.service';
 import { readLog } from './logReader.service';
 
 const LONG_LOG = createTrackingLogText({ startMs: LOG_START_MS, durationS: 500 });

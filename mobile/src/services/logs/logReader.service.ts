@@ -5,7 +5,7 @@ import { assertLogSize, assertRowCount, MAX_LOG_ROWS } from '../../domain/logs/r
 import { LogParser } from '../../domain/logs/reader/logParser';
 import type { ParsedLog } from '../../types/log.types';
 import type { ByteSource } from '../../types/ports.types';
-import { createTaskRunner, type TaskRunner } from '../taskRunner.service';
+import { createTaskRunner, type TaskRunner } from '../scheduling/taskRunner.service';
 
 const CHUNK_BYTES = 256 * 1024;
 const BATCH_BYTES = 16 * 1024;

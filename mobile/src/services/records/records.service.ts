@@ -4,7 +4,7 @@ import type {
   RecordKind,
   UnreadableRecord,
 } from '../../types/record.types';
-import { createTaskQueue } from '../taskQueue.service';
+import { createTaskQueue } from '../scheduling/taskQueue.service';
 import { openJournaledStorage, type WriteBatch } from './journaledStorage.service';
 import { openMirroredStorage } from './mirroredStorage.service';
 import { decodeRecord, encodeKeySegment, encodeRecord, type DecodedRecord } from './recordCodec';

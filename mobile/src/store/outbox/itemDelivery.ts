@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { markItemRefused, markItemSent, requeueItem } from '../../domain/outbox/deliveryState';
 import { RefusalError } from '../../domain/outbox/refusalError';
-import type { RetryTask } from '../../services/retryScheduler.service';
+import type { RetryTask } from '../../services/scheduling/retryScheduler.service';
 import type { OutboxItem } from '../../types/outbox.types';
 import { getRecordSession } from '../records/recordSession';
 import { getRecord, listRecords, type RecordStore } from '../records/recordStore';

@@ -8,11 +8,19 @@ import {
   startOutboxHarness,
 } from '../../../../test/support/outboxHarness';
 import { WARRANTY_FIELDS } from '../../../../test/support/warrantyFixtures';
-import { saveMedia } from '../mediaQueueStore';
+import { saveMedia } from '../media/mediaQueueStore';
 import { listRecords } from '../records/recordStore';
 import { runTransaction } from '../records/transaction';
-import { queueReportShare, queueShareRevocation, reportShareStore } from '../reportShareStore';
-import { queueWarranties, stageWarrantySerialChange, warrantyStore } from '../warrantyStore';
+import {
+  queueReportShare,
+  queueShareRevocation,
+  reportShareStore,
+} from '../report/reportShareStore';
+import {
+  queueWarranties,
+  stageWarrantySerialChange,
+  warrantyStore,
+} from '../warranty/warrantyStore';
 import { retryItem } from './itemDelivery';
 
 const mockServer = jest.fn();

@@ -1,12 +1,15 @@
-import { watchRetryTriggers } from '../../services/appEvents.service';
-import { createRetryScheduler, type RetryScheduler } from '../../services/retryScheduler.service';
+import {
+  createRetryScheduler,
+  type RetryScheduler,
+} from '../../services/scheduling/retryScheduler.service';
+import { watchRetryTriggers } from '../../services/system/appEvents.service';
 import type { OutboxItem } from '../../types/outbox.types';
 import type { Unsubscribe } from '../../types/ports.types';
-import { useAccountStore } from '../accountStore';
-import { mediaQueueStore, storeQueuedMedia } from '../mediaQueueStore';
-import { profileStore, refreshProfile, sendProfile } from '../profileStore';
-import { reportShareStore, sendReportShare } from '../reportShareStore';
-import { sendWarranty, warrantyStore } from '../warrantyStore';
+import { useAccountStore } from '../account/accountStore';
+import { profileStore, refreshProfile, sendProfile } from '../account/profileStore';
+import { mediaQueueStore, storeQueuedMedia } from '../media/mediaQueueStore';
+import { reportShareStore, sendReportShare } from '../report/reportShareStore';
+import { sendWarranty, warrantyStore } from '../warranty/warrantyStore';
 import { listDeliveryTasks, type OutboxQueue } from './itemDelivery';
 
 const runningSchedulers = new Set<RetryScheduler>();

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { UserFacingError } from '../../domain/errors';
 import { getRecordBackends } from '../../services/records/recordBackends';
 import { openRecordsService, type RecordsService } from '../../services/records/records.service';
-import { createTaskQueue, type EnqueueTask } from '../../services/taskQueue.service';
+import { createTaskQueue, type EnqueueTask } from '../../services/scheduling/taskQueue.service';
 import type { UnreadableRecord } from '../../types/record.types';
 import { getRecord, listRecordStores, type RecordStore } from './recordStore';
 
