@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-// A gloved thumb drifts while its owner turns on the spot.
+// The touch point moves while the user turns, so the press continues this far outside the button.
 const PRESS_RETENTION_OFFSET = 200;
 
 interface HoldButtonProps {
