@@ -6,7 +6,7 @@ import { jobStore } from '../../mobile/src/store/jobs/jobStore';
 import { openRecordSession } from '../../mobile/src/store/records/recordSession';
 import { saveRecord } from '../../mobile/src/store/records/transaction';
 import { blockageStore } from '../../mobile/src/store/sky/blockageStore';
-import { startMonitoring, stopMonitoring } from '../../mobile/src/store/terminal/terminalStore';
+import { startMonitoring, stopMonitoring } from '../../mobile/src/store/terminal/linkStore';
 import { buildJob } from './jobFixtures';
 import { createMemoryStoragePorts } from './memoryStoragePorts';
 import { buildIdentity, buildStatus } from './readingFixtures';

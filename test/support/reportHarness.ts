@@ -2,11 +2,8 @@ import { registerPorts } from '@boresight/mobile/src/services/ports.service';
 import { jobStore } from '@boresight/mobile/src/store/jobs/jobStore';
 import { openRecordSession } from '@boresight/mobile/src/store/records/recordSession';
 import { saveRecord } from '@boresight/mobile/src/store/records/transaction';
-import { updateSettings } from '@boresight/mobile/src/store/settings/settingsStore';
-import {
-  stopMonitoring,
-  useTerminalStore,
-} from '@boresight/mobile/src/store/terminal/terminalStore';
+import { updateSettings } from '@boresight/mobile/src/store/settings/preferencesStore';
+import { stopMonitoring, useLinkStore } from '@boresight/mobile/src/store/terminal/linkStore';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildJob } from './jobFixtures';
 import { createMemoryStoragePorts } from './memoryStoragePorts';
@@ -31,7 +28,7 @@ export async function startReportHarness() {
 
 export async function receiveReading({ serial, terminalId = serial, sinrDb }) {
   await updateSettings({ lastTerminalId: terminalId });
-  useTerminalStore.setState({
+  useLinkStore.setState({
     linkState: 'connected',
     identity: buildIdentity({ serial }),
     reading: buildReading({ terminalSerial: serial, sinrDb, at: Date.now() }),

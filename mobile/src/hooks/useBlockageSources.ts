@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { createTerminalSource } from '../domain/sky/blockageSources';
 import { listSavedSources } from '../store/sky/blockageSources';
-import { selectLiveDriver, useTerminalStore } from '../store/terminal/terminalStore';
+import { selectLiveDriver, useLinkStore } from '../store/terminal/linkStore';
 import type { BlockageSource } from '../types/blockage.types';
 import type { Installation } from '../types/job.types';
 import type { TerminalDriver } from '../types/terminal.types';
@@ -15,13 +15,13 @@ interface BlockageSources {
 
 async function readTerminalSources(driver: TerminalDriver): Promise<BlockageSource[]> {
   const zones = (await driver.zones?.getZones()) ?? null;
-  const { reading } = useTerminalStore.getState();
+  const { reading } = useLinkStore.getState();
   return reading ? [createTerminalSource(zones, reading)] : [];
 }
 
 export function useBlockageSources(job: Installation): BlockageSources {
   const isConnected = useJobTerminalIdentity(job) !== null;
-  const driver = useTerminalStore(selectLiveDriver);
+  const driver = useLinkStore(selectLiveDriver);
   const [savedSources, setSavedSources] = useState<BlockageSource[] | null>(null);
   const [terminalSources, setTerminalSources] = useState<BlockageSource[]>([]);
   const [error, setError] = useState<unknown>(null);

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { requestFastPolling } from '../store/terminal/terminalStore';
+import { requestFastPolling } from '../store/terminal/linkStore';
 
 /** Polls each second while the caller is mounted and `isEnabled`. */
 export function useFastPolling(isEnabled = true): void {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { selectLiveDriver, useTerminalStore } from '../store/terminal/terminalStore';
+import { selectLiveDriver, useLinkStore } from '../store/terminal/linkStore';
 import type { Reading } from '../types/reading.types';
 import { useAsyncAction } from './useAsyncAction';
 import { useClockValue } from './useClockValue';
@@ -15,7 +15,7 @@ interface InterferenceTest {
 }
 
 export function useInterferenceTest(reading: Reading | null): InterferenceTest {
-  const driver = useTerminalStore(selectLiveDriver);
+  const driver = useLinkStore(selectLiveDriver);
   const [startedAt, setStartedAt] = useState(-Infinity);
   const [startTest, isStarting] = useAsyncAction(async () => {
     await driver?.startInterferenceTest?.();

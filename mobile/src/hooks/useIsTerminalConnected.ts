@@ -1,5 +1,5 @@
-import { useTerminalStore } from '../store/terminal/terminalStore';
+import { useLinkStore } from '../store/terminal/linkStore';
 
 export function useIsTerminalConnected(): boolean {
-  return useTerminalStore(({ linkState }) => linkState === 'connected');
+  return useLinkStore(({ linkState }) => linkState === 'connected');
 }

@@ -1,12 +1,10 @@
 import { isOtherSerial } from '../domain/readings/terminalMatching';
-import { useTerminalStore } from '../store/terminal/terminalStore';
+import { useLinkStore } from '../store/terminal/linkStore';
 import type { Installation } from '../types/job.types';
 import type { TerminalIdentity } from '../types/terminal.types';
 
 export function useConnectedIdentity(): TerminalIdentity | null {
-  return useTerminalStore(({ linkState, identity }) =>
-    linkState === 'connected' ? identity : null,
-  );
+  return useLinkStore(({ linkState, identity }) => (linkState === 'connected' ? identity : null));
 }
 
 /** The connected terminal, unless its serial shows that it is not this job's. */

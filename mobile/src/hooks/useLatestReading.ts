@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { useSyncExternalStore } from 'react';
 import { formatAge } from '../domain/format/dates';
 import { getOfflineReason } from '../domain/readings/onlineRule';
-import { useTerminalStore } from '../store/terminal/terminalStore';
+import { useLinkStore } from '../store/terminal/linkStore';
 import type { Unsubscribe } from '../types/ports.types';
 import type { OfflineReason, Reading } from '../types/reading.types';
 import { useClockValue } from './useClockValue';
@@ -24,8 +24,8 @@ function skipSubscription(): Unsubscribe {
 
 /** A covered screen does not subscribe, so fast polling redraws only the screen in view. */
 export function useLatestReading(): LatestReading {
-  const subscribe = useIsFocused() ? useTerminalStore.subscribe : skipSubscription;
-  const reading = useSyncExternalStore(subscribe, () => useTerminalStore.getState().reading);
+  const subscribe = useIsFocused() ? useLinkStore.subscribe : skipSubscription;
+  const reading = useSyncExternalStore(subscribe, () => useLinkStore.getState().reading);
   const isLinkUp = useIsTerminalConnected();
   const { statsIntervalSec } = useSettings();
   const offlineReason = useClockValue(

@@ -4,7 +4,7 @@ import { isSkyUnsurveyed } from '../domain/sky/skySurvey';
 import { jobStore } from '../store/jobs/jobStore';
 import { blockageStore } from '../store/sky/blockageStore';
 import { locateSkyByPhone, setSkyPosition } from '../store/sky/skyEdits';
-import { selectLiveReading, useTerminalStore } from '../store/terminal/terminalStore';
+import { selectLiveReading, useLinkStore } from '../store/terminal/linkStore';
 import type { SkyTarget } from '../types/routes/sky.types';
 import { usePermission } from './usePermission';
 import { useRecord } from './useRecords';
@@ -26,7 +26,7 @@ export function usePositionLookup(target: SkyTarget, { isOnSite = true } = {}): 
   const isProvisional = !config && isSkyUnsurveyed(sky) && sky.position?.source !== 'keyboard';
   const isAllowed = usePermission('location').state === 'granted';
   const [isDue, setIsDue] = useState(isProvisional || (isOnSite && sky.position === null));
-  const terminalPosition = useTerminalStore((state) => {
+  const terminalPosition = useLinkStore((state) => {
     const isOwnTerminal = job !== undefined && state.identity?.serial === job.terminalSerial;
     const isNeeded = isDue || (isOwnTerminal && sky.position === null);
     return (isNeeded && selectLiveReading(state)?.position) || null;

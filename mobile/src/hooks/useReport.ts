@@ -5,14 +5,14 @@ import { listRecordStores } from '../store/records/recordStore';
 import { getReportRecords } from '../store/report/reportRecords';
 import { getReport, reportStore } from '../store/report/reportStore';
 import { getTerminalMatch } from '../store/report/terminalSnapshotStore';
-import { useTerminalStore } from '../store/terminal/terminalStore';
+import { useLinkStore } from '../store/terminal/linkStore';
 import type { Unsubscribe } from '../types/ports.types';
 import type { ReportDraft, TerminalMatch } from '../types/report.types';
 import type { ReportRecords } from '../types/reportContent.types';
 import { useJob } from './useJob';
 
 function subscribeToReportSources(listener: () => void): Unsubscribe {
-  const unsubscribers = [...listRecordStores(), useTerminalStore].map((store) =>
+  const unsubscribers = [...listRecordStores(), useLinkStore].map((store) =>
     store.subscribe(listener),
   );
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { getSettings, settingsStore, type Settings } from '../store/settings/settingsStore';
+import { getSettings, preferencesStore, type Settings } from '../store/settings/preferencesStore';
 
 export function useSettings(): Settings {
-  return useStore(settingsStore, getSettings);
+  return useStore(preferencesStore, getSettings);
 }

@@ -4,7 +4,7 @@ import { findTerminalJob } from '../domain/readings/terminalMatching';
 import { jobStore, loadJobRecords } from '../store/jobs/jobStore';
 import { blockageStore } from '../store/sky/blockageStore';
 import { useReadingHistoryStore } from '../store/terminal/readingHistoryStore';
-import { useTerminalStore } from '../store/terminal/terminalStore';
+import { useLinkStore } from '../store/terminal/linkStore';
 import type { WidgetInputs } from '../types/widget.types';
 import { useAlignment } from './useAlignment';
 import { useLatestReading } from './useLatestReading';
@@ -14,7 +14,7 @@ const NO_JOB_ID = '';
 
 /** The id of the connected terminal's job, whose records it loads. */
 function useTerminalJobId(): string {
-  const serial = useTerminalStore(({ identity }) => identity?.serial ?? null);
+  const serial = useLinkStore(({ identity }) => identity?.serial ?? null);
   const jobs = useRecordList(jobStore);
   const installationId = useMemo(() => findTerminalJob(jobs, serial)?.id, [jobs, serial]);
   useEffect(() => {

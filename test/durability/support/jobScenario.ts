@@ -22,7 +22,7 @@ import {
   connectTerminal,
   disconnectTerminal,
 } from '../../../mobile/src/store/terminal/terminalConnection';
-import { pollNow } from '../../../mobile/src/store/terminal/terminalStore';
+import { pollNow } from '../../../mobile/src/store/terminal/linkStore';
 import { queueWarranties } from '../../../mobile/src/store/warranty/warrantyStore';
 import { buildJob } from '../../support/jobFixtures';
 import { WARRANTY_FIELDS } from '../../support/warrantyFixtures';

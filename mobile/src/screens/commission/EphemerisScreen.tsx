@@ -26,7 +26,7 @@ import {
   useEphemerisUpload,
   useEphemerisProgressStore,
 } from '../../store/commissioning/ephemerisUploadStore';
-import { selectLiveDriver, useTerminalStore } from '../../store/terminal/terminalStore';
+import { selectLiveDriver, useLinkStore } from '../../store/terminal/linkStore';
 import type { Installation } from '../../types/job.types';
 import type { ScreenProps } from '../../types/navigation.types';
 import { TerminalPageButton } from '../common/TerminalPageButton';
@@ -49,8 +49,8 @@ export function EphemerisScreen({ route }: ScreenProps<'Ephemeris'>): ReactEleme
   const run = useCommissioningRun(installationId);
   const upload = getValidUpload(useEphemerisUpload(installationId), run);
   const { fraction } = useEphemerisProgressStore();
-  const driver = useTerminalStore(selectLiveDriver);
-  const identity = useTerminalStore((state) => state.identity);
+  const driver = useLinkStore(selectLiveDriver);
+  const identity = useLinkStore((state) => state.identity);
   const serialMismatch = driver && identity && findSerialMismatch({ job, identity });
   const isDone = isEphemerisStepDone(job, upload, file);
   const isLoadedManually = driver !== null && !driver.uploadEphemeris && !serialMismatch;

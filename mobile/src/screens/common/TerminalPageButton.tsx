@@ -4,11 +4,11 @@ import { AppText } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
 import { Column } from '../../components/base/Layout';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useTerminalStore } from '../../store/terminal/terminalStore';
+import { useLinkStore } from '../../store/terminal/linkStore';
 
 /** Opens the connected terminal's own web page in the browser. */
 export function TerminalPageButton(): ReactElement | null {
-  const baseUrl = useTerminalStore(({ driver }) => driver?.baseUrl);
+  const baseUrl = useLinkStore(({ driver }) => driver?.baseUrl);
   const [openUrl] = useAsyncAction(
     (url: string) => Linking.openURL(url),
     'Could not open the browser',

@@ -12,7 +12,7 @@ import { useRecordList } from '../../hooks/useRecords';
 import { pickLogInputs } from '../../services/logs/logFiles.service';
 import { logStore } from '../../store/logs/logStore';
 import { terminalRecordStore } from '../../store/terminal/terminalRecordStore';
-import { selectLiveDriver, useTerminalStore } from '../../store/terminal/terminalStore';
+import { selectLiveDriver, useLinkStore } from '../../store/terminal/linkStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import { ImportFooter } from './ImportFooter';
 import { ImportedLogCard, ReadingsCard } from './LogListCards';
@@ -20,7 +20,7 @@ import { ImportedLogCard, ReadingsCard } from './LogListCards';
 export function LogsScreen({ navigation }: ScreenProps<'Logs'>): ReactElement {
   const logs = useRecordList(logStore);
   const terminals = useRecordList(terminalRecordStore);
-  const isConnected = useTerminalStore(selectLiveDriver) !== null;
+  const isConnected = useLinkStore(selectLiveDriver) !== null;
   const items = useMemo(
     () =>
       orderBy(

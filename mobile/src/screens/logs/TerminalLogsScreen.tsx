@@ -11,7 +11,7 @@ import { TerminalLogRow } from '../../components/logs/TerminalLogRow';
 import { getUserMessage } from '../../domain/errors';
 import { useLoadedValue } from '../../hooks/useLoadedValue';
 import { useLogImport } from '../../hooks/useLogImport';
-import { selectLiveDriver, useTerminalStore } from '../../store/terminal/terminalStore';
+import { selectLiveDriver, useLinkStore } from '../../store/terminal/linkStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { LogCalls, TerminalLogEntry } from '../../types/terminal.types';
 import { ImportFooter } from './ImportFooter';
@@ -24,7 +24,7 @@ interface LogSelectionProps {
 }
 
 function LogSelection({ logCalls, entries }: LogSelectionProps): ReactElement {
-  const serial = useTerminalStore(({ identity }) => identity?.serial ?? null);
+  const serial = useLinkStore(({ identity }) => identity?.serial ?? null);
   const [selection, setSelection] = useState<TerminalLogEntry[]>([]);
   const startImport = useLogImport();
   const isAllSelected = selection.length === entries.length;
@@ -107,7 +107,7 @@ function LogListLoader({ logCalls }: { logCalls: LogCalls }): ReactElement {
 }
 
 export function TerminalLogsScreen({ navigation }: ScreenProps<'TerminalLogs'>): ReactElement {
-  const driver = useTerminalStore(selectLiveDriver);
+  const driver = useLinkStore(selectLiveDriver);
   if (driver?.logs) {
     return <LogListLoader logCalls={driver.logs} />;
   }

@@ -9,7 +9,7 @@ import { findJobInProgress } from '../../domain/jobs/jobQueries';
 import { useJobLauncher } from '../../hooks/useJobLauncher';
 import { useRecordList } from '../../hooks/useRecords';
 import { jobStore } from '../../store/jobs/jobStore';
-import { useTerminalStore } from '../../store/terminal/terminalStore';
+import { useLinkStore } from '../../store/terminal/linkStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import { EphemerisRow } from '../common/EphemerisRow';
 import { SessionExpiredBanner } from '../common/SessionExpiredBanner';
@@ -22,7 +22,7 @@ import { TerminalStatusCard } from './TerminalStatusCard';
 import { WidgetGrid } from './WidgetGrid';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const identity = useTerminalStore((state) => state.identity);
+  const identity = useLinkStore((state) => state.identity);
   const jobs = useRecordList(jobStore);
   const jobInProgress = useMemo(() => findJobInProgress(jobs), [jobs]);
   const { openJob, startJob, isStarting } = useJobLauncher();

@@ -4,7 +4,7 @@ import { AppText } from '../../components/base/AppText';
 import { Icon } from '../../components/base/Icon';
 import { Touchable } from '../../components/base/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { selectNeedsPassword, useTerminalStore } from '../../store/terminal/terminalStore';
+import { selectNeedsPassword, useLinkStore } from '../../store/terminal/linkStore';
 import { SPACE, usePalette } from '../../theme';
 import type { LinkState } from '../../types/link.types';
 import type { StateAppearance } from '../../types/theme.types';
@@ -26,7 +26,7 @@ const PASSWORD_APPEARANCE: StateAppearance = {
 export function LinkStrip(): ReactElement | null {
   const navigation = useAppNavigation();
   const palette = usePalette();
-  const appearance = useTerminalStore((state) =>
+  const appearance = useLinkStore((state) =>
     selectNeedsPassword(state) ? PASSWORD_APPEARANCE : STRIP_APPEARANCES[state.linkState],
   );
   if (!appearance) {

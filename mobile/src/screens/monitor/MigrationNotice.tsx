@@ -3,7 +3,7 @@ import { Banner } from '../../components/base/Banner';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSettings } from '../../hooks/useSettings';
 import { getPorts } from '../../services/ports.service';
-import { updateSettings } from '../../store/settings/settingsStore';
+import { updateSettings } from '../../store/settings/preferencesStore';
 
 export function MigrationNotice(): ReactElement | null {
   const { migrationNotice } = getPorts().config;

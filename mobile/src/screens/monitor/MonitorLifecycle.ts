@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useSettings } from '../../hooks/useSettings';
 import { showDialog, showErrorDialog } from '../../store/system/dialogStore';
 import { reconnectTerminal, startTerminalSession } from '../../store/terminal/terminalConnection';
-import { pollNow, useTerminalStore } from '../../store/terminal/terminalStore';
+import { pollNow, useLinkStore } from '../../store/terminal/linkStore';
 
 function showLinkLossDialog(signal: AbortSignal): void {
-  const cause = useTerminalStore.getState().linkErrors.at(-1)?.message;
+  const cause = useLinkStore.getState().linkErrors.at(-1)?.message;
   void showDialog(
     {
       title: 'Wi-Fi connection lost',
@@ -19,7 +19,7 @@ function showLinkLossDialog(signal: AbortSignal): void {
 }
 
 async function showTerminalSwitchDialog(signal: AbortSignal): Promise<void> {
-  const { identity, otherSerial } = useTerminalStore.getState();
+  const { identity, otherSerial } = useLinkStore.getState();
   const actionId = await showDialog(
     {
       title: 'A different terminal answered',
@@ -40,7 +40,7 @@ async function showTerminalSwitchDialog(signal: AbortSignal): Promise<void> {
 
 /** Runs the terminal session, and raises one popup for each loss. It closes when the link is back. */
 export function MonitorLifecycle(): null {
-  const linkState = useTerminalStore((state) => state.linkState);
+  const linkState = useLinkStore((state) => state.linkState);
   const { statsIntervalSec } = useSettings();
 
   useEffect(startTerminalSession, []);

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/base/Card';
 import { EmptyState } from '../../components/base/EmptyState';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useTerminalStore } from '../../store/terminal/terminalStore';
+import { useLinkStore } from '../../store/terminal/linkStore';
 
 export function NoTerminalCard(): ReactElement {
   const navigation = useAppNavigation();
-  const isSearching = useTerminalStore(({ linkState }) => linkState === 'searching');
+  const isSearching = useLinkStore(({ linkState }) => linkState === 'searching');
   return (
     <Card style={styles.card}>
       <EmptyState

@@ -8,7 +8,7 @@ import {
   listPositioningGroups,
 } from '../../domain/readings/valueGroups';
 import { useLatestReading } from '../../hooks/useLatestReading';
-import { useTerminalStore } from '../../store/terminal/terminalStore';
+import { useLinkStore } from '../../store/terminal/linkStore';
 import type { ValueGroup } from '../../types/widget.types';
 import { CopyableValues } from '../common/CopyableValues';
 import { NoTerminalCard } from './NoTerminalCard';
@@ -21,7 +21,7 @@ interface ValueGroupsScreenProps {
 }
 
 function ValueGroupsScreen({ title, groups, staleAge }: ValueGroupsScreenProps): ReactElement {
-  const hasTerminal = useTerminalStore(({ identity }) => identity !== null);
+  const hasTerminal = useLinkStore(({ identity }) => identity !== null);
   const placeholder = hasTerminal ? <SkeletonCards /> : <NoTerminalCard />;
   const [firstGroup, ...otherGroups] = (groups ?? []).map((group) => (
     <CopyableValues key={group.title} {...group} />
@@ -56,7 +56,7 @@ export function AntennaDetailScreen(): ReactElement {
 }
 
 export function EquipmentInformationScreen(): ReactElement {
-  const identity = useTerminalStore((state) => state.identity);
+  const identity = useLinkStore((state) => state.identity);
   const groups = identity && listEquipmentGroups(identity);
   return <ValueGroupsScreen title="Equipment information" groups={groups} />;
 }

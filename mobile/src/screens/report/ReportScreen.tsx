@@ -15,7 +15,7 @@ import { saveReportText } from '../../store/report/reportStore';
 import { stopServiceTest } from '../../store/report/serviceTestStore';
 import { refreshTerminalSnapshot } from '../../store/report/terminalSnapshotStore';
 import { requestConfirmation } from '../../store/system/dialogStore';
-import { pollNow, selectLiveReading, useTerminalStore } from '../../store/terminal/terminalStore';
+import { pollNow, selectLiveReading, useLinkStore } from '../../store/terminal/linkStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import { WizardScreen } from '../jobs/WizardScreen';
 import { AutosaveBanner } from './AutosaveBanner';
@@ -38,7 +38,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   const records = useReportRecords(installationId);
   const { form, autosave } = useReportForm(installationId);
   const { isValid } = form.formState;
-  const hasLiveReading = useTerminalStore((state) => selectLiveReading(state) !== null);
+  const hasLiveReading = useLinkStore((state) => selectLiveReading(state) !== null);
   const [scrollRef, scrollToTop] = useScrollReset();
   const revision = records.report.revisions.at(-1);
   const isCurrent = isLatestRevisionCurrent(records) && autosave.failureMessage === null;

@@ -5,14 +5,14 @@ import { ListGroup, Section } from '../../components/base/ListGroup';
 import { ListRow } from '../../components/base/ListRow';
 import { listNetworkValues } from '../../domain/readings/valueGroups';
 import { useNetworkSettings } from '../../hooks/useNetworkSettings';
-import { selectLiveDriver, useTerminalStore } from '../../store/terminal/terminalStore';
+import { selectLiveDriver, useLinkStore } from '../../store/terminal/linkStore';
 import { CopyableValues } from '../common/CopyableValues';
 import { TerminalPageButton } from '../common/TerminalPageButton';
 
 const TITLE = 'Network (read-only)';
 
 export function NetworkGroup({ isAdvanced }: { isAdvanced: boolean }): ReactElement {
-  const driver = useTerminalStore(selectLiveDriver);
+  const driver = useLinkStore(selectLiveDriver);
   const [result, loadSettings] = useNetworkSettings(driver);
   if (driver && !driver.getNetworkSettings) {
     return (

@@ -5,9 +5,9 @@ import { Screen } from '../../components/base/Screen';
 import { SegmentedControl } from '../../components/base/SegmentedControl';
 import { useHasAdvancedRole } from '../../hooks/useHasAdvancedRole';
 import { useSettings } from '../../hooks/useSettings';
-import { updateSettings, type Settings } from '../../store/settings/settingsStore';
+import { updateSettings, type Settings } from '../../store/settings/preferencesStore';
 import { showErrorDialog } from '../../store/system/dialogStore';
-import { useTerminalStore } from '../../store/terminal/terminalStore';
+import { useLinkStore } from '../../store/terminal/linkStore';
 import { AccountGroup } from './AccountGroup';
 import { NetworkGroup } from './NetworkGroup';
 import { PpAntennas } from './PpAntennas';
@@ -75,7 +75,7 @@ function GeneralSettings(): ReactElement {
 }
 
 export function SettingsScreen(): ReactElement {
-  const ppIdentity = useTerminalStore(({ identity }) => (identity?.ppType ? identity : null));
+  const ppIdentity = useLinkStore(({ identity }) => (identity?.ppType ? identity : null));
   const [tab, setTab] = useState('general');
   return (
     <Screen

@@ -8,7 +8,7 @@ import { useIsTerminalConnected } from '../../hooks/useIsTerminalConnected';
 import { requestConfirmation } from '../../store/system/dialogStore';
 import { confirmAndRebootTerminal } from '../../store/terminal/terminalCommands';
 import { disconnectTerminal } from '../../store/terminal/terminalConnection';
-import { useTerminalStore } from '../../store/terminal/terminalStore';
+import { useLinkStore } from '../../store/terminal/linkStore';
 
 async function confirmAndDisconnect(): Promise<void> {
   const isConfirmed = await requestConfirmation({
@@ -23,8 +23,8 @@ async function confirmAndDisconnect(): Promise<void> {
 
 export function TerminalGroup({ isAdvanced }: { isAdvanced: boolean }): ReactElement {
   const navigation = useAppNavigation();
-  const driver = useTerminalStore((state) => state.driver);
-  const identity = useTerminalStore((state) => state.identity);
+  const driver = useLinkStore((state) => state.driver);
+  const identity = useLinkStore((state) => state.identity);
   const isConnected = useIsTerminalConnected();
   const [requestReboot] = useAsyncAction(confirmAndRebootTerminal, 'The reboot is not confirmed');
   const [requestDisconnect] = useAsyncAction(confirmAndDisconnect, 'Could not forget the terminal');

@@ -12,7 +12,7 @@ import { useNetworkSettings } from '../../hooks/useNetworkSettings';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { requestConfirmation } from '../../store/system/dialogStore';
 import { changeWifiSettings } from '../../store/terminal/terminalCommands';
-import { useTerminalStore } from '../../store/terminal/terminalStore';
+import { useLinkStore } from '../../store/terminal/linkStore';
 import type { ScreenProps } from '../../types/navigation.types';
 import type { WifiSettings } from '../../types/terminal.types';
 import { CopyableValues } from '../common/CopyableValues';
@@ -58,7 +58,7 @@ function RejoinHelp({ ssid, passphrase, isAcknowledged }: SentSettings): ReactEl
 }
 
 export function WifiSettingsScreen({ navigation }: ScreenProps<'WifiSettings'>): ReactElement {
-  const [network] = useNetworkSettings(useTerminalStore(({ driver }) => driver));
+  const [network] = useNetworkSettings(useLinkStore(({ driver }) => driver));
   const currentSsid = network?.settings?.wifiSsid ?? '';
   const [sentSettings, setSentSettings] = useState<SentSettings | null>(null);
   const { control, handleSubmit, reset, formState } = useSchemaForm(wifiSettingsSchema, {

@@ -12,7 +12,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSky } from '../../hooks/useSky';
 import { locateSkyByPhone, setSkyPosition } from '../../store/sky/skyEdits';
 import { requestPermission } from '../../store/system/permissionStore';
-import { selectLiveReading, useTerminalStore } from '../../store/terminal/terminalStore';
+import { selectLiveReading, useLinkStore } from '../../store/terminal/linkStore';
 import type { SitePosition } from '../../types/blockage.types';
 import type { SkyTarget } from '../../types/routes/sky.types';
 import { FormSheet } from '../common/FormSheet';
@@ -31,7 +31,7 @@ interface PositionSheetProps {
 export function PositionSheet({ target, onClose }: PositionSheetProps): ReactElement {
   const { position, declinationDeg } = useSky(target);
   const isLocationDenied = useIsPermissionDenied('location');
-  const terminalPosition = useTerminalStore((state) => selectLiveReading(state)?.position);
+  const terminalPosition = useLinkStore((state) => selectLiveReading(state)?.position);
   const form = useSchemaForm(positionFormSchema, {
     latitudeDeg: position?.latitudeDeg.toFixed(5) ?? '',
     longitudeDeg: position?.longitudeDeg.toFixed(5) ?? '',

@@ -4,12 +4,12 @@ import { RECOVERY_ACTIONS } from '../../constants/troubleshooting/actions';
 import { getJobTitle } from '../../domain/jobs/jobQueries';
 import { listKeys } from '../../domain/objectKeys';
 import { findSupportJob } from '../../store/support/supportObservations';
-import { useTerminalStore } from '../../store/terminal/terminalStore';
+import { useLinkStore } from '../../store/terminal/linkStore';
 import { ActionRows } from './ActionRows';
 import { LiveStatusRow } from './LiveStatusRow';
 
 export function RecoveryActionsScreen(): ReactElement {
-  const job = useTerminalStore(() => findSupportJob(undefined));
+  const job = useLinkStore(() => findSupportJob(undefined));
   return (
     <Screen
       title="Recovery actions"

@@ -9,8 +9,8 @@ import { getCurrentCheck } from '../../domain/commissioning/commissioningRun';
 import { TerminalError } from '../../services/terminal/terminalError';
 import { loadJobRecords, requireJob, updateJob } from '../jobs/jobStore';
 import { openRecordSession } from '../records/recordSession';
-import { updateSettings } from '../settings/settingsStore';
-import { startMonitoring, stopMonitoring } from '../terminal/terminalStore';
+import { updateSettings } from '../settings/preferencesStore';
+import { startMonitoring, stopMonitoring } from '../terminal/linkStore';
 import { startCommissioningRunner } from './commissioningRunner';
 import {
   confirmAndRestartCommissioning,

@@ -11,7 +11,7 @@ import { requireJobDriver } from '../jobs/jobTerminal';
 import { getRecord } from '../records/recordStore';
 import { saveRunSnapshot } from '../report/terminalSnapshotStore';
 import { blockageStore, setJobPosition } from '../sky/blockageStore';
-import { pollNow, requestFastPolling, subscribeToReadings } from '../terminal/terminalStore';
+import { pollNow, requestFastPolling, subscribeToReadings } from '../terminal/linkStore';
 import {
   applyLiveReading,
   getCommissioningRun,

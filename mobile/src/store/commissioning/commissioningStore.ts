@@ -21,7 +21,7 @@ import { runTransaction } from '../records/transaction';
 import { confirmJobTerminal, getTerminalMatch } from '../report/terminalSnapshotStore';
 import { blockageStore } from '../sky/blockageStore';
 import { requestConfirmation } from '../system/dialogStore';
-import { pollNow, selectLiveReading, useTerminalStore } from '../terminal/terminalStore';
+import { pollNow, selectLiveReading, useLinkStore } from '../terminal/linkStore';
 import { getAlignment } from './alignmentStore';
 import { getEphemerisUpload } from './ephemerisUploadStore';
 import {
@@ -81,7 +81,7 @@ export function applyLiveReading(
   observedMs = 0,
 ): Promise<CommissioningRun | null> {
   return updateRun(installationId, (run) => {
-    const state = useTerminalStore.getState();
+    const state = useLinkStore.getState();
     const reading = selectLiveReading(state);
     if (!reading || !state.identity) {
       return run;

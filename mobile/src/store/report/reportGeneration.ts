@@ -16,7 +16,7 @@ import { useAccountStore } from '../account/accountStore';
 import { requireJob, stageJobUpdate } from '../jobs/jobStore';
 import { createMediaKey, readMedia } from '../media/mediaQueueStore';
 import { saveMediaWithRecords } from '../media/mediaTransaction';
-import { selectLiveReading, useTerminalStore } from '../terminal/terminalStore';
+import { selectLiveReading, useLinkStore } from '../terminal/linkStore';
 import { getPaperSize } from './paperSizeStore';
 import { waitForPhotoImports } from './photoImportStore';
 import { getReportRecords } from './reportRecords';
@@ -30,7 +30,7 @@ const enqueueGeneration = createTaskQueue();
 
 /** SINR dips for a moment at each handover, which must not be frozen into a report as Offline. */
 async function waitForSinrDip(): Promise<void> {
-  if (selectLiveReading(useTerminalStore.getState())?.offlineReason === 'lowSinr') {
+  if (selectLiveReading(useLinkStore.getState())?.offlineReason === 'lowSinr') {
     await delay(HANDOVER_WAIT_MS);
   }
 }

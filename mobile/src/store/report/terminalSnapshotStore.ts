@@ -9,8 +9,8 @@ import {
 import { jobStore } from '../jobs/jobStore';
 import { createRecordStore, getRecord } from '../records/recordStore';
 import { runTransaction, type Transaction } from '../records/transaction';
-import { getSettings } from '../settings/settingsStore';
-import { useTerminalStore } from '../terminal/terminalStore';
+import { getSettings } from '../settings/preferencesStore';
+import { useLinkStore } from '../terminal/linkStore';
 import { stageReportUpdate } from './reportStore';
 
 const terminalSnapshotStore = createRecordStore({
@@ -31,7 +31,7 @@ export function getTerminalSnapshot(installationId: string): TerminalSnapshot | 
 
 /** A terminal that reports no serial matches only if the job's snapshot was taken from it. */
 export function getTerminalMatch(installationId: string): TerminalMatch {
-  const { linkState, identity } = useTerminalStore.getState();
+  const { linkState, identity } = useLinkStore.getState();
   if (linkState !== 'connected' || !identity) {
     return 'disconnected';
   }
@@ -48,7 +48,7 @@ function stageSnapshot(
   installationId: string,
   isConfirmed: boolean,
 ): void {
-  const { identity, reading } = useTerminalStore.getState();
+  const { identity, reading } = useLinkStore.getState();
   const jobSerial = getJobSerial(installationId);
   const match = getTerminalMatch(installationId);
   const isJobTerminal = match === 'matching' || (match === 'unconfirmed' && isConfirmed);

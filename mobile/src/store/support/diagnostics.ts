@@ -9,9 +9,9 @@ import { getCommissioningRun } from '../commissioning/commissioningStore';
 import { getEphemerisUpload } from '../commissioning/ephemerisUploadStore';
 import { getZoneConfirmation } from '../commissioning/zoneConfirmationStore';
 import { loadJobRecords } from '../jobs/jobStore';
-import { getSettings } from '../settings/settingsStore';
+import { getSettings } from '../settings/preferencesStore';
 import { useReadingHistoryStore } from '../terminal/readingHistoryStore';
-import { useTerminalStore } from '../terminal/terminalStore';
+import { useLinkStore } from '../terminal/linkStore';
 
 // Fields are selected by name. The file must never hold credentials, the ephemeris URL (it can
 // carry a token), the account's e-mail address, or the site's name or position.
@@ -32,7 +32,7 @@ async function collectJobDiagnostics(job: Installation): Promise<object> {
 }
 
 async function collectDiagnostics(job: Installation | undefined): Promise<object> {
-  const { driver, identity, reading, linkState, linkErrors } = useTerminalStore.getState();
+  const { driver, identity, reading, linkState, linkErrors } = useLinkStore.getState();
   return {
     formatVersion: 1,
     createdAt: Date.now(),

@@ -12,7 +12,7 @@ import { getZoneConfirmation, sendZones } from '../commissioning/zoneConfirmatio
 import { requireJobDriver } from '../jobs/jobTerminal';
 import { confirmAndRebootTerminal, requireLiveDriver } from '../terminal/terminalCommands';
 import { reconnectTerminal } from '../terminal/terminalConnection';
-import { useTerminalStore } from '../terminal/terminalStore';
+import { useLinkStore } from '../terminal/linkStore';
 import { pollReading, pollUntil } from '../terminal/terminalWaits';
 import { shareDiagnostics } from './diagnostics';
 
@@ -38,7 +38,7 @@ function requireDriver(job: Installation | undefined): TerminalDriver {
 const restoreConnection: RecoveryHandler = async () => {
   await reconnectTerminal();
   return {
-    message: `Connected to ${useTerminalStore.getState().identity?.serial ?? 'the terminal'}.`,
+    message: `Connected to ${useLinkStore.getState().identity?.serial ?? 'the terminal'}.`,
   };
 };
 
@@ -79,7 +79,7 @@ const calibrateNorth: RecoveryHandler = async (job) => {
   await driver.startNorthCalibration();
   // A poll that was already in flight can still report the previous calibration as complete.
   await pollReading();
-  const { reading: previousReading } = useTerminalStore.getState();
+  const { reading: previousReading } = useLinkStore.getState();
   const isComplete = await pollUntil(
     ({ reading }) => reading !== previousReading && reading?.northCalibration === 'complete',
     NORTH_CALIBRATION_TIMEOUT_MS,
@@ -89,7 +89,7 @@ const calibrateNorth: RecoveryHandler = async (job) => {
       'The terminal did not report a finished calibration. Check that it has open sky, then try again.',
     );
   }
-  const offsetDeg = useTerminalStore.getState().reading?.northOffsetDeg ?? null;
+  const offsetDeg = useLinkStore.getState().reading?.northOffsetDeg ?? null;
   return { message: `True north is calibrated. Offset: ${formatDegrees(offsetDeg)}.` };
 };
 

@@ -10,12 +10,12 @@ import { jobStore, loadJobRecords } from '../jobs/jobStore';
 import { getRecord, listRecords } from '../records/recordStore';
 import { blockageStore } from '../sky/blockageStore';
 import { getLastTerminal } from '../terminal/terminalConnection';
-import { useTerminalStore } from '../terminal/terminalStore';
+import { useLinkStore } from '../terminal/linkStore';
 import { pollReading } from '../terminal/terminalWaits';
 
 /** The job with `jobId`, or without one the job of the connected terminal. */
 export function findSupportJob(jobId: string | undefined): Installation | undefined {
-  const serial = useTerminalStore.getState().identity?.serial ?? null;
+  const serial = useLinkStore.getState().identity?.serial ?? null;
   return jobId === undefined
     ? findTerminalJob(listRecords(jobStore), serial)
     : getRecord(jobStore, jobId);
@@ -40,7 +40,7 @@ export async function readObservations(jobId: string | undefined): Promise<Obser
     pollReading(),
     job ? readJobObservations(job).catch(() => null) : null,
   ]);
-  const { identity } = useTerminalStore.getState();
+  const { identity } = useLinkStore.getState();
   return {
     wifi,
     terminalSsid: identity && (getLastTerminal()?.ssid ?? null),

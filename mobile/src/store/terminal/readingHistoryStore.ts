@@ -13,7 +13,7 @@ import type { TerminalRecord } from '../../types/link.types';
 import type { Reading } from '../../types/reading.types';
 import { assertSessionIsCurrent, getRecordSession } from '../records/recordSession';
 import { getRecord } from '../records/recordStore';
-import { getSettings } from '../settings/settingsStore';
+import { getSettings } from '../settings/preferencesStore';
 import { saveTerminalRecord, terminalRecordStore } from './terminalRecordStore';
 
 interface ReadingHistoryState {

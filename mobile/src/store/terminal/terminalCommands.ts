@@ -6,10 +6,10 @@ import type { TerminalDriver, WifiSettings } from '../../types/terminal.types';
 import { requestConfirmation } from '../system/dialogStore';
 import { getLastTerminal } from './terminalConnection';
 import { saveTerminalRecord } from './terminalRecordStore';
-import { pollNow, selectLiveDriver, useTerminalStore } from './terminalStore';
+import { pollNow, selectLiveDriver, useLinkStore } from './linkStore';
 
 export function requireLiveDriver(): TerminalDriver {
-  const state = useTerminalStore.getState();
+  const state = useLinkStore.getState();
   const driver = selectLiveDriver(state);
   if (!driver) {
     throw new UserFacingError(
@@ -26,8 +26,8 @@ async function sendDisruptiveCommand(
   linkState: ExpectedOutage['linkState'],
   sendCommand: () => Promise<void>,
 ): Promise<boolean> {
-  const bootId = useTerminalStore.getState().reading?.bootId ?? null;
-  useTerminalStore.setState({ expectedOutage: { linkState, bootId, requestedAt: Date.now() } });
+  const bootId = useLinkStore.getState().reading?.bootId ?? null;
+  useLinkStore.setState({ expectedOutage: { linkState, bootId, requestedAt: Date.now() } });
   try {
     await sendCommand();
     return true;
@@ -35,7 +35,7 @@ async function sendDisruptiveCommand(
     if (isLinkError(error)) {
       return false;
     }
-    useTerminalStore.setState({ expectedOutage: null });
+    useLinkStore.setState({ expectedOutage: null });
     throw error;
   } finally {
     pollNow();
@@ -44,7 +44,7 @@ async function sendDisruptiveCommand(
 
 export async function rebootTerminal(): Promise<void> {
   const { rebootTerminal: sendReboot } = requireLiveDriver();
-  const bootId = useTerminalStore.getState().reading?.bootId;
+  const bootId = useLinkStore.getState().reading?.bootId;
   if (!sendReboot || !bootId) {
     throw new TerminalError(sendReboot ? 'serverError' : 'notFound');
   }
@@ -54,8 +54,8 @@ export async function rebootTerminal(): Promise<void> {
     );
   }
   // A poll that already saw the next boot has cleared `expectedOutage`.
-  if (useTerminalStore.getState().expectedOutage) {
-    useTerminalStore.setState({ linkState: 'rebooting' });
+  if (useLinkStore.getState().expectedOutage) {
+    useLinkStore.setState({ linkState: 'rebooting' });
   }
 }
 

@@ -22,7 +22,7 @@ import type { Unsubscribe } from '../../types/ports.types';
 import { getCurrentRole } from '../account/accountStore';
 import { assertSessionIsCurrent, getRecordSession } from '../records/recordSession';
 import { getRecord } from '../records/recordStore';
-import { getSettings, updateSettings } from '../settings/settingsStore';
+import { getSettings, updateSettings } from '../settings/preferencesStore';
 import { showToast } from '../system/dialogStore';
 import { closeReadingHistory, openReadingHistory } from './readingHistoryStore';
 import {
@@ -36,8 +36,8 @@ import {
   recordLinkError,
   startMonitoring,
   stopMonitoring,
-  useTerminalStore,
-} from './terminalStore';
+  useLinkStore,
+} from './linkStore';
 
 const SEARCH_DELAY_MS = { initial: 2000, max: 30_000 };
 
@@ -120,7 +120,7 @@ export async function disconnectTerminal(): Promise<void> {
 /** Retries with capped backoff and no popup, since the user may be far from that terminal. */
 function searchForTerminal(terminal: TerminalRecord): void {
   let failureCount = 0;
-  useTerminalStore.setState({ linkState: 'searching' });
+  useLinkStore.setState({ linkState: 'searching' });
   searchPoller = createPoller({
     fetchResult: () => buildSavedRequest(terminal).then(probeTerminal),
     onResult(probe) {
@@ -131,7 +131,7 @@ function searchForTerminal(terminal: TerminalRecord): void {
     },
     onError(error) {
       failureCount += 1;
-      useTerminalStore.setState({ linkState: 'disconnected' });
+      useLinkStore.setState({ linkState: 'disconnected' });
       if (hasErrorCode(error, 'passwordRejected')) {
         // Repeating a wrong password can lock the terminal's account.
         stopSearch();

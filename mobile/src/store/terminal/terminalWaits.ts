@@ -1,18 +1,18 @@
 import type { Reading } from '../../types/reading.types';
-import { requestFastPolling, useTerminalStore, type TerminalState } from './terminalStore';
+import { requestFastPolling, useLinkStore, type LinkStoreState } from './linkStore';
 
 /** Longer than the timeout of a status request. */
 const POLL_TIMEOUT_MS = 4000;
 
 /** Polls each second until `predicate` holds. Resolves to false on timeout or disconnection. */
 export function pollUntil(
-  predicate: (state: TerminalState) => boolean,
+  predicate: (state: LinkStoreState) => boolean,
   timeoutMs: number,
 ): Promise<boolean> {
   return new Promise((resolve) => {
     const releaseFastPolling = requestFastPolling();
     const timer = setTimeout(() => settleWait(false), timeoutMs);
-    const unsubscribe = useTerminalStore.subscribe((state) => {
+    const unsubscribe = useLinkStore.subscribe((state) => {
       if (!state.driver || predicate(state)) {
         settleWait(state.driver !== null);
       }
@@ -29,7 +29,7 @@ export function pollUntil(
 
 /** The result of the next poll, or null when it fails or no terminal is monitored. */
 export async function pollReading(): Promise<Reading | null> {
-  const previousState = useTerminalStore.getState();
+  const previousState = useLinkStore.getState();
   if (previousState.driver) {
     await pollUntil(
       ({ reading, linkErrors, linkState }) =>
@@ -39,6 +39,6 @@ export async function pollReading(): Promise<Reading | null> {
       POLL_TIMEOUT_MS,
     );
   }
-  const { reading } = useTerminalStore.getState();
+  const { reading } = useLinkStore.getState();
   return reading === previousState.reading ? null : reading;
 }

@@ -7,11 +7,11 @@ import { registerPorts } from '../../services/ports.service';
 import { connectToTerminal } from '../../services/terminal/connect.service';
 import { TerminalError } from '../../services/terminal/terminalError';
 import { openRecordSession } from '../records/recordSession';
-import { updateSettings } from '../settings/settingsStore';
+import { updateSettings } from '../settings/preferencesStore';
 import { useReadingHistoryStore } from './readingHistoryStore';
 import { changeWifiSettings, rebootTerminal } from './terminalCommands';
 import { connectTerminal, disconnectTerminal, startTerminalSession } from './terminalConnection';
-import { requestFastPolling, selectNeedsPassword, useTerminalStore } from './terminalStore';
+import { requestFastPolling, selectNeedsPassword, useLinkStore } from './linkStore';
 
 jest.mock('../../services/terminal/connect.service');
 jest.mock('../account/accountStore', () => ({ getCurrentRole: () => 'advanced' }));
@@ -30,7 +30,7 @@ const appStateListeners = new Set();
 let driver, ports, ssid, stopSession;
 
 const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
-const getLinkState = () => useTerminalStore.getState().linkState;
+const getLinkState = () => useLinkStore.getState().linkState;
 const listRecentPoints = () => useReadingHistoryStore.getState().recentPoints;
 const refusePoll = () => Promise.reject(new TerminalError('unreachable'));
 const hangPoll = () => delay(3000).then(() => Promise.reject(new TerminalError('timeout')));
@@ -86,7 +86,7 @@ describe('polling', () => {
 
     await advanceSeconds(12);
 
-    expect(useTerminalStore.getState().reading.online).toBe(true);
+    expect(useLinkStore.getState().reading.online).toBe(true);
     expect(driver.getStatus).toHaveBeenCalledTimes(2);
   });
 
@@ -132,7 +132,7 @@ describe('loss', () => {
 
     await advanceSeconds(seconds);
 
-    expect(useTerminalStore.getState()).toMatchObject({ failureCount, linkState });
+    expect(useLinkStore.getState()).toMatchObject({ failureCount, linkState });
   });
 
   test('failures from before the background do not count after a return', async () => {
@@ -143,7 +143,7 @@ describe('loss', () => {
     setAppState('active');
     await advanceSeconds(6);
 
-    expect(useTerminalStore.getState()).toMatchObject({ failureCount: 1, linkState: 'connected' });
+    expect(useLinkStore.getState()).toMatchObject({ failureCount: 1, linkState: 'connected' });
   });
 
   test.each([
@@ -252,7 +252,7 @@ describe('reconnection', () => {
   test('another account inherits no terminal and no readings', async () => {
     await launchApp('otherUser');
 
-    expect(useTerminalStore.getState()).toMatchObject({ identity: null, reading: null });
+    expect(useLinkStore.getState()).toMatchObject({ identity: null, reading: null });
     expect(listRecentPoints()).toEqual([]);
   });
 });
@@ -264,5 +264,5 @@ test('a lost link asks for the password once a terminal challenges the poll', as
   driver.getStatus.mockRejectedValue(new TerminalError('passwordRejected'));
   await advanceSeconds(5);
 
-  expect(selectNeedsPassword(useTerminalStore.getState())).toBe(true);
+  expect(selectNeedsPassword(useLinkStore.getState())).toBe(true);
 });

@@ -21,7 +21,7 @@ const DEFAULT_SETTINGS: Settings = {
   dismissedNotice: null,
 };
 
-export const settingsStore = createRecordStore({
+export const preferencesStore = createRecordStore({
   name: 'settings',
   version: 1,
   schema: settingsSchema,
@@ -29,11 +29,11 @@ export const settingsStore = createRecordStore({
 });
 
 export function getSettings(): Settings {
-  return getRecord(settingsStore, SETTINGS_ID) ?? DEFAULT_SETTINGS;
+  return getRecord(preferencesStore, SETTINGS_ID) ?? DEFAULT_SETTINGS;
 }
 
 export async function updateSettings(changes: Partial<Settings>): Promise<void> {
-  await updateRecord(settingsStore, SETTINGS_ID, (settings = DEFAULT_SETTINGS) => ({
+  await updateRecord(preferencesStore, SETTINGS_ID, (settings = DEFAULT_SETTINGS) => ({
     ...settings,
     ...changes,
   }));

@@ -20,13 +20,13 @@ import type { Reading, TerminalStatus } from '../../types/reading.types';
 import type { TerminalDriver, TerminalIdentity } from '../../types/terminal.types';
 import { jobStore } from '../jobs/jobStore';
 import { listRecords } from '../records/recordStore';
-import { getSettings } from '../settings/settingsStore';
+import { getSettings } from '../settings/preferencesStore';
 import { recordReading } from './readingHistoryStore';
 
 const MAX_LINK_ERROR_COUNT = 20;
 
 /** `driver`, `identity` and `reading` outlive a lost link. */
-export interface TerminalState extends Link {
+export interface LinkStoreState extends Link {
   driver: TerminalDriver | null;
   identity: TerminalIdentity | null;
   reading: Reading | null;
@@ -46,7 +46,7 @@ interface PollResult {
   ssid: string | null;
 }
 
-export const useTerminalStore = create<TerminalState>(() => ({
+export const useLinkStore = create<LinkStoreState>(() => ({
   linkState: 'disconnected',
   failureCount: 0,
   expectedOutage: null,
@@ -63,22 +63,22 @@ let poller: Poller | null = null;
 const fastPollingRequests = new Set<symbol>();
 
 /** The latest reading while the link is up, otherwise null. */
-export function selectLiveReading({ linkState, reading }: TerminalState): Reading | null {
+export function selectLiveReading({ linkState, reading }: LinkStoreState): Reading | null {
   return linkState === 'connected' ? reading : null;
 }
 
 /** The driver while the link is up, otherwise null. */
-export function selectLiveDriver({ linkState, driver }: TerminalState): TerminalDriver | null {
+export function selectLiveDriver({ linkState, driver }: LinkStoreState): TerminalDriver | null {
   return linkState === 'connected' ? driver : null;
 }
 
 /** True when retrying cannot restore the link, because the user has to enter a password. */
-export function selectNeedsPassword({ linkState, linkErrors }: TerminalState): boolean {
+export function selectNeedsPassword({ linkState, linkErrors }: LinkStoreState): boolean {
   return linkState === 'lost' && linkErrors.at(-1)?.needsPassword === true;
 }
 
 export function subscribeToReadings(listener: (reading: Reading) => void): Unsubscribe {
-  return useTerminalStore.subscribe(({ reading }, previousState) => {
+  return useLinkStore.subscribe(({ reading }, previousState) => {
     if (reading && reading !== previousState.reading) {
       listener(reading);
     }
@@ -94,7 +94,7 @@ export function pollNow(): void {
 /** Failures from before the pause do not count towards a loss. `pollNow` resumes. */
 export function pausePolling(): void {
   poller?.stopPolling();
-  useTerminalStore.setState({ failureCount: 0, wasInterrupted: true });
+  useLinkStore.setState({ failureCount: 0, wasInterrupted: true });
 }
 
 /** Polls each second until every caller has released its request. */
@@ -108,24 +108,24 @@ export function requestFastPolling(): Unsubscribe {
 export function recordLinkError(error: unknown): void {
   const needsPassword = hasErrorCode(error, 'passwordRequired', 'passwordRejected');
   const linkError = { at: Date.now(), message: getUserMessage(error), needsPassword };
-  useTerminalStore.setState(({ linkErrors }) => ({
+  useLinkStore.setState(({ linkErrors }) => ({
     linkErrors: [...linkErrors, linkError].slice(-MAX_LINK_ERROR_COUNT),
   }));
 }
 
 /** On failure the identity from the time of connection stays. */
 function refreshIdentity(): void {
-  const driver = selectLiveDriver(useTerminalStore.getState());
+  const driver = selectLiveDriver(useLinkStore.getState());
   driver?.getIdentity().then((identity) => {
-    const state = useTerminalStore.getState();
+    const state = useLinkStore.getState();
     if (state.driver === driver && state.identity?.serial === identity.serial) {
-      useTerminalStore.setState({ identity });
+      useLinkStore.setState({ identity });
     }
   }, noop);
 }
 
 function reportOtherTerminal(otherSerial: string | null): void {
-  useTerminalStore.setState({ linkState: 'otherTerminal', failureCount: 0, otherSerial });
+  useLinkStore.setState({ linkState: 'otherTerminal', failureCount: 0, otherSerial });
 }
 
 async function fetchPollResult(driver: TerminalDriver): Promise<PollResult> {
@@ -134,7 +134,7 @@ async function fetchPollResult(driver: TerminalDriver): Promise<PollResult> {
 }
 
 function handlePollResult({ status, ssid }: PollResult): void {
-  const state = useTerminalStore.getState();
+  const state = useLinkStore.getState();
   const serial = state.identity?.serial ?? null;
   const observed = { serial: status.terminalSerial, ssid };
   if (isOtherTerminal(observed, { serial, ssid: state.ssid }, state.wasInterrupted)) {
@@ -146,7 +146,7 @@ function handlePollResult({ status, ssid }: PollResult): void {
     findTerminalJob(listRecords(jobStore), serial)?.antenna?.antennaType;
   const reading = createReading(status, antennaType ?? null, Date.now());
   const link = applyPollSuccess(state, reading.bootId, reading.at);
-  useTerminalStore.setState({ ...link, reading, wasInterrupted: false });
+  useLinkStore.setState({ ...link, reading, wasInterrupted: false });
   void recordReading(reading);
   // A reboot can activate new software, and a second antenna can come up late.
   const { bootId, antennas } = state.reading ?? reading;
@@ -156,18 +156,18 @@ function handlePollResult({ status, ssid }: PollResult): void {
 }
 
 function handlePollError(error: unknown): void {
-  const state = useTerminalStore.getState();
+  const state = useLinkStore.getState();
   if (hasErrorCode(error, 'notFound') && !state.expectedOutage) {
     // The device that responded does not know this driver's status path.
     reportOtherTerminal(null);
     return;
   }
   recordLinkError(error);
-  useTerminalStore.setState({ ...applyPollFailure(state, Date.now()), wasInterrupted: true });
+  useLinkStore.setState({ ...applyPollFailure(state, Date.now()), wasInterrupted: true });
 }
 
 function getNextPollDelayMs(): number {
-  const { linkState, failureCount, reading } = useTerminalStore.getState();
+  const { linkState, failureCount, reading } = useLinkStore.getState();
   return getPollDelayMs({
     linkState,
     failureCount,
@@ -188,7 +188,7 @@ export function startMonitoring(
     onError: handlePollError,
     getDelayMs: getNextPollDelayMs,
   });
-  useTerminalStore.setState({
+  useLinkStore.setState({
     ...CONNECTED_LINK,
     driver,
     identity,
@@ -202,5 +202,5 @@ export function startMonitoring(
 export function stopMonitoring(): void {
   poller?.stopPolling();
   poller = null;
-  useTerminalStore.setState(useTerminalStore.getInitialState());
+  useLinkStore.setState(useLinkStore.getInitialState());
 }
