@@ -7,6 +7,7 @@ import {
   getVisibleText,
   openDockItem,
 } from './support/screenControls';
+import { copyStoredJob, readStoredRecords } from './support/storedRecords';
 
 const getJobCards = (page) => page.getByRole('button', { name: /Resume:/ });
 
@@ -75,6 +76,23 @@ test('search narrows the list', async ({ page }) => {
   await page.getByLabel('Search installations').fill('ut1111');
 
   await expect(getJobCards(page)).toHaveText([/UT11111111/]);
+});
+
+test('scrolling a long list reaches the oldest job', async ({ app, page }) => {
+  for (const serial of ['UT11111111', 'UT22222222']) {
+    await prepareJob(page, { serial });
+    await getButton(page, 'Back').click();
+  }
+  const jobs = await readStoredRecords(page, 'installation');
+  await copyStoredJob(page, jobs.find((job) => job.terminalSerial === 'UT22222222').id, 60);
+  await app.launch();
+  await openDockItem(page, 'Installations');
+  await getJobCards(page).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(getVisibleText(page, 'UT11111111')).toBeVisible({ timeout: 200 });
+  }).toPass();
 });
 
 test('a deleted job stays deleted after a restart', async ({ app, page }) => {

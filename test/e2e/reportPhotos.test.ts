@@ -49,7 +49,7 @@ test('a full disk, a broken image and a 13th photo each get a message, and 12 ph
   await expect(page.getByRole('alertdialog')).toContainText('This phone is out of storage.');
 
   await app.setDevice({ isDiskFull: false });
-  await getButton(page, 'Try again').click();
+  await getButton(page, 'Retry').click();
 
   const dialog = getAlertDialog(page, '2 photos were not added');
   await expect(dialog).toContainText('Damaged or not a photo: broken.jpg.');

@@ -18,3 +18,25 @@ export function raiseRecordVersion(page: Page, kindName: string) {
     localStorage[key] = JSON.stringify({ ...JSON.parse(localStorage[key]), version: 99 });
   }, kindName);
 }
+
+/** Copies every record of a job until there are `jobCount` jobs. */
+export function copyStoredJob(page: Page, installationId: string, jobCount: number) {
+  return page.evaluate(
+    async ({ installationId, jobCount }) => {
+      const records = Object.entries(localStorage).filter(([key]) => key.endsWith(installationId));
+      for (let index = 1; index < jobCount; index += 1) {
+        for (const record of records) {
+          const [key, text] = record.map((part) =>
+            part.replaceAll(installationId, `copy-${index}`),
+          );
+          // localStorage holds 5 MB, so the largest kind exists only as its file copy.
+          if (!key.includes('.report.')) {
+            localStorage.setItem(key, text);
+          }
+          await window.appBridge.ports.recordFiles.writeText(key, text);
+        }
+      }
+    },
+    { installationId, jobCount },
+  );
+}

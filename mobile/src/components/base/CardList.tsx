@@ -1,9 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE, useListColumnCount } from '../../theme';
 import { RecyclingList } from './RecyclingList';
 
 const HALF_GAP = SPACE.x3 / 2;
+
+// FlashList mounts all of its data once a hidden screen's cells measure zero, so it gets pages.
+const PAGE_SIZE = 24;
 
 interface CardListProps<Item> {
   items: readonly Item[];
@@ -20,6 +23,7 @@ export function CardList<Item extends { id: string }>({
   emptyState,
 }: CardListProps<Item>): ReactElement {
   const columnCount = useListColumnCount();
+  const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
   if (items.length === 0) {
     return (
       <ScrollView
@@ -35,7 +39,9 @@ export function CardList<Item extends { id: string }>({
   return (
     <View style={styles.list}>
       <RecyclingList
-        data={items}
+        data={items.slice(0, itemLimit)}
+        onEndReached={() => itemLimit < items.length && setItemLimit(itemLimit + PAGE_SIZE)}
+        onEndReachedThreshold={1}
         numColumns={columnCount}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"

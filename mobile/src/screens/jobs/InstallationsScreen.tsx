@@ -8,7 +8,7 @@ import { JobCard } from '../../components/jobs/JobCard';
 import { getJobTitle, searchJobs } from '../../domain/jobs/jobQueries';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useJobLauncher } from '../../hooks/useJobLauncher';
-import { useRecordList } from '../../hooks/useRecords';
+import { useFocusedRecordList } from '../../hooks/useRecords';
 import { deleteJob } from '../../store/jobs/jobDeletion';
 import { jobStore } from '../../store/jobs/jobStore';
 import { requestConfirmation, showToast } from '../../store/system/dialogStore';
@@ -28,7 +28,7 @@ async function confirmAndDeleteJob(job: Installation): Promise<void> {
 }
 
 export function InstallationsScreen(): ReactElement {
-  const jobs = useRecordList(jobStore);
+  const jobs = useFocusedRecordList(jobStore);
   const [query, setQuery] = useState('');
   const matchingJobs = useMemo(() => searchJobs(jobs, query), [jobs, query]);
   const hasJobs = jobs.length > 0;

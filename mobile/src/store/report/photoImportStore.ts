@@ -64,7 +64,7 @@ async function importPhoto(request: PhotoRequest, photo: PickedPhoto): Promise<I
       title: 'Could not save the photo',
       message: getUserMessage(error),
       tone: 'fault',
-      actions: [{ id: 'retry', label: 'Try again' }],
+      actions: [{ id: 'retry', label: 'Retry' }],
       dismissLabel: 'Cancel',
     });
     return actionId === 'retry' ? importPhoto(request, photo) : 'cancelled';
