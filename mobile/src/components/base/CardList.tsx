@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE, useListColumnCount } from '../../theme';
@@ -6,7 +7,7 @@ import { RecyclingList } from './RecyclingList';
 const HALF_GAP = SPACE.x3 / 2;
 
 // FlashList mounts all of its data once a hidden screen's cells measure zero, so it gets pages.
-const PAGE_SIZE = 24;
+const PAGE_SIZE = 16;
 
 interface CardListProps<Item> {
   items: readonly Item[];
@@ -24,6 +25,7 @@ export function CardList<Item extends { id: string }>({
 }: CardListProps<Item>): ReactElement {
   const columnCount = useListColumnCount();
   const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
+  const canAddPage = useIsFocused() && itemLimit < items.length;
   if (items.length === 0) {
     return (
       <ScrollView
@@ -40,7 +42,7 @@ export function CardList<Item extends { id: string }>({
     <View style={styles.list}>
       <RecyclingList
         data={items.slice(0, itemLimit)}
-        onEndReached={() => itemLimit < items.length && setItemLimit(itemLimit + PAGE_SIZE)}
+        onEndReached={canAddPage ? () => setItemLimit(itemLimit + PAGE_SIZE) : undefined}
         onEndReachedThreshold={1}
         numColumns={columnCount}
         keyExtractor={({ id }) => id}

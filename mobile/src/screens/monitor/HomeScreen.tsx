@@ -7,7 +7,7 @@ import { Screen } from '../../components/base/Screen';
 import { JobCard } from '../../components/jobs/JobCard';
 import { findJobInProgress } from '../../domain/jobs/jobQueries';
 import { useJobLauncher } from '../../hooks/useJobLauncher';
-import { useRecordList } from '../../hooks/useRecords';
+import { useFocusedRecordList } from '../../hooks/useRecords';
 import { jobStore } from '../../store/jobs/jobStore';
 import { useLinkStore } from '../../store/terminal/linkStore';
 import type { ScreenProps } from '../../types/navigation.types';
@@ -23,7 +23,7 @@ import { WidgetGrid } from './WidgetGrid';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const identity = useLinkStore((state) => state.identity);
-  const jobs = useRecordList(jobStore);
+  const jobs = useFocusedRecordList(jobStore);
   const jobInProgress = useMemo(() => findJobInProgress(jobs), [jobs]);
   const { openJob, startJob, isStarting } = useJobLauncher();
   const newJobAction = { label: 'New installation', icon: 'plus', onPress: startJob } as const;
