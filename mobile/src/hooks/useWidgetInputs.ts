@@ -8,14 +8,14 @@ import { useLinkStore } from '../store/terminal/linkStore';
 import type { WidgetInputs } from '../types/widget.types';
 import { useAlignment } from './useAlignment';
 import { useLatestReading } from './useLatestReading';
-import { useRecord, useRecordList } from './useRecords';
+import { useFocusedRecordList, useRecord } from './useRecords';
 
 const NO_JOB_ID = '';
 
 /** The id of the connected terminal's job, whose records it loads. */
 function useTerminalJobId(): string {
   const serial = useLinkStore(({ identity }) => identity?.serial ?? null);
-  const jobs = useRecordList(jobStore);
+  const jobs = useFocusedRecordList(jobStore);
   const installationId = useMemo(() => findTerminalJob(jobs, serial)?.id, [jobs, serial]);
   useEffect(() => {
     if (installationId !== undefined) {
