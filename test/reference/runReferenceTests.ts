@@ -10,6 +10,7 @@ const REQUIRED_FILES = [
   'north/WMM2025_TEST_VALUES.txt',
   'sky/cases.json',
   'sky/city-skyline.txt',
+  'sky/oneweb-2026-03-26.tle',
   ...['1PEF224A4', 'CNK8181G2C', 'FW727'].map((text) => `labels/${text}.png`),
   ...[1, 2, 3, 4, 5, 6, 7, 8].map((orientation) => `photos/Landscape_${orientation}.jpg`),
   ...[1, 3, 6, 8].map((orientation) => `photos/Portrait_${orientation}.jpg`),
