@@ -41,6 +41,8 @@ export function CardList<Item extends { id: string }>({
   return (
     <View style={styles.list}>
       <RecyclingList
+        // FlashList keeps a grid's row heights when it returns to one column.
+        key={columnCount}
         data={items.slice(0, itemLimit)}
         onEndReached={canAddPage ? () => setItemLimit(itemLimit + PAGE_SIZE) : undefined}
         onEndReachedThreshold={1}
