@@ -26,7 +26,10 @@ const SAMPLES: Sample[] = [
     createContent: () => createEphemerisSample(subDays(Date.now(), 45).getTime()),
   },
   ...LOG_SAMPLES.map(({ createText, ...log }): Sample => ({
-    ...log, kind: 'document', createContent: () => createText(Date.now()) })),
+    ...log,
+    kind: 'document',
+    createContent: () => createText(Date.now()),
+  })),
   ...PHOTO_SCENES.map(({ shapes, ...photo }): Sample => ({
     ...photo,
     kind: 'photo',

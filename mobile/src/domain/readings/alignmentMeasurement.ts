@@ -9,7 +9,8 @@ export function getTerminalMeasurement(reading: Reading | null): AlignmentMeasur
   const headingDeg = reading?.yawDeg ?? null;
   return {
     level: antennas && { source: 'terminal', antennas },
-    heading: headingDeg === null ? null : { source: 'terminal', headingDeg, northReference: 'true' },
+    heading:
+      headingDeg === null ? null : { source: 'terminal', headingDeg, northReference: 'true' },
   };
 }
 

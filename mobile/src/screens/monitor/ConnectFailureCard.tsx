@@ -22,7 +22,11 @@ interface ConnectFailureCardProps extends ConnectFailure {
   wifiInfo: WifiInfo | null;
 }
 
-export function ConnectFailureCard({ address, error, wifiInfo }: ConnectFailureCardProps): ReactElement {
+export function ConnectFailureCard({
+  address,
+  error,
+  wifiInfo,
+}: ConnectFailureCardProps): ReactElement {
   const navigation = useAppNavigation();
   const location = usePermission('location');
   const isOffWifi = wifiInfo?.isConnected === false;
@@ -37,7 +41,10 @@ export function ConnectFailureCard({ address, error, wifiInfo }: ConnectFailureC
         <ListRow label="Wi-Fi (SSID)" value={wifiInfo?.ssid ?? missingValue} />
         <ListRow label="Phone’s IP address" value={wifiInfo?.ipAddress ?? missingValue} />
         <ListRow label="Address tried" value={address} />
-        <ListRow label="Troubleshoot" onPress={() => navigation.navigate('Troubleshooting', { topic })} />
+        <ListRow
+          label="Troubleshoot"
+          onPress={() => navigation.navigate('Troubleshooting', { topic })}
+        />
       </ListGroup>
       {isSsidHidden && location.state === 'notAsked' && (
         <Banner

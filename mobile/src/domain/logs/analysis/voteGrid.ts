@@ -49,7 +49,11 @@ function findBestArc(columnScores: Int32Array, firstColumn: number): Arc {
   let [startColumn, score, bridgedCount, clearCount] = [firstColumn, 0, 0, 0];
   for (let column = firstColumn; column < firstColumn + COLUMN_COUNT; column++) {
     const columnScore = columnScores[column % COLUMN_COUNT] ?? 0;
-    if (score <= 0 || bridgedCount > MAX_BRIDGED_COLUMNS || clearCount > MAX_BRIDGED_CLEAR_COLUMNS) {
+    if (
+      score <= 0 ||
+      bridgedCount > MAX_BRIDGED_COLUMNS ||
+      clearCount > MAX_BRIDGED_CLEAR_COLUMNS
+    ) {
       startColumn = column;
       score = 0;
     }
